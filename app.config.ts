@@ -1,0 +1,55 @@
+import type { ExpoConfig } from "expo/config";
+import packageJson from "./package.json" with { type: "json" };
+
+const APP_ID = "app.spoolight.player";
+const DARK_BACKGROUND = "#242120";
+const LIGHT_BACKGROUND = "#efefef";
+
+const config: ExpoConfig = {
+	name: "Spoolight",
+	slug: "spoolight",
+	scheme: "spoolight",
+	version: packageJson.version,
+	platforms: ["ios", "android"],
+	orientation: "default",
+	userInterfaceStyle: "automatic",
+	icon: "./assets/icon.png",
+	ios: {
+		bundleIdentifier: APP_ID,
+		supportsTablet: true,
+	},
+	android: {
+		package: APP_ID,
+		allowBackup: false,
+		adaptiveIcon: {
+			foregroundImage: "./assets/adaptive-icon.png",
+			monochromeImage: "./assets/adaptive-icon.png",
+			backgroundColor: DARK_BACKGROUND,
+		},
+		// Files are reached through the system pickers, which need no storage permission.
+		blockedPermissions: [
+			"android.permission.READ_EXTERNAL_STORAGE",
+			"android.permission.WRITE_EXTERNAL_STORAGE",
+			"android.permission.SYSTEM_ALERT_WINDOW",
+			"android.permission.WRITE_SETTINGS",
+		],
+	},
+	plugins: [
+		"expo-router",
+		["expo-build-properties", { android: { minSdkVersion: 26 } }],
+		["expo-secure-store", { faceIDPermission: false }],
+		[
+			"expo-splash-screen",
+			{
+				image: "./assets/splash-light.png",
+				imageWidth: 160,
+				backgroundColor: LIGHT_BACKGROUND,
+				dark: { image: "./assets/splash-dark.png", backgroundColor: DARK_BACKGROUND },
+			},
+		],
+		"expo-video",
+	],
+	experiments: { typedRoutes: true, reactCompiler: true },
+};
+
+export default config;

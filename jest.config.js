@@ -1,0 +1,32 @@
+const ES_MODULE_PACKAGES = [
+	"@expo",
+	"@react-native",
+	"@shopify",
+	"expo",
+	"iconsax",
+	"jotai",
+	"p-queue",
+	"p-timeout",
+	"react-native",
+	"standard-navigation",
+];
+
+module.exports = {
+	testTimeout: 120_000,
+	projects: ["ios", "android"].map((platform) => ({
+		displayName: platform,
+		preset: `jest-expo/${platform}`,
+		resolver: "react-native-reanimated/jest/resolver",
+		testMatch: ["<rootDir>/test/screens/**/*.test.{ts,tsx}"],
+		moduleNameMapper: {
+			"^~/(.*)$": "<rootDir>/src/$1",
+			"^~(dev|test)/(.*)$": "<rootDir>/$1/$2",
+		},
+		transformIgnorePatterns: [
+			`/node_modules/(?!(${ES_MODULE_PACKAGES.join("|")}))`,
+			"/node_modules/@react-native/babel-preset/",
+		],
+		setupFiles: ["<rootDir>/test/screens/setup/native-mocks.js"],
+		setupFilesAfterEnv: ["<rootDir>/test/screens/setup/router.js"],
+	})),
+};

@@ -1,0 +1,87 @@
+/** Checks what can be checked of the phone builds without a native SDK: the bundles and the generated projects. */
+import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
+import {
+	cpSync,
+	existsSync,
+	globSync,
+	mkdtempSync,
+	readFileSync,
+	rmSync,
+	statSync,
+	symlinkSync,
+} from "node:fs";
+import { tmpdir } from "node:os";
+import { join, resolve } from "node:path";
+
+const MAX_BUNDLE_BYTES = 12_000_000;
+const PREBUILD_INPUTS = ["app.config.ts", "assets", "modules", "package.json", "plugins"];
+const EXPECTED_ANDROID_PERMISSIONS = ["INTERNET", "VIBRATE"];
+const EXPECTED_IOS_USAGE_KEYS = ["NSLocalNetworkUsageDescription"];
+
+function runExpo(expoArguments: string[], workingDirectory = "."): void {
+	execFileSync(resolve("node_modules/.bin/expo"), expoArguments, {
+		cwd: workingDirectory,
+		stdio: ["ignore", "ignore", "inherit"],
+	});
+}
+
+function checkBundle(platform: string, exportDirectory: string): void {
+	const [bundlePath] = globSync(`${exportDirectory}/_expo/static/js/${platform}/*.hbc`);
+	assert(bundlePath, `No Hermes bundle was exported for platform=${platform}`);
+	const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, "utf8")) as {
+		sources: string[];
+	};
+	const sizeBytes = statSync(bundlePath).size;
+
+	assert(sources.includes("/src/app/_layout.tsx"), `The ${platform} bundle lacks the routes`);
+	assert.deepEqual(
+		sources.filter((source) => /^\/?(dev|test)\//.test(source)),
+		[],
+	);
+	assert(sizeBytes <= MAX_BUNDLE_BYTES, `The ${platform} bundle has sizeBytes=${sizeBytes}`);
+	console.log(
+		`${platform}: ${(sizeBytes / 1e6).toFixed(1)} MB of Hermes bytecode, none from dev/ or test/`,
+	);
+}
+
+function findMatches(filePath: string, pattern: RegExp): (string | undefined)[] {
+	return [...readFileSync(filePath, "utf8").matchAll(pattern)].map((match) => match[1]).sort();
+}
+
+function checkPermissions(projectDirectory: string): void {
+	for (const input of PREBUILD_INPUTS.filter(existsSync)) {
+		cpSync(input, join(projectDirectory, input), { recursive: true });
+	}
+	symlinkSync(resolve("node_modules"), join(projectDirectory, "node_modules"));
+	runExpo(["prebuild", "--no-install"], projectDirectory);
+
+	const manifestPath = join(projectDirectory, "android/app/src/main/AndroidManifest.xml");
+	const grantedPermission =
+		/<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g;
+	assert.deepEqual(findMatches(manifestPath, grantedPermission), EXPECTED_ANDROID_PERMISSIONS);
+
+	const plistPath = join(projectDirectory, "ios/Spoolight/Info.plist");
+	assert.deepEqual(findMatches(plistPath, /<key>(\w+UsageDescription)</g), EXPECTED_IOS_USAGE_KEYS);
+	console.log("prebuild: both projects request only the expected permissions");
+}
+
+const temporaryDirectory = mkdtempSync(join(tmpdir(), "spoolight-native-"));
+try {
+	checkPermissions(join(temporaryDirectory, "project"));
+	const exportDirectory = join(temporaryDirectory, "export");
+	runExpo([
+		"export",
+		"--platform",
+		"ios",
+		"--platform",
+		"android",
+		"--source-maps",
+		"--output-dir",
+		exportDirectory,
+	]);
+	checkBundle("ios", exportDirectory);
+	checkBundle("android", exportDirectory);
+} finally {
+	rmSync(temporaryDirectory, { recursive: true });
+}
