@@ -1,0 +1,14 @@
+import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import type { StoragePath } from "~/services/file-storage";
+import { createMediaIdColumn } from "./media-items";
+
+export const downloads = sqliteTable("downloads", {
+	id: text().primaryKey(),
+	mediaId: createMediaIdColumn().unique("downloads_by_media"),
+	state: text({ enum: ["queued", "downloading", "paused", "done", "failed"] }).notNull(),
+	bytesDone: integer().notNull().default(0),
+	/** Null while the server has not stated a length. */
+	bytesTotal: integer(),
+	localPath: text().$type<StoragePath>(),
+	error: text(),
+});

@@ -1,0 +1,63 @@
+import { sql } from "drizzle-orm";
+import {
+	foreignKey,
+	index,
+	integer,
+	sqliteTable,
+	text,
+	uniqueIndex,
+} from "drizzle-orm/sqlite-core";
+import type { MediaFormat, MediaKind } from "~/models/media-item";
+import { sources } from "./sources";
+
+export const mediaItems = sqliteTable(
+	"media_items",
+	{
+		id: text().primaryKey(),
+		sourceId: text()
+			.notNull()
+			.references(() => sources.id, { onDelete: "cascade" }),
+		/** `SourceItem.key`. */
+		key: text().notNull(),
+		/** `SourceItem.revision`. */
+		revision: text().notNull(),
+		remoteId: text(),
+		path: text(),
+		kind: text().$type<MediaKind>().notNull(),
+		title: text().notNull(),
+		sortKey: text().notNull(),
+		searchText: text().notNull(),
+		overview: text(),
+		year: integer(),
+		durationSec: integer(),
+		seriesId: text(),
+		season: integer(),
+		episode: integer(),
+		posterPath: text(),
+		backdropPath: text(),
+		blurhash: text(),
+		formats: text({ mode: "json" }).$type<MediaFormat[]>().notNull(),
+		parentId: text(),
+		addedAt: integer({ mode: "timestamp_ms" }).notNull(),
+		/** True while `durationSec` and `formats` have yet to be read from the file. */
+		needsProbe: integer({ mode: "boolean" }).notNull(),
+		/** Set while the source no longer lists the item. Its history stays. */
+		deletedAt: integer({ mode: "timestamp_ms" }),
+	},
+	(table) => [
+		foreignKey({ columns: [table.seriesId], foreignColumns: [table.id] }).onDelete("set null"),
+		foreignKey({ columns: [table.parentId], foreignColumns: [table.id] }).onDelete("set null"),
+		uniqueIndex("media_items_by_key").on(table.sourceId, table.key),
+		index("media_items_by_name").on(table.sourceId, table.sortKey, table.id),
+		index("media_items_by_series").on(table.seriesId, table.season, table.episode),
+		index("media_items_by_parent").on(table.parentId),
+		index("media_items_to_probe").on(table.sourceId).where(sql`needs_probe = 1`),
+	],
+);
+
+/** Declares a column whose row is deleted with its media item. */
+export function createMediaIdColumn() {
+	return text()
+		.notNull()
+		.references(() => mediaItems.id, { onDelete: "cascade" });
+}

@@ -1,0 +1,27 @@
+import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import type { SourceStatus, SourceType } from "~/models/source";
+import type { StoragePath } from "~/services/file-storage";
+
+export const sources = sqliteTable("sources", {
+	id: text().primaryKey(),
+	type: text().$type<SourceType>().notNull(),
+	name: text().notNull(),
+	baseUrl: text(),
+	username: text(),
+	serverUserId: text(),
+	keychainKey: text(),
+	folderBookmark: text(),
+	status: text().$type<SourceStatus>().notNull().default("ok"),
+	lastSyncAt: integer({ mode: "timestamp_ms" }),
+});
+
+/** The directory listing of the `imported` source. */
+export const importedFiles = sqliteTable("imported_files", {
+	name: text().primaryKey(),
+	sourceId: text()
+		.notNull()
+		.references(() => sources.id, { onDelete: "cascade" }),
+	storagePath: text().$type<StoragePath>().notNull(),
+	sizeBytes: integer().notNull(),
+	importedAt: integer({ mode: "timestamp_ms" }).notNull(),
+});

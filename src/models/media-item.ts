@@ -1,0 +1,56 @@
+import type { PlaybackState } from "./playback-state";
+import type { Source } from "./source";
+
+export const VIDEO_KINDS = ["movie", "episode", "home_video"] as const;
+
+export type MediaKind = (typeof VIDEO_KINDS)[number] | "series" | "folder";
+
+/** One version of a video. Codec names are ffmpeg's, such as `h264` and `aac`. */
+export interface MediaFormat {
+	/** Lowercase file extension, such as `mp4`. */
+	container: string;
+	/** Display size in pixels, after rotation. */
+	width: number | null;
+	height: number | null;
+	videoCodec: string | null;
+	audioTracks: AudioFormat[];
+	sizeBytes: number | null;
+}
+
+export interface AudioFormat {
+	codec: string;
+	/** ISO 639 code as the file or server states it. */
+	language: string | null;
+	channelCount: number | null;
+}
+
+export interface MediaItem {
+	id: string;
+	sourceId: string;
+	/** The server's identifier. An item has either `remoteId` or `path`. */
+	remoteId: string | null;
+	/** Slash-separated path relative to the source's root. */
+	path: string | null;
+	kind: MediaKind;
+	title: string;
+	overview: string | null;
+	year: number | null;
+	durationSec: number | null;
+	seriesId: string | null;
+	season: number | null;
+	episode: number | null;
+	/** Artwork reference that the item's `SourceClient` resolves. */
+	posterPath: string | null;
+	backdropPath: string | null;
+	blurhash: string | null;
+	formats: MediaFormat[];
+	parentId: string | null;
+	addedAt: Date;
+}
+
+/** An item with the related rows that its tile shows. */
+export interface MediaEntry {
+	item: MediaItem;
+	source: Pick<Source, "id" | "type" | "name" | "status">;
+	playbackState: PlaybackState | null;
+}

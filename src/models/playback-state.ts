@@ -1,0 +1,12 @@
+export interface PlaybackProgress {
+	positionSec: number;
+	completed: boolean;
+	/** The time of viewing, which decides conflicts with a server. */
+	lastPlayedAt: Date;
+}
+
+export interface PlaybackState extends PlaybackProgress {
+	mediaId: string;
+	startedAt: Date;
+	syncPending: boolean;
+}

@@ -1,0 +1,22 @@
+/** `server_a` is Jellyfin and `server_b` is Emby. */
+export type SourceType =
+	"local_folder" | "imported" | "server_a" | "server_b" | "webdav" | "smb" | "link";
+
+export type SourceStatus = "ok" | "auth_failed" | "unreachable";
+
+export interface Source {
+	id: string;
+	type: SourceType;
+	name: string;
+	baseUrl: string | null;
+	username: string | null;
+	serverUserId: string | null;
+	keychainKey: string | null;
+	folderBookmark: string | null;
+	status: SourceStatus;
+	lastSyncAt: Date | null;
+}
+
+export interface SourceSummary extends Source {
+	videoCount: number;
+}

@@ -1,0 +1,11 @@
+export interface PickedFile {
+	uri: string;
+	name: string;
+	/** Null when the document provider does not report a size. */
+	sizeBytes: number | null;
+}
+
+export interface FilePicker {
+	/** Offers files of every type. Returns no files if the user cancels. */
+	pickFiles(): Promise<PickedFile[]>;
+}

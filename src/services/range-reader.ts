@@ -1,0 +1,20 @@
+/** Random access to one file. */
+export interface RangeReader {
+	readonly sizeBytes: number;
+	/** Returns fewer than `lengthBytes` bytes only at the end of the file. */
+	readRange(offsetBytes: number, lengthBytes: number): Promise<Uint8Array>;
+	close(): Promise<void>;
+}
+
+/** Runs `read` on the reader and closes it afterwards, also on failure. */
+export async function readAndClose<Result>(
+	pendingReader: Promise<RangeReader>,
+	read: (reader: RangeReader) => Promise<Result>,
+): Promise<Result> {
+	const reader = await pendingReader;
+	try {
+		return await read(reader);
+	} finally {
+		await reader.close();
+	}
+}
