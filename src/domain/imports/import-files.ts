@@ -1,0 +1,85 @@
+import { findImportedFile, insertImportedFile } from "~/database/imported-file-repository";
+import { findSourceByType, insertSource } from "~/database/source-repository";
+import { splitFileName } from "~/formats/file-names/file-name";
+import type { PickedFile } from "~/services/file-picker";
+import type { AppContext } from "../app-context";
+import { removeSource } from "../sources/remove-source";
+import { syncSource } from "../sync/sync-source";
+import { copyPickedVideo } from "./copy-picked-video";
+
+export interface ImportProgress {
+	fileName: string;
+	fileIndex: number;
+	/** Of the current file, from 0 to 1. */
+	copiedFraction: number;
+}
+
+export interface ImportRequest {
+	files: PickedFile[];
+	/** The name of the `imported` source, if this import creates it. */
+	sourceName: string;
+	onProgress?: (progress: ImportProgress) => void;
+}
+
+interface ImportFailure {
+	file: PickedFile;
+	error: unknown;
+}
+
+export interface ImportResult {
+	sourceId: string;
+	importedCount: number;
+	failures: ImportFailure[];
+}
+
+/** Copies `files` into the app. A file that fails is reported and does not stop the others. */
+export async function importFiles(
+	context: AppContext,
+	{ files, sourceName, onProgress }: ImportRequest,
+): Promise<ImportResult> {
+	const { database } = context;
+	const existingSource = await findSourceByType(database, "imported");
+	const { id: sourceId } =
+		existingSource ??
+		(await insertSource(database, {
+			id: context.createUuid(),
+			type: "imported",
+			name: sourceName,
+		}));
+
+	const failures: ImportFailure[] = [];
+	for (const [fileIndex, file] of files.entries()) {
+		try {
+			const copy = await copyPickedVideo(context, sourceId, file, (copiedFraction) =>
+				onProgress?.({ fileName: file.name, fileIndex, copiedFraction }),
+			);
+			await insertImportedFile(database, {
+				name: await findUnusedName(context, file.name),
+				sourceId,
+				storagePath: copy.path,
+				sizeBytes: copy.sizeBytes,
+				importedAt: new Date(),
+			});
+		} catch (error) {
+			failures.push({ file, error });
+		}
+	}
+
+	const importedCount = files.length - failures.length;
+	if (importedCount > 0) {
+		await syncSource(context, sourceId);
+	} else if (!existingSource) {
+		await removeSource(context, sourceId);
+	}
+	return { sourceId, importedCount, failures };
+}
+
+/** Returns `pickedName` as one visible path segment, numbered if another import has that name. */
+async function findUnusedName(context: AppContext, pickedName: string): Promise<string> {
+	let name = pickedName.replace(/^\.|\//g, "_");
+	const { stem, extension } = splitFileName(name);
+	for (let copyNumber = 2; await findImportedFile(context.database, name); copyNumber++) {
+		name = `${stem} (${copyNumber}).${extension}`;
+	}
+	return name;
+}

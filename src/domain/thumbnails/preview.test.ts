@@ -1,0 +1,34 @@
+import { describe, expect, it } from "vitest";
+import { createTestContext } from "~test/factories/context";
+import { importVideo } from "~test/factories/imports";
+import { getPreviewUri } from "./preview";
+
+describe("getPreviewUri", () => {
+	it("takes the frame at 15% of the duration", async () => {
+		const context = await createTestContext();
+		const item = await importVideo(context, { durationSec: 200 });
+
+		await getPreviewUri(context, item);
+
+		expect(context.thumbnailGenerator.requests).toMatchObject([{ timeSec: 30 }]);
+	});
+
+	it("reuses the cached frame", async () => {
+		const context = await createTestContext();
+		const item = await importVideo(context);
+		await getPreviewUri(context, item);
+
+		await getPreviewUri(context, item);
+
+		expect(context.thumbnailGenerator.requests).toHaveLength(1);
+	});
+
+	it("generates nothing for an aborted request", async () => {
+		const context = await createTestContext();
+		const item = await importVideo(context);
+
+		await getPreviewUri(context, item, AbortSignal.abort());
+
+		expect(context.thumbnailGenerator.requests).toEqual([]);
+	});
+});

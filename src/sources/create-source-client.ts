@@ -1,0 +1,20 @@
+import type { Database } from "~/database/database";
+import type { Source } from "~/models/source";
+import type { AppServices } from "~/services/app-services";
+import type { SourceClient } from "~/services/source-client";
+import { createFileSourceClient } from "./file-based/file-source-client";
+import { createImportedFileTree } from "./imported/imported-file-tree";
+
+/** Chooses the client by `source.type`. Code above this layer does not branch on the type. */
+export function createSourceClient(
+	source: Source,
+	services: AppServices,
+	database: Database,
+): SourceClient {
+	switch (source.type) {
+		case "imported":
+			return createFileSourceClient(createImportedFileTree(database, services.fileStorage));
+		default:
+			throw new Error(`No client supports source type=${source.type}`);
+	}
+}

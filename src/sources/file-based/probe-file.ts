@@ -1,0 +1,28 @@
+import { readMp4 } from "~/formats/containers/mp4/read-mp4";
+import { splitFileName } from "~/formats/file-names/file-name";
+import type { RangeReader } from "~/services/range-reader";
+import type { MediaMetadata } from "~/services/source-client";
+
+/** Reads a video file's metadata. The fields of an unknown or corrupt container are null. */
+export async function probeFile(reader: RangeReader, path: string): Promise<MediaMetadata> {
+	const info = await readMp4(reader);
+	const tracks = info?.tracks ?? [];
+	const video = tracks.find((track) => track.type === "video");
+	const isTransposed = video?.rotationDegrees === 90 || video?.rotationDegrees === 270;
+
+	return {
+		durationSec: info?.durationMs ? Math.max(1, Math.round(info.durationMs / 1000)) : null,
+		formats: [
+			{
+				container: splitFileName(path).extension,
+				width: (isTransposed ? video.height : video?.width) ?? null,
+				height: (isTransposed ? video.width : video?.height) ?? null,
+				videoCodec: video?.codec ?? null,
+				audioTracks: tracks
+					.filter((track) => track.type === "audio")
+					.map(({ codec, language, channelCount = null }) => ({ codec, language, channelCount })),
+				sizeBytes: reader.sizeBytes,
+			},
+		],
+	};
+}

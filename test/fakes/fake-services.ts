@@ -1,0 +1,46 @@
+import { randomUUID } from "node:crypto";
+import type { AppServices } from "~/services/app-services";
+import type { PickedFile } from "~/services/file-picker";
+import type { ThumbnailRequest } from "~/services/thumbnail-generator";
+import { createFakeEngine, type FakeEngine } from "./fake-engine";
+import { MemoryFileStorage } from "./memory-file-storage";
+import { createNodeSqlExecutor } from "./node-sql-executor";
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+/** In-memory services. Their extra members let a test arrange input and inspect output. */
+export function createFakeServices() {
+	const engines: FakeEngine[] = [];
+	const fileStorage = new MemoryFileStorage();
+	const selectedFiles: PickedFile[] = [];
+	const preferences: Record<string, string> = {};
+	const sqlExecutor = createNodeSqlExecutor();
+	const thumbnailRequests: ThumbnailRequest[] = [];
+
+	const services = {
+		engines,
+		createSystemEngine() {
+			const engine = createFakeEngine();
+			engines.push(engine);
+			return engine;
+		},
+		createUuid: (): string => randomUUID(),
+		filePicker: { selectedFiles, pickFiles: async () => selectedFiles.splice(0) },
+		fileStorage,
+		openSqlExecutor: async () => sqlExecutor,
+		preferenceStore: {
+			loadEntries: async () => ({ ...preferences }),
+			async saveEntry(key: string, value: string) {
+				preferences[key] = value;
+			},
+		},
+		thumbnailGenerator: {
+			requests: thumbnailRequests,
+			async generateThumbnail(request: ThumbnailRequest) {
+				thumbnailRequests.push(request);
+				await fileStorage.writeFile(request.outputPath, new Uint8Array(100));
+			},
+		},
+	};
+	return services satisfies AppServices;
+}

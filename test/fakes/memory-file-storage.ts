@@ -1,0 +1,54 @@
+import type { FileStorage, StoragePath, StoredFile } from "~/services/file-storage";
+import type { RangeReader } from "~/services/range-reader";
+import { createMemoryReader } from "./memory-reader";
+
+export class MemoryFileStorage implements FileStorage {
+	readonly files = new Map<StoragePath, StoredFile & { bytes: Uint8Array }>();
+	/** The contents of picked files, by URI. */
+	readonly pickedFiles = new Map<string, Uint8Array>();
+	rootUri = "file:///container";
+	freeSpaceBytes = 64e9;
+
+	getUri(path: StoragePath): string {
+		return `${this.rootUri}/${path}`;
+	}
+
+	async getFile(path: StoragePath): Promise<StoredFile | null> {
+		return this.files.get(path) ?? null;
+	}
+
+	async listFiles(directoryPath: StoragePath): Promise<StoredFile[]> {
+		return [...this.files.values()].filter((file) => file.path.startsWith(`${directoryPath}/`));
+	}
+
+	async openReader(path: StoragePath): Promise<RangeReader> {
+		const file = this.files.get(path);
+		if (!file) {
+			throw new Error(`No file exists at path=${path}`);
+		}
+		return createMemoryReader(file.bytes);
+	}
+
+	async writeFile(path: StoragePath, bytes: Uint8Array): Promise<void> {
+		this.files.set(path, { path, bytes, sizeBytes: bytes.length, modifiedAtMs: Date.now() });
+	}
+
+	async importFile(pickedUri: string, path: StoragePath): Promise<void> {
+		const bytes = this.pickedFiles.get(pickedUri);
+		if (!bytes) {
+			throw new Error(`No file exists at pickedUri=${pickedUri}`);
+		}
+		await this.writeFile(path, bytes);
+	}
+
+	async deletePath(path: StoragePath): Promise<void> {
+		this.files.delete(path);
+		for (const file of await this.listFiles(path)) {
+			this.files.delete(file.path);
+		}
+	}
+
+	async getFreeSpaceBytes(): Promise<number> {
+		return this.freeSpaceBytes;
+	}
+}
