@@ -1,0 +1,1 @@
+export { AddSourcePage as default } from "~/pages/add-source/add-source-page";

@@ -1,0 +1,62 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import type { MediaEntry } from "~/models/media-item";
+import type { PagedRows } from "~/queries/use-database-query";
+import { ErrorState } from "../error-state";
+import { ScreenScrollView, useScreenScrollProps } from "../screen/screen-scroll";
+import { MediaTile } from "./media-tile";
+
+const MIN_COLUMN_COUNT = 3;
+/** Each of these window widths adds one column. */
+const COLUMN_BREAKPOINTS = [576, 768, 992];
+const SKELETON_ENTRIES = Array.from({ length: 12 }, () => null);
+
+interface MediaGridProps {
+	entries: PagedRows<MediaEntry>;
+	emptyState: ReactNode;
+	onEntryPress(entry: MediaEntry): void;
+}
+
+/** The scrolling content of a `Screen` that lists entries, with its loading, empty and error states. */
+export function MediaGrid({ entries, emptyState, onEntryPress }: MediaGridProps): ReactNode {
+	const scrollProps = useScreenScrollProps();
+	const { width } = useWindowDimensions();
+	const columnCount =
+		MIN_COLUMN_COUNT + COLUMN_BREAKPOINTS.filter((breakpoint) => width >= breakpoint).length;
+
+	if (entries.error) {
+		return (
+			<ScreenScrollView>
+				<ErrorState error={entries.error} onRetry={entries.refetch} />
+			</ScreenScrollView>
+		);
+	}
+	if (entries.rows?.length === 0) {
+		return <ScreenScrollView>{emptyState}</ScreenScrollView>;
+	}
+	return (
+		<View style={styles.grid}>
+			<FlashList<MediaEntry | null>
+				{...scrollProps}
+				data={entries.rows ?? SKELETON_ENTRIES}
+				numColumns={columnCount}
+				keyExtractor={(entry, index) => entry?.item.id ?? String(index)}
+				maintainVisibleContentPosition={{ disabled: true }}
+				onEndReached={entries.loadNextPage}
+				onEndReachedThreshold={2}
+				renderItem={({ item: entry }) => (
+					<View style={styles.cell}>
+						<MediaTile entry={entry} shape="portrait" onPress={onEntryPress} />
+					</View>
+				)}
+			/>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	grid: { flex: 1, paddingHorizontal: theme.screenMargin - theme.space(0.5) },
+	cell: { paddingHorizontal: theme.space(0.5), paddingBottom: theme.space(1.5) },
+}));

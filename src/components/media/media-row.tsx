@@ -1,0 +1,60 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import type { MediaEntry } from "~/models/media-item";
+import { useTheme } from "~/theme/use-theme";
+import { Section } from "../section";
+import type { ArtworkShape } from "./artwork";
+import { MediaTile } from "./media-tile";
+
+const SKELETON_ENTRIES = [null, null, null, null];
+const CELL_PADDING = 6;
+
+interface MediaRowProps {
+	title: string;
+	action?: ReactNode;
+	/** Undefined renders skeletons; an empty array renders nothing. */
+	entries: MediaEntry[] | undefined;
+	shape: ArtworkShape;
+	onEntryPress(entry: MediaEntry): void;
+}
+
+/** A titled row of tiles that scrolls horizontally. */
+export function MediaRow({
+	title,
+	action,
+	entries,
+	shape,
+	onEntryPress,
+}: MediaRowProps): ReactNode {
+	styles.useVariants({ shape });
+	const theme = useTheme();
+	if (entries?.length === 0) {
+		return null;
+	}
+	return (
+		<Section title={title} action={action}>
+			<FlashList<MediaEntry | null>
+				horizontal
+				data={entries ?? SKELETON_ENTRIES}
+				keyExtractor={(entry, index) => entry?.item.id ?? String(index)}
+				maintainVisibleContentPosition={{ disabled: true }}
+				showsHorizontalScrollIndicator={false}
+				contentContainerStyle={{ paddingHorizontal: theme.screenMargin - CELL_PADDING }}
+				renderItem={({ item: entry }) => (
+					<View style={styles.cell}>
+						<MediaTile entry={entry} shape={shape} onPress={onEntryPress} />
+					</View>
+				)}
+			/>
+		</Section>
+	);
+}
+
+const styles = StyleSheet.create({
+	cell: {
+		paddingHorizontal: CELL_PADDING,
+		variants: { shape: { portrait: { width: 120 }, landscape: { width: 260 } } },
+	},
+});

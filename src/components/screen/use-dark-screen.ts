@@ -1,0 +1,17 @@
+import { useSetAtom } from "jotai";
+import { use, useLayoutEffect } from "react";
+import { darkScreenCountAtom } from "~/state/appearance";
+import { ScreenFocusContext } from "~/state/screen-focus";
+
+/** Applies the dark theme while the calling screen is focused, so that its sheets are dark too. */
+export function useDarkScreen(): void {
+	const isFocused = use(ScreenFocusContext);
+	const setDarkScreenCount = useSetAtom(darkScreenCountAtom);
+
+	useLayoutEffect(() => {
+		if (isFocused) {
+			setDarkScreenCount((count) => count + 1);
+			return () => setDarkScreenCount((count) => count - 1);
+		}
+	}, [isFocused, setDarkScreenCount]);
+}

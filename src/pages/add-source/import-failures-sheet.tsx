@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ListRow } from "~/components/list-row";
+import { SheetBody, SheetSection } from "~/components/sheet/sheet-body";
+import type { ImportResult } from "~/domain/imports/import-files";
+import { Button } from "~/primitives/button";
+import { Text } from "~/primitives/text";
+import { useSheet } from "~/state/sheet";
+import { getErrorText } from "~/translations/error-text";
+
+export function ImportFailuresSheet({
+	failures,
+	importedCount,
+}: Omit<ImportResult, "sourceId">): ReactNode {
+	const { t } = useTranslation();
+	const { closeSheet } = useSheet();
+	return (
+		<SheetBody title={t("imports.failed", { count: failures.length })}>
+			{failures.map(({ file, error }) => {
+				const { title, hint } = getErrorText(error);
+				return (
+					<ListRow key={file.uri} title={file.name}>
+						<Text variant="label" color="error">
+							{title}
+						</Text>
+						<Text variant="caption" color="secondaryText">
+							{hint}
+						</Text>
+					</ListRow>
+				);
+			})}
+			<SheetSection>
+				{importedCount > 0 && (
+					<Text color="secondaryText">{t("imports.imported", { count: importedCount })}</Text>
+				)}
+				<Button label={t("common.done")} onPress={closeSheet} />
+			</SheetSection>
+		</SheetBody>
+	);
+}

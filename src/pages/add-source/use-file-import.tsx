@@ -1,0 +1,46 @@
+import { router } from "expo-router";
+import { useSetAtom } from "jotai";
+import { useTranslation } from "react-i18next";
+import type { AppContext } from "~/domain/app-context";
+import { type ImportResult, importFiles } from "~/domain/imports/import-files";
+import { showToast } from "~/primitives/toast";
+import { useWorkflow } from "~/queries/use-workflow";
+import { useSheet } from "~/state/sheet";
+import { ImportFailuresSheet } from "./import-failures-sheet";
+import { ImportProgressSheet, importProgressAtom } from "./import-progress-sheet";
+
+/** Returns the function that opens the file picker, imports the selection and shows the outcome. */
+export function useFileImport(): () => void {
+	const { t } = useTranslation();
+	const { openSheet, closeSheet } = useSheet();
+	const setProgress = useSetAtom(importProgressAtom);
+
+	function showResult({ sourceId, importedCount, failures }: ImportResult): void {
+		if (failures.length > 0) {
+			openSheet(<ImportFailuresSheet failures={failures} importedCount={importedCount} />);
+		} else {
+			closeSheet();
+			showToast(t("imports.imported", { count: importedCount }));
+		}
+		if (importedCount > 0) {
+			router.replace(`/library/${sourceId}`);
+		}
+	}
+
+	async function pickAndImportFiles(context: AppContext): Promise<void> {
+		const files = await context.filePicker.pickFiles();
+		if (files.length > 0) {
+			setProgress(null);
+			openSheet(<ImportProgressSheet fileCount={files.length} />, { isDismissible: false });
+			showResult(
+				await importFiles(context, {
+					files,
+					sourceName: t("imports.sourceName"),
+					onProgress: setProgress,
+				}),
+			);
+		}
+	}
+
+	return useWorkflow(pickAndImportFiles, { onError: closeSheet }).mutate;
+}

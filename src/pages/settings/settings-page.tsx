@@ -1,0 +1,16 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Screen } from "~/components/screen/screen";
+import { ScreenScrollView } from "~/components/screen/screen-scroll";
+import { AppearanceSection } from "./sections/appearance-section";
+
+export function SettingsPage(): ReactNode {
+	const { t } = useTranslation();
+	return (
+		<Screen title={t("settings.title")} isTabRoot>
+			<ScreenScrollView>
+				<AppearanceSection />
+			</ScreenScrollView>
+		</Screen>
+	);
+}

@@ -1,0 +1,21 @@
+// One import per icon: the package's index would bundle about a thousand modules.
+export { default as AddIcon } from "iconsax-react-nativejs/dist/esm/Add";
+export { default as BackIcon } from "iconsax-react-nativejs/dist/esm/ArrowLeft2";
+export { default as ChevronIcon } from "iconsax-react-nativejs/dist/esm/ArrowRight2";
+export { default as RestartIcon } from "iconsax-react-nativejs/dist/esm/ArrowRotateLeft";
+export { default as SeekBackwardIcon } from "iconsax-react-nativejs/dist/esm/Backward10Seconds";
+export { default as CloudIcon } from "iconsax-react-nativejs/dist/esm/Cloud";
+export { default as ErrorIcon } from "iconsax-react-nativejs/dist/esm/Danger";
+export { default as ImportIcon } from "iconsax-react-nativejs/dist/esm/DocumentDownload";
+export { default as ServerIcon } from "iconsax-react-nativejs/dist/esm/Driver";
+export { default as FolderIcon } from "iconsax-react-nativejs/dist/esm/Folder2";
+export { default as NetworkShareIcon } from "iconsax-react-nativejs/dist/esm/FolderConnection";
+export { default as SeekForwardIcon } from "iconsax-react-nativejs/dist/esm/Forward10Seconds";
+export { default as HomeIcon } from "iconsax-react-nativejs/dist/esm/Home2";
+export { default as LinkIcon } from "iconsax-react-nativejs/dist/esm/Link21";
+export { default as PhoneIcon } from "iconsax-react-nativejs/dist/esm/Mobile";
+export { default as PauseIcon } from "iconsax-react-nativejs/dist/esm/Pause";
+export { default as SettingsIcon } from "iconsax-react-nativejs/dist/esm/Setting2";
+export { default as DeleteIcon } from "iconsax-react-nativejs/dist/esm/Trash";
+export { default as VideoIcon } from "iconsax-react-nativejs/dist/esm/VideoPlay";
+export { default as UnplayableIcon } from "iconsax-react-nativejs/dist/esm/VideoSlash";

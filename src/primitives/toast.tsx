@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, { type ToastConfig } from "react-native-toast-message";
+import { StyleSheet } from "react-native-unistyles";
+import { getErrorText } from "~/translations/error-text";
+import { Text } from "./text";
+
+/** Clears the tab bar. */
+const BOTTOM_OFFSET = 72;
+
+export function showToast(message: string, detail?: string): void {
+	Toast.show({ type: "message", text1: message, text2: detail });
+	AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorToast(error: unknown): void {
+	const { title, hint } = getErrorText(error);
+	showToast(title, hint);
+}
+
+const toastConfig: ToastConfig = {
+	message: ({ text1, text2 }) => (
+		<View role="status" style={styles.toast}>
+			<Text variant="item" color="onFill" numberOfLines={3}>
+				{text1}
+			</Text>
+			{text2 ? (
+				<Text variant="caption" color="onFill" numberOfLines={3}>
+					{text2}
+				</Text>
+			) : null}
+		</View>
+	),
+};
+
+export function ToastHost(): ReactNode {
+	const insets = useSafeAreaInsets();
+	return (
+		<Toast
+			config={toastConfig}
+			type="message"
+			position="bottom"
+			bottomOffset={insets.bottom + BOTTOM_OFFSET}
+		/>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	toast: {
+		maxWidth: "90%",
+		paddingHorizontal: theme.space(2),
+		paddingVertical: theme.space(1.5),
+		borderRadius: theme.radius.card,
+		backgroundColor: theme.colors.fill,
+		boxShadow: "0 4px 16px rgba(0, 0, 0, 0.25)",
+	},
+}));

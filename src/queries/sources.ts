@@ -1,0 +1,22 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { mediaItems } from "~/database/schema/media-items";
+import { sources } from "~/database/schema/sources";
+import { getSource, listSourceSummaries } from "~/database/source-repository";
+import type { Source, SourceSummary } from "~/models/source";
+import { useDatabaseQuery } from "./use-database-query";
+
+export function useSourceSummaries(): UseQueryResult<SourceSummary[]> {
+	return useDatabaseQuery({
+		queryKey: ["sourceSummaries"],
+		tables: [sources, mediaItems],
+		read: ({ database }) => listSourceSummaries(database),
+	});
+}
+
+export function useSource(sourceId: string): UseQueryResult<Source> {
+	return useDatabaseQuery({
+		queryKey: ["source", sourceId],
+		tables: [sources],
+		read: ({ database }) => getSource(database, sourceId),
+	});
+}

@@ -1,0 +1,4 @@
+import { createContext } from "react";
+
+/** False inside a screen that another one covers. Sheets are outside every screen, so they read true. */
+export const ScreenFocusContext = createContext(true);

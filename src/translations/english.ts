@@ -1,0 +1,21 @@
+import common from "./en/common.json";
+import errors from "./en/errors.json";
+import home from "./en/home.json";
+import imports from "./en/imports.json";
+import library from "./en/library.json";
+import media from "./en/media.json";
+import player from "./en/player.json";
+import settings from "./en/settings.json";
+import sources from "./en/sources.json";
+
+export const english = {
+	common,
+	errors,
+	home,
+	imports,
+	library,
+	media,
+	player,
+	settings,
+	sources,
+};

@@ -1,0 +1,48 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { listSourceSummaries } from "~/database/source-repository";
+import { createTestContext } from "../factories/context";
+import { createPickedFile } from "../factories/imports";
+import { renderApp } from "./render-app";
+
+async function importThroughPicker(context, fileNames) {
+	context.filePicker.selectedFiles.push(
+		...fileNames.map((name) => createPickedFile(context, name)),
+	);
+	await renderApp(context, "/add-source");
+	await fireEvent.press(await screen.findByText("Import files"));
+}
+
+describe("Import files", () => {
+	it("opens the Library with the imported videos", async () => {
+		await importThroughPicker(await createTestContext(), ["Beach.mp4", "Party.mov"]);
+
+		expect(await screen.findAllByTestId("media-tile")).toHaveLength(2);
+	});
+
+	it("names a file that is not a video", async () => {
+		await importThroughPicker(await createTestContext(), ["Notes.pdf"]);
+
+		expect(await screen.findByLabelText("1 file wasn't imported")).toHaveTextContent(
+			/Notes\.pdfThis isn't a video file/,
+		);
+	});
+
+	it("adds no source when the picker is cancelled", async () => {
+		const context = await createTestContext();
+
+		await importThroughPicker(context, []);
+
+		expect(await listSourceSummaries(context.database)).toEqual([]);
+	});
+
+	it("shows a placeholder for a video that cannot be decoded", async () => {
+		const context = await createTestContext();
+		jest
+			.spyOn(context.thumbnailGenerator, "generateThumbnail")
+			.mockRejectedValue(new Error("No decoder"));
+
+		await importThroughPicker(context, ["Tape.avi"]);
+
+		expect(await screen.findByTestId("artwork-placeholder")).toBeOnTheScreen();
+	});
+});

@@ -1,0 +1,14 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { createTestContext } from "../factories/context";
+import { renderApp } from "./render-app";
+
+describe("Settings", () => {
+	it("saves the chosen appearance", async () => {
+		const context = await createTestContext();
+		await renderApp(context, "/settings");
+
+		await fireEvent.press(await screen.findByRole("radio", { name: "Dark" }));
+
+		expect(await context.preferenceStore.loadEntries()).toMatchObject({ appearance: '"dark"' });
+	});
+});
