@@ -1,0 +1,18 @@
+/** Closes gaps between the libraries' browser builds and their native behaviour. */
+import { TextInput } from "react-native";
+
+// @gorhom/bottom-sheet calls `currentlyFocusedInput`, which react-native-web lacks.
+Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+// expo-video ignores the promise of `play`. A real failure also arrives as an `error` event.
+const playMedia = HTMLMediaElement.prototype.play;
+HTMLMediaElement.prototype.play = function play(): Promise<void> {
+	return playMedia.call(this).catch(() => undefined);
+};
+
+// A long press would otherwise open the browser's own menu.
+window.addEventListener("contextmenu", (event) => {
+	if (event.pointerType === "touch") {
+		event.preventDefault();
+	}
+});

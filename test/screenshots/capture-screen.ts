@@ -1,0 +1,42 @@
+import AxeBuilder from "@axe-core/playwright";
+import { expect, type Page } from "@playwright/test";
+
+const ACCESSIBILITY_RULES = [
+	"aria-command-name",
+	"aria-input-field-name",
+	"aria-progressbar-name",
+	"aria-toggle-field-name",
+	"button-name",
+	"color-contrast",
+	"label",
+];
+
+/** Writes screenshots until two in a row are equal, which means that images and animations have settled. */
+async function saveStableScreenshot(page: Page, path: string): Promise<void> {
+	let previousImage: Buffer = Buffer.alloc(0);
+	await expect
+		.poll(
+			async () => {
+				const image = await page.screenshot({ path, animations: "disabled" });
+				const isStable = image.equals(previousImage);
+				previousImage = image;
+				return isStable;
+			},
+			{ intervals: [400] },
+		)
+		.toBe(true);
+}
+
+/** Saves `screenshots/<name>-light.png` and `-dark.png`, and checks both with axe. Pause any video first. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+	for (const colorScheme of ["light", "dark"] as const) {
+		await page.emulateMedia({ colorScheme });
+		await saveStableScreenshot(page, `screenshots/${name}-${colorScheme}.png`);
+		const { violations } = await new AxeBuilder({ page }).withRules(ACCESSIBILITY_RULES).analyze();
+		expect
+			.soft(
+				violations.flatMap(({ id, nodes }) => nodes.map((node) => `${name}: ${id}: ${node.html}`)),
+			)
+			.toEqual([]);
+	}
+}
