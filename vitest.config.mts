@@ -1,17 +1,19 @@
 import { defineConfig } from "vitest/config";
 
+const TEST_FILES = {
+	unit: "{src,dev}/**/*.test.ts",
+	interop: "test/interop/**/*.test.ts",
+	corpus: "test/corpus/**/*.test.ts",
+};
+
 export default defineConfig({
 	resolve: { tsconfigPaths: true },
 	test: {
-		projects: [
-			{
-				extends: true,
-				test: {
-					name: "unit",
-					include: ["{src,dev}/**/*.test.ts"],
-					testTimeout: 60_000,
-				},
-			},
-		],
+		testTimeout: 120_000,
+		hookTimeout: 120_000,
+		projects: Object.entries(TEST_FILES).map(([name, pattern]) => ({
+			extends: true as const,
+			test: { name, include: [pattern] },
+		})),
 	},
 });

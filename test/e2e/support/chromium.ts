@@ -1,20 +1,7 @@
-import { existsSync } from "node:fs";
-import { delimiter, join } from "node:path";
-
-const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
-
-function findChromiumPath(): string {
-	const candidatePaths = (process.env.PATH ?? "")
-		.split(delimiter)
-		.flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)));
-	const executablePath = process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
-	if (!executablePath) {
-		throw new Error("Chromium is not on PATH; install it or set CHROMIUM_PATH");
-	}
-	return executablePath;
-}
+import { findProgram } from "../../find-program";
 
 export const chromiumLaunchOptions = {
-	executablePath: findChromiumPath(),
+	executablePath:
+		process.env.CHROMIUM_PATH ?? findProgram("chromium", "chromium-browser", "google-chrome"),
 	args: ["--autoplay-policy=no-user-gesture-required", "--disable-gpu", "--disable-quic"],
 };
