@@ -16,6 +16,7 @@ export { default as LinkIcon } from "iconsax-react-nativejs/dist/esm/Link21";
 export { default as PhoneIcon } from "iconsax-react-nativejs/dist/esm/Mobile";
 export { default as PauseIcon } from "iconsax-react-nativejs/dist/esm/Pause";
 export { default as SettingsIcon } from "iconsax-react-nativejs/dist/esm/Setting2";
+export { default as CheckIcon } from "iconsax-react-nativejs/dist/esm/TickCircle";
 export { default as DeleteIcon } from "iconsax-react-nativejs/dist/esm/Trash";
 export { default as VideoIcon } from "iconsax-react-nativejs/dist/esm/VideoPlay";
 export { default as UnplayableIcon } from "iconsax-react-nativejs/dist/esm/VideoSlash";

@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native-unistyles";
+import { Icon } from "~/primitives/icon";
+import { ChevronIcon } from "~/primitives/icons";
+import { Text } from "~/primitives/text";
+import { useSheet } from "~/state/sheet";
+import { ListRow } from "./list-row";
+import { OptionSheet, type OptionSheetProps } from "./sheet/option-sheet";
+
+interface ValueRowProps {
+	title: string;
+	value?: string;
+	onPress(): void;
+}
+
+/** A row that shows a value and leads to where it is changed. */
+export function ValueRow({ title, value, onPress }: ValueRowProps): ReactNode {
+	const trailing = (
+		<>
+			<Text color="secondaryText" numberOfLines={1} style={styles.value}>
+				{value}
+			</Text>
+			<Icon icon={ChevronIcon} size={16} />
+		</>
+	);
+	return <ListRow title={title} trailing={trailing} onPress={onPress} />;
+}
+
+/** A row that shows the selected option and opens a sheet with the others. */
+export function OptionRow<Value>(props: OptionSheetProps<Value>): ReactNode {
+	const { openSheet } = useSheet();
+	const selectedOption = props.options.find((option) => option.value === props.value);
+	return (
+		<ValueRow
+			title={props.title}
+			value={selectedOption?.label}
+			onPress={() => openSheet(<OptionSheet {...props} />)}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	value: { maxWidth: "50%" },
+});
