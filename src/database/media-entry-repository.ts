@@ -1,13 +1,18 @@
-import { and, eq, isNull } from "drizzle-orm";
+import { and, eq, isNotNull, isNull } from "drizzle-orm";
+import { alias } from "drizzle-orm/sqlite-core";
 import { AppError } from "~/models/app-error";
 import type { MediaEntry } from "~/models/media-item";
 import type { Queryable } from "./database";
+import { downloads } from "./schema/downloads";
+import { favourites } from "./schema/library";
 import { mediaItems } from "./schema/media-items";
 import { playbackStates } from "./schema/playback";
 import { sources } from "./schema/sources";
 
 /** The tables that `selectMediaEntries` reads. */
-export const MEDIA_ENTRY_TABLES = [mediaItems, sources, playbackStates];
+export const MEDIA_ENTRY_TABLES = [mediaItems, sources, playbackStates, favourites, downloads];
+
+const series = alias(mediaItems, "series");
 
 /** Starts a query whose rows are `MediaEntry` objects. Its builder type is inferred. */
 export function selectMediaEntries(database: Queryable) {
@@ -16,10 +21,16 @@ export function selectMediaEntries(database: Queryable) {
 			item: mediaItems,
 			source: { id: sources.id, type: sources.type, name: sources.name, status: sources.status },
 			playbackState: playbackStates,
+			seriesTitle: series.title,
+			isFavourite: isNotNull(favourites.mediaId).mapWith(Boolean),
+			downloadState: downloads.state,
 		})
 		.from(mediaItems)
 		.innerJoin(sources, eq(sources.id, mediaItems.sourceId))
-		.leftJoin(playbackStates, eq(playbackStates.mediaId, mediaItems.id));
+		.leftJoin(playbackStates, eq(playbackStates.mediaId, mediaItems.id))
+		.leftJoin(series, eq(series.id, mediaItems.seriesId))
+		.leftJoin(favourites, eq(favourites.mediaId, mediaItems.id))
+		.leftJoin(downloads, eq(downloads.mediaId, mediaItems.id));
 }
 
 export async function getMediaEntry(database: Queryable, mediaId: string): Promise<MediaEntry> {

@@ -49,19 +49,27 @@ export async function softDeleteMediaItems(
 	await database
 		.update(mediaItems)
 		.set({ deletedAt: new Date() })
-		.where(and(eq(mediaItems.sourceId, sourceId), inArray(mediaItems.key, keyList)));
+		.where(
+			and(
+				eq(mediaItems.sourceId, sourceId),
+				inArray(mediaItems.key, keyList),
+				isNull(mediaItems.deletedAt),
+			),
+		);
 }
 
-/** Returns the revision of each item of the source that is not soft-deleted. */
-export async function getRevisionsByKey(
+export type StoredItem = Pick<typeof mediaItems.$inferSelect, "id" | "revision" | "deletedAt">;
+
+export async function getStoredItemsByKey(
 	database: Queryable,
 	sourceId: string,
-): Promise<Map<string, string>> {
+): Promise<Map<string, StoredItem>> {
+	const { id, key, revision, deletedAt } = mediaItems;
 	const rows = await database
-		.select({ key: mediaItems.key, revision: mediaItems.revision })
+		.select({ id, key, revision, deletedAt })
 		.from(mediaItems)
-		.where(and(eq(mediaItems.sourceId, sourceId), isNull(mediaItems.deletedAt)));
-	return new Map(rows.map((row) => [row.key, row.revision]));
+		.where(eq(mediaItems.sourceId, sourceId));
+	return new Map(rows.map((row) => [row.key, row]));
 }
 
 export async function listItemsToProbe(

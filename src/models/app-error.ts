@@ -1,9 +1,15 @@
 /** Each code has its user-facing text in `translations/en/errors.json`. */
 export type ErrorCode =
+	| "access_lost"
+	| "auth_failed"
 	| "empty_file"
+	| "forbidden"
 	| "not_a_video"
 	| "not_enough_space"
 	| "not_found"
+	| "timeout"
+	| "too_large"
+	| "unreachable"
 	| "unreadable_file"
 	| "unsupported_format";
 

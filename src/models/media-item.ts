@@ -1,3 +1,4 @@
+import type { DownloadState } from "./download";
 import type { PlaybackState } from "./playback-state";
 import type { Source } from "./source";
 
@@ -53,4 +54,8 @@ export interface MediaEntry {
 	item: MediaItem;
 	source: Pick<Source, "id" | "type" | "name" | "status">;
 	playbackState: PlaybackState | null;
+	/** Null unless the item is an episode. */
+	seriesTitle: string | null;
+	isFavourite: boolean;
+	downloadState: DownloadState | null;
 }

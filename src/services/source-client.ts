@@ -1,26 +1,57 @@
 import type { MediaItem } from "~/models/media-item";
+import type { PlaybackProgress } from "~/models/playback-state";
+import type { Timeline } from "~/models/timeline";
 import type { StreamLocation } from "./stream-location";
+import type { TimeThumbs } from "./time-thumbs";
 
 export type MediaMetadata = Pick<MediaItem, "durationSec" | "formats">;
 
+type ListedFields = Omit<MediaItem, "id" | "sourceId" | "parentId" | "seriesId">;
+
 /** An item as its source lists it. */
-export interface SourceItem
-	extends Pick<MediaItem, "kind" | "title" | "addedAt">,
-		Partial<
-			Omit<MediaItem, "id" | "sourceId" | "parentId" | "seriesId" | "kind" | "title" | "addedAt">
-		> {
-	/** Identifies the item within its source across syncs: its `remoteId` or `path`. */
-	key: string;
-	/** Differs whenever another field or the file's content differs. Sync skips unchanged items. */
-	revision: string;
+export type SourceItem = Pick<ListedFields, "kind" | "title" | "addedAt"> &
+	Partial<ListedFields> & {
+		/** Identifies the item within its source across syncs: its `remoteId` or `path`. */
+		key: string;
+		/** Differs whenever another field or the file's content differs. Sync skips unchanged items. */
+		revision: string;
+		/** The key of its folder, listed before this item. Absent at the source's root. */
+		parentKey?: string;
+		/** The key of an episode's series, listed before this item. */
+		seriesKey?: string;
+	};
+
+export interface ListingRequest {
+	signal?: AbortSignal;
+	/** The `syncCursor` of the last complete listing. Null requests every item. */
+	syncCursor: string | null;
+}
+
+export interface SourcePage {
+	items: SourceItem[];
+	/** Items that still exist and have not changed since `ListingRequest.syncCursor`. */
+	unchangedKeys?: string[];
+	/** Stored once the listing has completed. */
+	syncCursor?: string;
 }
 
 /** Everything that the app asks of a source. Failures are `AppError`s. */
 export interface SourceClient {
 	testConnection(signal?: AbortSignal): Promise<void>;
 	/** Lists the whole source, one page at a time. */
-	listItems(signal?: AbortSignal): AsyncIterable<SourceItem[]>;
+	listItems(request: ListingRequest): AsyncIterable<SourcePage>;
 	getStreamUrl(item: MediaItem): Promise<StreamLocation>;
+	getProgress?(item: MediaItem): Promise<PlaybackProgress | null>;
+	pushProgress?(item: MediaItem, progress: PlaybackProgress): Promise<void>;
+	/** Returns null if the source has no time thumbnails for `item`. */
+	getTimeThumbs?(item: MediaItem, signal?: AbortSignal): Promise<TimeThumbs | null>;
+	getTimeline?(item: MediaItem, signal?: AbortSignal): Promise<Timeline>;
 	/** Reads the metadata that the listing lacks from the video file. */
 	probeItem?(item: MediaItem, signal?: AbortSignal): Promise<MediaMetadata>;
+	/** Returns the encoded image for an item's `posterPath` or `backdropPath`. */
+	readArtwork?(artworkPath: string, signal?: AbortSignal): Promise<Uint8Array>;
+	/** Revokes the app's access when the source is removed: a token or a folder grant. */
+	revokeAccess?(): Promise<void>;
+	/** Closes the client's connections. */
+	close?(): Promise<void>;
 }

@@ -1,11 +1,12 @@
 import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import type { DownloadState } from "~/models/download";
 import type { StoragePath } from "~/services/file-storage";
 import { createMediaIdColumn } from "./media-items";
 
 export const downloads = sqliteTable("downloads", {
 	id: text().primaryKey(),
 	mediaId: createMediaIdColumn().unique("downloads_by_media"),
-	state: text({ enum: ["queued", "downloading", "paused", "done", "failed"] }).notNull(),
+	state: text().$type<DownloadState>().notNull(),
 	bytesDone: integer().notNull().default(0),
 	/** Null while the server has not stated a length. */
 	bytesTotal: integer(),

@@ -13,6 +13,7 @@ export const sources = sqliteTable("sources", {
 	folderBookmark: text(),
 	status: text().$type<SourceStatus>().notNull().default("ok"),
 	lastSyncAt: integer({ mode: "timestamp_ms" }),
+	syncCursor: text(),
 });
 
 /** The directory listing of the `imported` source. */

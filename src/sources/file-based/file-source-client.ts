@@ -11,11 +11,13 @@ export function createFileSourceClient(fileTree: FileTree): SourceClient {
 		async testConnection(signal) {
 			await fileTree.listDirectory("", signal);
 		},
-		async *listItems(signal) {
+		async *listItems({ signal }) {
 			const entries = await fileTree.listDirectory("", signal);
-			yield entries
-				.filter((entry) => !entry.isDirectory && isVideoFileName(entry.name))
-				.map(createVideoItem);
+			yield {
+				items: entries
+					.filter((entry) => !entry.isDirectory && isVideoFileName(entry.name))
+					.map(createVideoItem),
+			};
 		},
 		getStreamUrl: (item) => fileTree.getStreamUrl(getFilePath(item)),
 		probeItem(item, signal) {

@@ -1,0 +1,1 @@
+export type DownloadState = "queued" | "downloading" | "paused" | "done" | "failed";
