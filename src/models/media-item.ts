@@ -8,6 +8,10 @@ export type MediaKind = (typeof VIDEO_KINDS)[number] | "series" | "folder";
 
 /** One version of a video. Codec names are ffmpeg's, such as `h264` and `aac`. */
 export interface MediaFormat {
+	/** Selects this version through `StreamOptions`. Only media servers have one. */
+	versionId?: string;
+	/** The server's name for the version, such as "Director's cut". */
+	versionName?: string;
 	/** Lowercase file extension, such as `mp4`. */
 	container: string;
 	/** Display size in pixels, after rotation. */

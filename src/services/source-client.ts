@@ -1,7 +1,7 @@
 import type { MediaItem } from "~/models/media-item";
 import type { PlaybackProgress } from "~/models/playback-state";
 import type { Timeline } from "~/models/timeline";
-import type { StreamLocation } from "./stream-location";
+import type { MediaStream, StreamOptions } from "./media-stream";
 import type { TimeThumbs } from "./time-thumbs";
 
 export type MediaMetadata = Pick<MediaItem, "durationSec" | "formats">;
@@ -31,6 +31,8 @@ export interface SourcePage {
 	items: SourceItem[];
 	/** Items that still exist and have not changed since `ListingRequest.syncCursor`. */
 	unchangedKeys?: string[];
+	/** The source's own progress for videos on this or an earlier page. Null means unplayed. */
+	progressByKey?: Map<string, PlaybackProgress | null>;
 	/** Stored once the listing has completed. */
 	syncCursor?: string;
 }
@@ -40,7 +42,7 @@ export interface SourceClient {
 	testConnection(signal?: AbortSignal): Promise<void>;
 	/** Lists the whole source, one page at a time. */
 	listItems(request: ListingRequest): AsyncIterable<SourcePage>;
-	getStreamUrl(item: MediaItem): Promise<StreamLocation>;
+	getStreamUrl(item: MediaItem, options?: StreamOptions): Promise<MediaStream>;
 	getProgress?(item: MediaItem): Promise<PlaybackProgress | null>;
 	pushProgress?(item: MediaItem, progress: PlaybackProgress): Promise<void>;
 	/** Returns null if the source has no time thumbnails for `item`. */
