@@ -10,7 +10,7 @@ import { playbackStates } from "./schema/playback";
 export async function upsertPlaybackState(
 	database: Queryable,
 	mediaId: string,
-	progress: PlaybackProgress,
+	progress: PlaybackProgress & { syncPending?: boolean },
 ): Promise<void> {
 	const startedAt = progress.completed
 		? undefined

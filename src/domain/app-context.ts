@@ -2,6 +2,10 @@ import PQueue from "p-queue";
 import { type Database, openDatabase } from "~/database/database";
 import type { AppServices } from "~/services/app-services";
 import type { SourceClient } from "~/services/source-client";
+import {
+	createProgressSyncState,
+	type ProgressSyncState,
+} from "./progress-sync/progress-sync-state";
 
 /** Phones have few hardware decoders, and playback needs one of them. */
 const PREVIEW_CONCURRENCY = 2;
@@ -9,6 +13,7 @@ const PREVIEW_CONCURRENCY = 2;
 /** The first argument of every workflow: the services and the state that lasts until the app exits. */
 export interface AppContext extends AppServices {
 	database: Database;
+	progressSync: ProgressSyncState;
 	previewQueue: PQueue;
 	/** Clients by source id; see `getSourceClient`. */
 	sourceClients: Map<string, SourceClient>;
@@ -19,6 +24,7 @@ export async function createAppContext(services: AppServices): Promise<AppContex
 		...services,
 		database: await openDatabase(await services.openSqlExecutor()),
 		previewQueue: new PQueue({ concurrency: PREVIEW_CONCURRENCY }),
+		progressSync: createProgressSyncState(),
 		sourceClients: new Map(),
 	};
 }

@@ -1,0 +1,82 @@
+import { and, eq, inArray, sql } from "drizzle-orm";
+import type { MediaItem } from "~/models/media-item";
+import type { PlaybackProgress, PlaybackState } from "~/models/playback-state";
+import type { Queryable } from "./database";
+import { mediaItems } from "./schema/media-items";
+import { playbackStates } from "./schema/playback";
+
+export interface PendingProgress {
+	item: MediaItem;
+	state: PlaybackState;
+}
+
+export async function listPendingProgress(
+	database: Queryable,
+	sourceId: string,
+): Promise<PendingProgress[]> {
+	return database
+		.select({ item: mediaItems, state: playbackStates })
+		.from(playbackStates)
+		.innerJoin(mediaItems, eq(mediaItems.id, playbackStates.mediaId))
+		.where(and(eq(playbackStates.syncPending, true), eq(mediaItems.sourceId, sourceId)))
+		.orderBy(playbackStates.lastPlayedAt);
+}
+
+/** Clears `syncPending` and applies `serverProgress`, unless newer progress has replaced `state`. */
+export async function acknowledgeProgress(
+	database: Queryable,
+	state: PlaybackState,
+	serverProgress?: PlaybackProgress,
+): Promise<void> {
+	await database
+		.update(playbackStates)
+		.set({ ...serverProgress, syncPending: false })
+		.where(
+			and(
+				eq(playbackStates.mediaId, state.mediaId),
+				eq(playbackStates.lastPlayedAt, state.lastPlayedAt),
+			),
+		);
+}
+
+export async function listStatesByKeys(
+	database: Queryable,
+	sourceId: string,
+	keys: string[],
+): Promise<{ mediaId: string; key: string; state: PlaybackState | null }[]> {
+	const keyList = sql`(select value from json_each(${JSON.stringify(keys)}))`;
+	return database
+		.select({ mediaId: mediaItems.id, key: mediaItems.key, state: playbackStates })
+		.from(mediaItems)
+		.leftJoin(playbackStates, eq(playbackStates.mediaId, mediaItems.id))
+		.where(and(eq(mediaItems.sourceId, sourceId), inArray(mediaItems.key, keyList)));
+}
+
+/** Stores progress that came from a server, so none of it is pending. */
+export async function upsertServerProgress(
+	database: Queryable,
+	rows: (PlaybackProgress & { mediaId: string })[],
+): Promise<void> {
+	if (rows.length === 0) {
+		return;
+	}
+	await database
+		.insert(playbackStates)
+		.values(rows.map((row) => ({ ...row, startedAt: row.lastPlayedAt })))
+		.onConflictDoUpdate({
+			target: playbackStates.mediaId,
+			set: {
+				positionSec: sql`excluded.position_sec`,
+				completed: sql`excluded.completed`,
+				lastPlayedAt: sql`excluded.last_played_at`,
+				syncPending: false,
+			},
+		});
+}
+
+export async function deletePlaybackStates(database: Queryable, mediaIds: string[]): Promise<void> {
+	if (mediaIds.length === 0) {
+		return;
+	}
+	await database.delete(playbackStates).where(inArray(playbackStates.mediaId, mediaIds));
+}

@@ -1,0 +1,80 @@
+import { getMediaEntry } from "~/database/media-entry-repository";
+import { acknowledgeProgress } from "~/database/progress-sync-repository";
+import type { MediaItem } from "~/models/media-item";
+import type { PlaybackReport, ServerSession } from "~/services/media-stream";
+import type { PlaybackEngine, PlaybackSnapshot } from "~/services/playback-engine";
+import type { AppContext } from "../app-context";
+import { getSourceClient } from "../sources/source-clients";
+
+const REPORT_INTERVAL_MS = 10_000;
+
+export interface ReportedPlayback {
+	item: MediaItem;
+	session: ServerSession;
+	engine: Pick<PlaybackEngine, "subscribe">;
+}
+
+/**
+ * Reports to the server when playback starts, every 10 s, and on pause and resume.
+ * Returns the function that reports the stop. Playback never waits for a report.
+ */
+export function reportPlayback(
+	context: AppContext,
+	{ item, session, engine }: ReportedPlayback,
+): () => void {
+	const { reportingMediaIds, runExclusive } = context.progressSync;
+	let latestSnapshot: PlaybackSnapshot | null = null;
+	let reportedAtMs = 0;
+	let unsentCount = 0;
+
+	async function enqueueRequest(send: () => Promise<void>): Promise<void> {
+		unsentCount += 1;
+		// A failed report needs no retry: the saved progress stays `syncPending`.
+		await Promise.allSettled([runExclusive(item.sourceId, send)]);
+		unsentCount -= 1;
+	}
+
+	const unsubscribe = engine.subscribe((snapshot) => {
+		if (snapshot.status === "loading" || snapshot.status === "failed") {
+			return;
+		}
+		const isDue = unsentCount === 0 && Date.now() - reportedAtMs >= REPORT_INTERVAL_MS;
+		if (isDue || snapshot.isPaused !== latestSnapshot?.isPaused) {
+			const report = createReport(latestSnapshot ? "progress" : "start", snapshot);
+			reportedAtMs = Date.now();
+			reportingMediaIds.add(item.id);
+			void enqueueRequest(() => session.sendReport(report));
+		}
+		latestSnapshot = snapshot;
+	});
+
+	return () => {
+		unsubscribe();
+		reportingMediaIds.delete(item.id);
+		if (latestSnapshot) {
+			const report = createReport("stop", latestSnapshot);
+			latestSnapshot = null;
+			void enqueueRequest(async () => {
+				await session.sendReport(report);
+				await overwriteServerProgress(context, item);
+			});
+		}
+	};
+}
+
+/** A server applies its own thresholds and clock to reports, so the app's state is written last. */
+async function overwriteServerProgress(context: AppContext, item: MediaItem): Promise<void> {
+	const { playbackState } = await getMediaEntry(context.database, item.id);
+	if (playbackState) {
+		const client = await getSourceClient(context, item.sourceId);
+		await client.pushProgress?.(item, playbackState);
+		await acknowledgeProgress(context.database, playbackState);
+	}
+}
+
+function createReport(
+	event: PlaybackReport["event"],
+	{ positionSec, isPaused }: PlaybackSnapshot,
+): PlaybackReport {
+	return { event, positionSec, isPaused };
+}
