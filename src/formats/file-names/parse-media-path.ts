@@ -1,0 +1,34 @@
+import { isCameraName } from "./camera-name";
+import { parseEpisodePath } from "./episode-path";
+import { isVideoFileName, splitFileName } from "./file-name";
+import type { MediaPath, VideoKind } from "./media-path";
+import { parseMoviePath } from "./movie-path";
+import { normalizeName } from "./release-name";
+
+const NO_EPISODE = { season: null, episode: null, episodeTitle: null, seriesDirectory: null };
+
+/**
+ * Classifies the video at the slash-separated `relativePath` and extracts its title
+ * and numbers. `forcedKind` replaces the classification.
+ */
+export function parseMediaPath(relativePath: string, forcedKind?: VideoKind): MediaPath {
+	const directories = relativePath.split("/");
+	const fileName = directories.pop() ?? "";
+	const stem = isVideoFileName(fileName) ? splitFileName(fileName).stem : fileName;
+	const name = normalizeName(stem);
+	const homeVideo: MediaPath = { kind: "home_video", title: stem, year: null, ...NO_EPISODE };
+	if (forcedKind ? forcedKind === "home_video" : isCameraName(name)) {
+		return homeVideo;
+	}
+
+	const episode =
+		forcedKind === "movie" ? null : parseEpisodePath(name, directories, forcedKind === "episode");
+	if (episode) {
+		return episode;
+	}
+
+	const { title, year, isReleaseYear } = parseMoviePath(name, directories);
+	return isReleaseYear || forcedKind === "movie"
+		? { kind: "movie", title: title || stem, year, ...NO_EPISODE }
+		: homeVideo;
+}

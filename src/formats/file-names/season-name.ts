@@ -1,0 +1,63 @@
+import { NUMERAL, parseNumeral } from "./numerals";
+import { hasReleaseTag, YEAR } from "./release-name";
+
+export const SEASON_WORD =
+	"(?:season|series|saison|staffel|stagione|temporada|seizoen|s(?:æ|ä|e|ea)song?|kausi|sez[oó]n(?:a|ul)?|évad|сезон|시즌|シーズン)";
+export const EPISODE_WORD =
+	"(?:[eé]pisode|epis[oó]dio|folge|aflevering|avsnitt|odcinek|cap[ií]tulo|серия|эпизод|ep)";
+
+const SPECIALS_SEASON = 0;
+/** A higher number is a year, as in `Ski Season 2019`. */
+const MAX_ORDINAL_SEASON = 99;
+
+/** Each alternative captures the season number. */
+const SEASON_MARKER = new RegExp(
+	[
+		String.raw`(?:^|[ .([-])${SEASON_WORD}[ .-]*(\d{1,4})(?![\dp])`,
+		String.raw`\b(\d\d?)(?:st|nd|rd|th|[.ªa])?[ .]${SEASON_WORD}(?![a-z]|[ .]*\d\d?\b)`,
+		`第 ?(${NUMERAL}) ?[季期]`,
+		String.raw`\bs(\d{1,4})\b`,
+	].join("|"),
+	"i",
+);
+const ABBREVIATED_MARKER = /^s\d/i;
+const EPISODE_MARKER = new RegExp(String.raw`\b(?:${EPISODE_WORD} ?|e)\d`, "i");
+const SPECIALS_DIRECTORY = /^(?:specials?|especiales|特别篇|特別編)$/i;
+const EXTRAS_DIRECTORY = /^(?:extras|o[nv]as?|sps?)$/i;
+const NUMBERED_DIRECTORY = new RegExp(String.raw`^(?:\d\d?|${YEAR})$`);
+
+export interface SeasonName {
+	season: number;
+	/** The text before the season marker. */
+	prefix: string;
+	/** False if the name is also plausible outside a series: `2`, `Extras`, `Galaxy S21`. */
+	isExplicit: boolean;
+}
+
+/** Finds `Season 2`, `2nd Season`, `第二季` or `S02` in the normalized `name`. */
+export function findSeasonMarker(name: string): SeasonName | null {
+	const match = SEASON_MARKER.exec(name);
+	if (!match) {
+		return null;
+	}
+	const [marker, ...numerals] = match;
+	const season = parseNumeral(numerals.join(""));
+	const prefix = name.slice(0, match.index);
+	const isAmbiguous = ABBREVIATED_MARKER.test(marker) || season > MAX_ORDINAL_SEASON;
+	return { season, prefix, isExplicit: prefix === "" || !isAmbiguous || hasReleaseTag(name) };
+}
+
+/** Returns null unless the normalized `name` can denote a season directory. */
+export function parseSeasonDirectory(name: string): SeasonName | null {
+	if (SPECIALS_DIRECTORY.test(name)) {
+		return { season: SPECIALS_SEASON, prefix: "", isExplicit: true };
+	}
+	if (EXTRAS_DIRECTORY.test(name)) {
+		return { season: SPECIALS_SEASON, prefix: "", isExplicit: false };
+	}
+	if (NUMBERED_DIRECTORY.test(name)) {
+		return { season: Number(name), prefix: "", isExplicit: false };
+	}
+	const seasonName = findSeasonMarker(name);
+	return seasonName && !EPISODE_MARKER.test(name) ? seasonName : null;
+}

@@ -1,0 +1,94 @@
+/** Kodi's NFO files: https://kodi.wiki/view/NFO_files */
+import { decodeHTMLStrict } from "entities/decode";
+import { isElementNode, parse, type TNode } from "txml/txml";
+import { decodeText } from "~/formats/text/decode-text";
+import { AppError } from "~/models/app-error";
+import type { RangeReader } from "~/services/range-reader";
+
+const MAX_NFO_BYTES = 1024 * 1024;
+const ROOT_KINDS = { movie: "movie", tvshow: "series", episodedetails: "episode" } as const;
+/** txml does not terminate on an unclosed `script` or `style` element. */
+const RAW_TEXT_TAG = /<(?=\/?(?:script|style)\b)(\/?)/g;
+
+export interface Nfo {
+	kind: "movie" | "series" | "episode";
+	title: string | null;
+	/** Only an episode has a series title, a season and an episode number. */
+	seriesTitle: string | null;
+	season: number | null;
+	episode: number | null;
+	overview: string | null;
+	year: number | null;
+}
+
+/** Returns null for a file without Kodi's XML, such as a scene release's text NFO. */
+export async function readNfo(reader: RangeReader): Promise<Nfo | null> {
+	if (reader.sizeBytes > MAX_NFO_BYTES) {
+		throw new AppError("too_large", `NFO sizeBytes=${reader.sizeBytes} exceeds ${MAX_NFO_BYTES}`);
+	}
+	const text = decodeText(await reader.readRange(0, reader.sizeBytes));
+	for (const [tagName, kind] of Object.entries(ROOT_KINDS)) {
+		const root = parseElement(text, tagName);
+		if (root) {
+			return createNfo(kind, root);
+		}
+	}
+	return null;
+}
+
+/** Parses only the first `tagName` element: a URL or a second episode can follow it. */
+function parseElement(text: string, tagName: string): TNode | null {
+	const startIndex = text.search(new RegExp(`<${tagName}[\\s>]`, "i"));
+	if (startIndex === -1) {
+		return null;
+	}
+	const endIndex = text.search(new RegExp(`</${tagName}\\s*>`, "i"));
+	const xml = text.slice(startIndex, endIndex === -1 ? undefined : endIndex);
+	try {
+		const nodes = parse(xml.replace(RAW_TEXT_TAG, "<$1x-"), { keepWhitespace: true });
+		return nodes.find(isElementNode) ?? null;
+	} catch {
+		// Mismatched tags, or nesting that exhausts the call stack.
+		return null;
+	}
+}
+
+function createNfo(kind: Nfo["kind"], root: TNode): Nfo {
+	const isEpisode = kind === "episode";
+	return {
+		kind,
+		title: findText(root, ["title", "localtitle", "originaltitle"]),
+		seriesTitle: isEpisode ? findText(root, ["showtitle"]) : null,
+		season: isEpisode ? findNumber(root, ["season"], /^\d{1,4}$/) : null,
+		episode: isEpisode ? findNumber(root, ["episode"], /^\d{1,4}$/) : null,
+		overview: findText(root, ["plot", "outline"]),
+		year: findNumber(root, ["year", "premiered", "aired", "releasedate"], /\b[12]\d{3}\b/),
+	};
+}
+
+/** Returns the non-empty texts of the children named `tagNames`, in the order of `tagNames`. */
+function listTexts(root: TNode, tagNames: string[]): string[] {
+	const elements = root.children.filter(isElementNode);
+	return tagNames
+		.flatMap((tagName) => elements.filter((element) => element.tagName.toLowerCase() === tagName))
+		.map((element) => decodeHTMLStrict(getTextContent(element)))
+		.map((text) => text.replace(/\r\n?/g, "\n").normalize("NFC").trim())
+		.filter((text) => text !== "");
+}
+
+function getTextContent(node: TNode | string): string {
+	if (typeof node === "string") {
+		return node;
+	}
+	return node.tagName === "br" ? "\n" : node.children.map(getTextContent).join("");
+}
+
+function findText(root: TNode, tagNames: string[]): string | null {
+	return listTexts(root, tagNames)[0] ?? null;
+}
+
+/** `pattern` excludes the 0 and -1 that Kodi writes for unknown values. */
+function findNumber(root: TNode, tagNames: string[], pattern: RegExp): number | null {
+	const [digits] = listTexts(root, tagNames).flatMap((text) => text.match(pattern) ?? []);
+	return digits ? Number(digits) : null;
+}
