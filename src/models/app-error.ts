@@ -4,6 +4,8 @@ export type ErrorCode =
 	| "auth_failed"
 	| "empty_file"
 	| "forbidden"
+	| "invalid_font"
+	| "no_subtitles"
 	| "not_a_video"
 	| "not_enough_space"
 	| "not_found"

@@ -1,0 +1,64 @@
+import { type CueTiming, compareStartTimes } from "./cue";
+
+export interface CueIndex<Item extends CueTiming> {
+	/** Returns the cues that cover `timeMs`, in order of start time. */
+	findActiveCues(timeMs: number): Item[];
+	/** Returns the first time after `timeMs` at which a cue starts or ends, or `Infinity`. */
+	findNextChangeMs(timeMs: number): number;
+}
+
+/** For each cue, returns the index of the nearest earlier cue that ends after it, or -1. */
+function findEnclosingIndexes(cues: CueTiming[]): Int32Array {
+	const enclosingIndexes = new Int32Array(cues.length);
+	cues.forEach((cue, index) => {
+		let candidateIndex = index - 1;
+		while ((cues[candidateIndex]?.endMs ?? Infinity) <= cue.endMs && candidateIndex >= 0) {
+			candidateIndex = enclosingIndexes[candidateIndex] ?? -1;
+		}
+		enclosingIndexes[index] = candidateIndex;
+	});
+	return enclosingIndexes;
+}
+
+function countStartedCues(startTimesMs: Float64Array, timeMs: number): number {
+	let low = 0;
+	let high = startTimesMs.length;
+	while (low < high) {
+		const middle = (low + high) >>> 1;
+		if ((startTimesMs[middle] ?? Infinity) <= timeMs) {
+			low = middle + 1;
+		} else {
+			high = middle;
+		}
+	}
+	return low;
+}
+
+/** A lookup is a binary search, then a backward scan that skips over the cues that have ended. */
+export function createCueIndex<Item extends CueTiming>(items: readonly Item[]): CueIndex<Item> {
+	const cues = [...items].sort(compareStartTimes);
+	const startTimesMs = Float64Array.from(cues, (cue) => cue.startMs);
+	const enclosingIndexes = findEnclosingIndexes(cues);
+
+	function findActiveCues(timeMs: number): Item[] {
+		const activeCues: Item[] = [];
+		let index = countStartedCues(startTimesMs, timeMs) - 1;
+		while (index >= 0) {
+			const cue = cues[index];
+			if (cue && cue.endMs > timeMs) {
+				activeCues.push(cue);
+				index -= 1;
+			} else {
+				index = enclosingIndexes[index] ?? -1;
+			}
+		}
+		return activeCues.reverse();
+	}
+
+	function findNextChangeMs(timeMs: number): number {
+		const nextStartMs = startTimesMs[countStartedCues(startTimesMs, timeMs)] ?? Infinity;
+		return findActiveCues(timeMs).reduce((minMs, cue) => Math.min(minMs, cue.endMs), nextStartMs);
+	}
+
+	return { findActiveCues, findNextChangeMs };
+}

@@ -1,0 +1,60 @@
+import { AppError } from "~/models/app-error";
+import { getPlainText } from "./ass/event-text";
+import { parseAssScript } from "./ass/parse-script";
+import type { AssEvent, AssScript } from "./ass/script";
+import { type Cue, compareStartTimes } from "./cue";
+import { parseCueBlocks } from "./parse-cue-blocks";
+
+export const MAX_TEXT_SUBTITLE_SIZE_BYTES = 64 * 1024 * 1024;
+
+const ASS_SECTION = /^\s*\[(?:Script Info|V4\+? Styles|Events)\]/i;
+const WEBVTT_SIGNATURE = /^\s*WEBVTT/i;
+
+/** `cues` are in order of start time. */
+export type TextSubtitles =
+	{ format: "srt" | "webvtt"; cues: Cue[] } | { format: "ass"; cues: Cue[]; script: AssScript };
+
+function detectFormat(lines: string[]): TextSubtitles["format"] {
+	for (const line of lines) {
+		if (ASS_SECTION.test(line)) {
+			return "ass";
+		}
+		if (WEBVTT_SIGNATURE.test(line)) {
+			return "webvtt";
+		}
+		if (/\d\s*-->/.test(line)) {
+			break;
+		}
+	}
+	return "srt";
+}
+
+function convertEventToCue({ startMs, endMs, markup }: AssEvent): Cue {
+	const text = getPlainText(markup);
+	const spans = [{ text, isBold: false, isItalic: false }];
+	return { startMs, endMs, text, spans, placement: "bottom" };
+}
+
+function parseLines(lines: string[]): TextSubtitles {
+	const format = detectFormat(lines);
+	if (format !== "ass") {
+		return { format, cues: parseCueBlocks(lines, format) };
+	}
+	const script = parseAssScript(lines);
+	return { format, script, cues: script.events.map(convertEventToCue).sort(compareStartTimes) };
+}
+
+/** Parses SRT, WebVTT, ASS or SSA, detected by content. Throws `too_large` or `no_subtitles`. */
+export function parseSubtitles(text: string): TextSubtitles {
+	if (text.length > MAX_TEXT_SUBTITLE_SIZE_BYTES) {
+		throw new AppError(
+			"too_large",
+			`text.length=${text.length} exceeds ${MAX_TEXT_SUBTITLE_SIZE_BYTES}`,
+		);
+	}
+	const subtitles = parseLines(text.replaceAll("\r\n", "\n").replaceAll("\r", "\n").split("\n"));
+	if (subtitles.cues.length === 0) {
+		throw new AppError("no_subtitles", `text has no valid cue of format=${subtitles.format}`);
+	}
+	return subtitles;
+}
