@@ -47,7 +47,7 @@ const config: ExpoConfig = {
 				dark: { image: "./assets/splash-dark.png", backgroundColor: DARK_BACKGROUND },
 			},
 		],
-		"expo-video",
+		["expo-video", { supportsBackgroundPlayback: true, supportsPictureInPicture: true }],
 	],
 	experiments: { typedRoutes: true, reactCompiler: true },
 };

@@ -16,7 +16,12 @@ import { join, resolve } from "node:path";
 
 const MAX_BUNDLE_BYTES = 12_000_000;
 const PREBUILD_INPUTS = ["app.config.ts", "assets", "modules", "package.json", "plugins"];
-const EXPECTED_ANDROID_PERMISSIONS = ["INTERNET", "VIBRATE"];
+const EXPECTED_ANDROID_PERMISSIONS = [
+	"FOREGROUND_SERVICE",
+	"FOREGROUND_SERVICE_MEDIA_PLAYBACK",
+	"INTERNET",
+	"VIBRATE",
+];
 const EXPECTED_IOS_USAGE_KEYS = ["NSLocalNetworkUsageDescription"];
 
 function runExpo(expoArguments: string[], workingDirectory = "."): void {

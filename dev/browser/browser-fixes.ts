@@ -10,6 +10,13 @@ HTMLMediaElement.prototype.play = function play(): Promise<void> {
 	return playMedia.call(this).catch(() => undefined);
 };
 
+// expo-video sets `src` directly, and React sets it again on the next render, which would reload the video.
+HTMLVideoElement.prototype.setAttribute = function setAttribute(name, value): void {
+	if (this.getAttribute(name) !== value) {
+		Element.prototype.setAttribute.call(this, name, value);
+	}
+};
+
 // A long press would otherwise open the browser's own menu.
 window.addEventListener("contextmenu", (event) => {
 	if (event.pointerType === "touch") {

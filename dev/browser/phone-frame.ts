@@ -1,3 +1,5 @@
+import type { OrientationMode } from "~/services/display";
+
 /** True in a desktop window. Touch devices, narrow windows and the frame's own page run the app directly. */
 export function needsPhoneFrame(): boolean {
 	return (
@@ -13,4 +15,9 @@ export function showPhoneFrame(): void {
 	frame.src = window.location.href;
 	document.body.className = "desktop";
 	document.body.replaceChildren(frame);
+}
+
+/** Marks the outer page with `mode`. Without a frame, the window keeps its own orientation. */
+export function rotatePhoneFrame(mode: OrientationMode): void {
+	(window.frameElement?.ownerDocument ?? document).body.dataset.orientation = mode;
 }

@@ -43,6 +43,15 @@
 				border-radius: 48px;
 				box-shadow: 0 0 0 2px #3a3a3a;
 			}
+			.desktop[data-orientation="landscape"] iframe {
+				width: 844px;
+				height: 390px;
+			}
+
+			/* Stands in for the backlight, whose level is 0.5 unless the Player overrides it. */
+			:root[style*="--brightness"] video {
+				filter: brightness(calc(0.5 + var(--brightness)));
+			}
 		</style>
 	</head>
 	<body>

@@ -1,18 +1,26 @@
 import { randomUUID } from "expo-crypto";
 import type { AppServices } from "~/services/app-services";
 import { asyncPreferenceStore } from "./async-preference-store";
+import { createExpoDisplay } from "./expo-display";
 import { expoFilePicker } from "./expo-file-picker";
 import { expoFileStorage } from "./expo-file-storage";
+import { expoHaptics } from "./expo-haptics";
 import { openExpoSqlExecutor } from "./expo-sql-executor";
 import { expoThumbnailGenerator } from "./expo-thumbnail-generator";
-import { createExpoVideoEngine } from "./expo-video-engine";
+import { ExpoVideoEngine } from "./expo-video-engine";
+import { systemCastPicker } from "./system-cast-picker";
+import { VlcEngine } from "./vlc-engine";
 
 export function createDeviceServices(): AppServices {
 	return {
-		createSystemEngine: createExpoVideoEngine,
+		castPicker: systemCastPicker,
+		createCompatEngine: () => new VlcEngine(),
+		createSystemEngine: (options) => new ExpoVideoEngine(options),
 		createUuid: randomUUID,
+		display: createExpoDisplay(),
 		filePicker: expoFilePicker,
 		fileStorage: expoFileStorage,
+		haptics: expoHaptics,
 		openSqlExecutor: () => openExpoSqlExecutor("spoolight.db"),
 		preferenceStore: asyncPreferenceStore,
 		thumbnailGenerator: expoThumbnailGenerator,

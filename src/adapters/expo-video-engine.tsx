@@ -1,156 +1,260 @@
-import { createVideoPlayer, type VideoPlayerStatus, VideoView } from "expo-video";
-import { createObservableStore } from "~/services/observable-store";
-import type { PlaybackEngine, PlaybackSnapshot } from "~/services/playback-engine";
+import {
+	createVideoPlayer,
+	isPictureInPictureSupported,
+	type VideoPlayer,
+	type VideoPlayerStatus,
+	type VideoView,
+} from "expo-video";
+import { createRef, type ReactNode } from "react";
+import { createEngineStore, isNearPosition } from "~/services/engine-store";
+import type {
+	EngineCapabilities,
+	EngineOptions,
+	LoadRequest,
+	PlaybackEngine,
+	PlaybackSnapshot,
+	VideoSurfaceProps,
+} from "~/services/playback-engine";
+import { ExpoVideoSurface } from "./expo-video-surface";
+import { convertSourceLoad, convertTracks, findNativeTrack, getTrackId } from "./expo-video-tracks";
 
 const TIME_UPDATE_INTERVAL_SEC = 0.25;
-/** expo-video has no seek-completed event; a time this close to the target ends the seek. */
-const SEEK_TOLERANCE_SEC = 1.5;
-const FILL_PARENT = { width: "100%", height: "100%" } as const;
 
-/** The system player: AVPlayer on iOS and Media3 on Android. */
-export function createExpoVideoEngine(): PlaybackEngine {
+function createConfiguredPlayer({
+	forwardBufferSec,
+	playsInBackground,
+}: EngineOptions): VideoPlayer {
 	const player = createVideoPlayer(null);
 	player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
+	player.keepScreenOnWhilePlaying = true;
 	// Documented as the default, but initialised to false on Android.
 	player.preservesPitch = true;
+	if (forwardBufferSec !== undefined) {
+		player.bufferOptions = { preferredForwardBufferDuration: forwardBufferSec };
+	}
+	if (playsInBackground) {
+		player.staysActiveInBackground = true;
+		player.showNowPlayingNotification = true;
+	}
+	return player;
+}
 
-	const { getSnapshot, subscribe, update } = createObservableStore<PlaybackSnapshot>({
-		status: "loading",
-		isPaused: true,
-		positionSec: 0,
-		durationSec: null,
-	});
-	/** Changes with each `load` and with `release`, which makes a pending `load` obsolete. */
-	let loadId = 0;
+/** The system player: AVPlayer on iOS and Media3 on Android. */
+export class ExpoVideoEngine implements PlaybackEngine {
+	private readonly store = createEngineStore();
+	private readonly viewRef = createRef<VideoView>();
+	private readonly player: VideoPlayer;
+	private readonly subscriptions: { remove(): void }[];
+	/** The request that a finished `replaceAsync` call must match. */
+	private latestRequest: LoadRequest | null = null;
 	/** False while the player's events and commands would apply to an earlier source. */
-	let hasCurrentSource = false;
-	let nativeStatus: VideoPlayerStatus = "idle";
+	private hasCurrentSource = false;
+	private nativeStatus: VideoPlayerStatus = "idle";
+	private isReleased = false;
 
-	function applyPauseState(): void {
-		if (!hasCurrentSource) {
+	readonly capabilities: EngineCapabilities;
+	readonly VideoSurface: (props: VideoSurfaceProps) => ReactNode;
+	readonly getSnapshot = this.store.getSnapshot;
+	readonly subscribe = this.store.subscribe;
+
+	constructor(options: EngineOptions = {}) {
+		this.player = createConfiguredPlayer(options);
+		this.subscriptions = [...this.observePlayback(), ...this.observeTracks()];
+		this.capabilities = { pictureInPicture: isPictureInPictureSupported(), casting: true };
+		this.VideoSurface = (props) => (
+			<ExpoVideoSurface
+				{...props}
+				ref={this.viewRef}
+				player={this.player}
+				store={this.store}
+				options={options}
+			/>
+		);
+	}
+
+	async load(request: LoadRequest): Promise<void> {
+		if (this.isReleased) {
 			return;
 		}
-		if (getSnapshot().isPaused) {
-			player.pause();
+		this.latestRequest = request;
+		this.hasCurrentSource = false;
+		this.nativeStatus = "loading";
+		this.store.beginLoad(request);
+
+		const { url, headers, contentType } = request.stream;
+		const [replacement] = await Promise.allSettled([
+			this.player.replaceAsync({ uri: url, headers, contentType, metadata: request.metadata }),
+		]);
+		if (request !== this.latestRequest) {
+			return;
+		}
+		if (replacement.status === "rejected") {
+			this.store.update({ status: "failed" });
+			return;
+		}
+		this.hasCurrentSource = true;
+		this.player.currentTime = this.getSnapshot().positionSec;
+		this.applyState({});
+		this.handleNativeStatus();
+	}
+
+	play(): void {
+		this.applyState({ isPaused: false });
+	}
+
+	pause(): void {
+		this.applyState({ isPaused: true });
+	}
+
+	seek(positionSec: number): void {
+		this.store.beginSeek(positionSec);
+		if (this.hasCurrentSource) {
+			this.player.currentTime = positionSec;
+		}
+	}
+
+	setRate(rate: number): void {
+		this.applyState({ rate });
+	}
+
+	setVolume(volume: number): void {
+		this.applyState({ volume });
+	}
+
+	setMuted(isMuted: boolean): void {
+		this.applyState({ isMuted });
+	}
+
+	selectAudioTrack(trackId: string): void {
+		// Assigning null would turn the audio off on Android.
+		const track =
+			this.hasCurrentSource && findNativeTrack(this.player.availableAudioTracks, trackId);
+		if (track) {
+			this.player.audioTrack = track;
+			this.store.update({ audioTrackId: trackId });
+		}
+	}
+
+	selectSubtitleTrack(trackId: string | null): void {
+		if (this.hasCurrentSource) {
+			this.player.subtitleTrack = findNativeTrack(this.player.availableSubtitleTracks, trackId);
+			this.store.update({ subtitleTrackId: trackId });
+		}
+	}
+
+	async startPictureInPicture(): Promise<void> {
+		await this.viewRef.current?.startPictureInPicture();
+	}
+
+	release(): void {
+		this.isReleased = true;
+		this.latestRequest = null;
+		this.hasCurrentSource = false;
+		for (const subscription of this.subscriptions) {
+			subscription.remove();
+		}
+		this.player.timeUpdateEventInterval = 0;
+		this.player.pause();
+		this.player.release();
+	}
+
+	/** Stores `changes` and brings the native player to the stored state. */
+	private applyState(changes: Partial<PlaybackSnapshot>): void {
+		this.store.update(changes);
+		if (!this.hasCurrentSource) {
+			return;
+		}
+		const { status, isPaused, rate, volume, isMuted } = this.getSnapshot();
+		this.player.volume = volume;
+		// Each assignment reconfigures the audio session on iOS.
+		if (this.player.muted !== isMuted) {
+			this.player.muted = isMuted;
+		}
+		if (isPaused || status === "failed") {
+			this.player.pause();
 		} else {
-			player.play();
+			// On iOS this assignment starts playback, so a paused player keeps its previous rate.
+			this.player.playbackRate = rate;
+			this.player.play();
 		}
 	}
 
 	/** Leaves `loading` once the player is at the start position; until then repeats the seek. */
-	function completeLoading(): void {
+	private completeLoading(): void {
+		const { player } = this;
 		const durationSec = player.duration > 0 && !player.isLive ? player.duration : null;
-		const targetSec = Math.min(getSnapshot().positionSec, durationSec ?? 0);
-		if (durationSec !== null && Math.abs(player.currentTime - targetSec) > SEEK_TOLERANCE_SEC) {
-			player.currentTime = targetSec;
+		const targetSec = Math.min(this.getSnapshot().positionSec, durationSec ?? 0);
+		if (durationSec === null || isNearPosition(player.currentTime, targetSec)) {
+			this.applyState({ status: "ready", durationSec });
 		} else {
-			update({ status: "ready", durationSec });
+			player.currentTime = targetSec;
 		}
 	}
 
-	function applyNativeStatus(): void {
-		const { status } = getSnapshot();
-		if (!hasCurrentSource) {
+	private handleNativeStatus(): void {
+		const { status } = this.getSnapshot();
+		if (!this.hasCurrentSource) {
 			return;
 		}
-		if (nativeStatus === "error") {
-			update({ status: "failed" });
-		} else if (nativeStatus === "readyToPlay" && status === "loading") {
-			completeLoading();
-		} else if (nativeStatus === "readyToPlay" && status === "buffering") {
-			update({ status: "ready" });
-		} else if (nativeStatus === "loading" && status === "ready") {
-			update({ status: "buffering" });
+		if (this.nativeStatus === "error") {
+			this.store.update({ status: "failed" });
+		} else if (this.nativeStatus === "readyToPlay" && status === "loading") {
+			this.completeLoading();
+		} else if (this.nativeStatus === "readyToPlay" && status === "buffering") {
+			this.store.update({ status: "ready" });
+		} else if (this.nativeStatus === "loading" && status === "ready") {
+			this.store.update({ status: "buffering" });
 		}
 	}
 
-	const subscriptions = [
-		player.addListener("statusChange", ({ status }) => {
-			nativeStatus = status;
-			applyNativeStatus();
-		}),
-		player.addListener("timeUpdate", ({ currentTime }) => {
-			if (getSnapshot().status === "ready") {
-				update({ positionSec: currentTime });
-			} else {
-				applyNativeStatus();
-			}
-		}),
-		// The system also pauses playback, for example when headphones are unplugged.
-		player.addListener("playingChange", ({ isPlaying }) => {
-			if (getSnapshot().status === "ready") {
-				update({ isPaused: !isPlaying });
-			}
-		}),
-		player.addListener("playToEnd", () => {
-			const { durationSec } = getSnapshot();
-			if (durationSec !== null) {
-				update({ status: "ended", isPaused: true, positionSec: durationSec });
+	private observePlayback(): { remove(): void }[] {
+		const { player, store } = this;
+		return [
+			player.addListener("statusChange", ({ status }) => {
+				this.nativeStatus = status;
+				this.handleNativeStatus();
+			}),
+			player.addListener("timeUpdate", ({ currentTime }) => {
+				if (this.getSnapshot().status === "ready") {
+					store.reportPosition(currentTime);
+				} else {
+					this.handleNativeStatus();
+				}
+			}),
+			// The system also pauses and resumes: headphones, calls, the lock screen, picture-in-picture.
+			player.addListener("playingChange", ({ isPlaying }) => {
+				const { status, isPaused, rate } = this.getSnapshot();
+				if (status === "ready" && isPlaying === isPaused) {
+					store.update({ isPaused: !isPlaying });
+					if (isPlaying && player.playing) {
+						player.playbackRate = rate;
+					}
+				}
+			}),
+			player.addListener("playToEnd", () => {
+				store.reportEnd();
 				// Media3 would otherwise start playing again after the next seek.
-				applyPauseState();
-			}
-		}),
-	];
+				this.applyState({});
+			}),
+			player.addListener("isExternalPlaybackActiveChange", ({ isExternalPlaybackActive }) =>
+				store.update({ isPlayingExternally: isExternalPlaybackActive }),
+			),
+		];
+	}
 
-	return {
-		getSnapshot,
-		subscribe,
-		VideoSurface: ({ contentFit }) => (
-			<VideoView
-				player={player}
-				contentFit={contentFit}
-				nativeControls={false}
-				style={FILL_PARENT}
-			/>
-		),
-		async load({ stream, startPositionSec, isPaused }) {
-			const currentLoadId = ++loadId;
-			hasCurrentSource = false;
-			nativeStatus = "loading";
-			update({ status: "loading", isPaused, positionSec: startPositionSec, durationSec: null });
-
-			const isReplaced = await player
-				.replaceAsync({ uri: stream.url, headers: stream.headers })
-				.then(
-					() => true,
-					() => false,
-				);
-			if (currentLoadId !== loadId) {
-				return;
-			}
-			if (!isReplaced) {
-				update({ status: "failed" });
-				return;
-			}
-			hasCurrentSource = true;
-			player.currentTime = getSnapshot().positionSec;
-			applyPauseState();
-			applyNativeStatus();
-		},
-		play() {
-			update({ isPaused: false });
-			applyPauseState();
-		},
-		pause() {
-			update({ isPaused: true });
-			applyPauseState();
-		},
-		seek(positionSec) {
-			const { status } = getSnapshot();
-			update({ positionSec, status: status === "ended" ? "ready" : status });
-			if (hasCurrentSource) {
-				player.currentTime = positionSec;
-			}
-		},
-		release() {
-			loadId++;
-			hasCurrentSource = false;
-			for (const subscription of subscriptions) {
-				subscription.remove();
-			}
-			player.timeUpdateEventInterval = 0;
-			player.pause();
-			player.release();
-		},
-	};
+	private observeTracks(): { remove(): void }[] {
+		const { player, store } = this;
+		return [
+			player.addListener("sourceLoad", (event) => this.applyState(convertSourceLoad(event))),
+			player.addListener("availableAudioTracksChange", ({ availableAudioTracks }) =>
+				store.update({ audioTracks: convertTracks(availableAudioTracks) }),
+			),
+			player.addListener("availableSubtitleTracksChange", ({ availableSubtitleTracks }) =>
+				store.update({ subtitleTracks: convertTracks(availableSubtitleTracks) }),
+			),
+			player.addListener("audioTrackChange", ({ audioTrack }) =>
+				store.update({ audioTrackId: audioTrack ? getTrackId(audioTrack) : null }),
+			),
+		];
+	}
 }

@@ -13,6 +13,8 @@ const PREVIEW_CONCURRENCY = 2;
 /** The first argument of every workflow: the services and the state that lasts until the app exits. */
 export interface AppContext extends AppServices {
 	database: Database;
+	/** Media ids by queue id; see `storeQueue`. */
+	playbackQueues: Map<string, string[]>;
 	progressSync: ProgressSyncState;
 	previewQueue: PQueue;
 	/** Clients by source id; see `getSourceClient`. */
@@ -25,6 +27,7 @@ export async function createAppContext(services: AppServices): Promise<AppContex
 		database: await openDatabase(await services.openSqlExecutor()),
 		previewQueue: new PQueue({ concurrency: PREVIEW_CONCURRENCY }),
 		progressSync: createProgressSyncState(),
+		playbackQueues: new Map(),
 		sourceClients: new Map(),
 	};
 }

@@ -1,16 +1,23 @@
+import type { CastPicker } from "./cast-picker";
+import type { Display } from "./display";
 import type { FilePicker } from "./file-picker";
 import type { FileStorage } from "./file-storage";
-import type { PlaybackEngine } from "./playback-engine";
+import type { Haptics } from "./haptics";
+import type { EngineOptions, PlaybackEngine } from "./playback-engine";
 import type { PreferenceStore } from "./preference-store";
 import type { SqlExecutor } from "./sql-executor";
 import type { ThumbnailGenerator } from "./thumbnail-generator";
 
 /** Everything that needs the device. An entry point passes these to `registerApp`. */
 export interface AppServices {
-	createSystemEngine(): PlaybackEngine;
+	castPicker: CastPicker;
+	createCompatEngine(): PlaybackEngine;
+	createSystemEngine(options?: EngineOptions): PlaybackEngine;
 	createUuid(): string;
+	display: Display;
 	filePicker: FilePicker;
 	fileStorage: FileStorage;
+	haptics: Haptics;
 	openSqlExecutor(): Promise<SqlExecutor>;
 	preferenceStore: PreferenceStore;
 	thumbnailGenerator: ThumbnailGenerator;

@@ -1,7 +1,14 @@
-import { createObservableStore } from "~/services/observable-store";
-import type { LoadRequest, PlaybackEngine, PlaybackSnapshot } from "~/services/playback-engine";
+import { createEngineStore } from "~/services/engine-store";
+import type {
+	EngineOptions,
+	LoadRequest,
+	PlaybackEngine,
+	PlaybackSnapshot,
+} from "~/services/playback-engine";
 
 export interface FakeEngine extends PlaybackEngine {
+	readonly kind: "system" | "compat";
+	readonly options: EngineOptions;
 	readonly loadRequests: LoadRequest[];
 	isReleased: boolean;
 	/** Emits a snapshot as the native player would. */
@@ -9,29 +16,34 @@ export interface FakeEngine extends PlaybackEngine {
 }
 
 /** An engine that stays in `loading` until the test calls `update`. */
-export function createFakeEngine(): FakeEngine {
-	const store = createObservableStore<PlaybackSnapshot>({
-		status: "loading",
-		isPaused: true,
-		positionSec: 0,
-		durationSec: null,
-	});
+export function createFakeEngine(
+	kind: FakeEngine["kind"] = "system",
+	options: EngineOptions = {},
+): FakeEngine {
+	const { getSnapshot, subscribe, update, beginLoad, beginSeek } = createEngineStore();
 	const engine: FakeEngine = {
-		...store,
+		kind,
+		options,
+		capabilities: { pictureInPicture: kind === "system", casting: kind === "system" },
+		getSnapshot,
+		subscribe,
+		update,
 		VideoSurface: () => null,
 		loadRequests: [],
 		isReleased: false,
 		load(request) {
 			engine.loadRequests.push(request);
-			store.update({
-				status: "loading",
-				isPaused: request.isPaused,
-				positionSec: request.startPositionSec,
-			});
+			beginLoad(request);
 		},
-		play: () => store.update({ isPaused: false }),
-		pause: () => store.update({ isPaused: true }),
-		seek: (positionSec) => store.update({ positionSec }),
+		play: () => update({ isPaused: false }),
+		pause: () => update({ isPaused: true }),
+		seek: beginSeek,
+		setRate: (rate) => update({ rate }),
+		setVolume: (volume) => update({ volume }),
+		setMuted: (isMuted) => update({ isMuted }),
+		selectAudioTrack: (audioTrackId) => update({ audioTrackId }),
+		selectSubtitleTrack: (subtitleTrackId) => update({ subtitleTrackId }),
+		startPictureInPicture: async () => update({ isInPictureInPicture: true }),
 		release() {
 			engine.isReleased = true;
 		},

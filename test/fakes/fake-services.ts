@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { AppServices } from "~/services/app-services";
 import type { PickedFile } from "~/services/file-picker";
 import type { ThumbnailRequest } from "~/services/thumbnail-generator";
-import { createFakeEngine, type FakeEngine } from "./fake-engine";
+import { createFakePlaybackServices } from "./fake-playback-services";
 import { MemoryFileStorage } from "./memory-file-storage";
 import { createNodeSqlExecutor } from "./node-sql-executor";
 
@@ -10,7 +10,6 @@ export type FakeServices = ReturnType<typeof createFakeServices>;
 
 /** In-memory services. Their extra members let a test arrange input and inspect output. */
 export function createFakeServices() {
-	const engines: FakeEngine[] = [];
 	const fileStorage = new MemoryFileStorage();
 	const selectedFiles: PickedFile[] = [];
 	const preferences: Record<string, string> = {};
@@ -18,12 +17,7 @@ export function createFakeServices() {
 	const thumbnailRequests: ThumbnailRequest[] = [];
 
 	const services = {
-		engines,
-		createSystemEngine() {
-			const engine = createFakeEngine();
-			engines.push(engine);
-			return engine;
-		},
+		...createFakePlaybackServices(),
 		createUuid: (): string => randomUUID(),
 		filePicker: { selectedFiles, pickFiles: async () => selectedFiles.splice(0) },
 		fileStorage,

@@ -9,6 +9,10 @@ export interface PlaybackRequest {
 	mediaId: string;
 	/** Overrides the saved position. */
 	startPositionSec?: number;
+	/** A `MediaFormat.versionId` of the item. */
+	versionId?: string;
+	/** From `storeQueue`. Without it, an episode's queue is its series. */
+	queueId?: string;
 }
 
 export interface ResolvedPlayback {

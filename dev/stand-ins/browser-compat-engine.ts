@@ -1,0 +1,6 @@
+import { ExpoVideoEngine } from "~/adapters/expo-video-engine";
+
+/** A browser has no libVLC: this plays through a video element and has the VLC engine's capabilities. */
+export class BrowserCompatEngine extends ExpoVideoEngine {
+	override readonly capabilities = { pictureInPicture: false, casting: false };
+}
