@@ -4,9 +4,11 @@ const ES_MODULE_PACKAGES = [
 	"@shopify",
 	"expo",
 	"iconsax",
+	"iso-639-2",
 	"jotai",
 	"p-queue",
 	"p-timeout",
+	"pretty-bytes",
 	"react-native",
 	"standard-navigation",
 ];

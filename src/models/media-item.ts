@@ -6,6 +6,8 @@ export const VIDEO_KINDS = ["movie", "episode", "home_video"] as const;
 
 export type MediaKind = (typeof VIDEO_KINDS)[number] | "series" | "folder";
 
+export const SPECIALS_SEASON = 0;
+
 /** One version of a video. Codec names are ffmpeg's, such as `h264` and `aac`. */
 export interface MediaFormat {
 	/** Selects this version through `StreamOptions`. Only media servers have one. */
@@ -60,6 +62,10 @@ export interface MediaEntry {
 	playbackState: PlaybackState | null;
 	/** Null unless the item is an episode. */
 	seriesTitle: string | null;
+	/** The episodes of a series, the videos in and below a folder, or 1 for a video. */
+	videoCount: number;
+	/** True for a completed video, and for a series whose episodes are all completed. */
+	isWatched: boolean;
 	isFavourite: boolean;
 	downloadState: DownloadState | null;
 }

@@ -29,3 +29,9 @@ export const MoreIcon = createPathIcon(
 export const PlayIcon = createPathIcon(
 	"M5.5 7.1c0-2.3 2.5-3.75 4.5-2.6l8.5 4.9c2 1.15 2 4.05 0 5.2L10 19.5c-2 1.15-4.5-.3-4.5-2.6z",
 );
+
+export const PinIcon = createPathIcon("M8 3h8l-1 1v5.5l3 4.5H6l3-4.5V4zM12 14v7");
+
+export const StarIcon = createPathIcon(
+	"M12 2.75l3 5.6 6.25 1.15-4.4 4.6.85 6.3L12 17.6l-5.7 2.8.85-6.3-4.4-4.6L9 8.35z",
+);

@@ -1,9 +1,11 @@
 // One import per icon: the package's index would bundle about a thousand modules.
 export { default as AddIcon } from "iconsax-react-nativejs/dist/esm/Add";
 export { default as BackIcon } from "iconsax-react-nativejs/dist/esm/ArrowLeft2";
+export { default as InOrderIcon } from "iconsax-react-nativejs/dist/esm/ArrowRight";
 export { default as ChevronIcon } from "iconsax-react-nativejs/dist/esm/ArrowRight2";
 export { default as RestartIcon } from "iconsax-react-nativejs/dist/esm/ArrowRotateLeft";
 export { default as SeekBackwardIcon } from "iconsax-react-nativejs/dist/esm/Backward10Seconds";
+export { default as ClearIcon } from "iconsax-react-nativejs/dist/esm/CloseCircle";
 export { default as CloudIcon } from "iconsax-react-nativejs/dist/esm/Cloud";
 export { default as ErrorIcon } from "iconsax-react-nativejs/dist/esm/Danger";
 export { default as ImportIcon } from "iconsax-react-nativejs/dist/esm/DocumentDownload";
@@ -14,8 +16,12 @@ export { default as SeekForwardIcon } from "iconsax-react-nativejs/dist/esm/Forw
 export { default as HomeIcon } from "iconsax-react-nativejs/dist/esm/Home2";
 export { default as LinkIcon } from "iconsax-react-nativejs/dist/esm/Link21";
 export { default as PhoneIcon } from "iconsax-react-nativejs/dist/esm/Mobile";
+export { default as SeriesIcon } from "iconsax-react-nativejs/dist/esm/Monitor";
 export { default as PauseIcon } from "iconsax-react-nativejs/dist/esm/Pause";
+export { default as SearchIcon } from "iconsax-react-nativejs/dist/esm/SearchNormal1";
 export { default as SettingsIcon } from "iconsax-react-nativejs/dist/esm/Setting2";
+export { default as ShuffleIcon } from "iconsax-react-nativejs/dist/esm/Shuffle";
+export { default as SortIcon } from "iconsax-react-nativejs/dist/esm/Sort";
 export { default as CheckIcon } from "iconsax-react-nativejs/dist/esm/TickCircle";
 export { default as DeleteIcon } from "iconsax-react-nativejs/dist/esm/Trash";
 export { default as VideoIcon } from "iconsax-react-nativejs/dist/esm/VideoPlay";
