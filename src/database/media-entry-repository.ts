@@ -1,8 +1,9 @@
-import { and, eq, isNotNull, isNull } from "drizzle-orm";
+import { eq, inArray, isNotNull, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/sqlite-core";
 import { AppError } from "~/models/app-error";
-import type { MediaEntry } from "~/models/media-item";
+import { type MediaEntry, VIDEO_KINDS } from "~/models/media-item";
 import type { Queryable } from "./database";
+import { isVisible, MEDIA_ROW_ID, selectFolderTreeIds } from "./media-conditions";
 import { downloads } from "./schema/downloads";
 import { favourites } from "./schema/library";
 import { mediaItems } from "./schema/media-items";
@@ -12,7 +13,35 @@ import { sources } from "./schema/sources";
 /** The tables that `selectMediaEntries` reads. */
 export const MEDIA_ENTRY_TABLES = [mediaItems, sources, playbackStates, favourites, downloads];
 
+export interface RowRange {
+	offset: number;
+	limit: number;
+}
+
 const series = alias(mediaItems, "series");
+const video = alias(mediaItems, "video");
+
+const VIDEO_COUNT = sql<number>`case ${mediaItems.kind}
+	when 'series' then (
+		select count(*) from media_items video
+		where video.series_id = ${mediaItems.id} and ${isVisible(video)}
+	)
+	when 'folder' then (
+		select count(*) from media_items video
+		where video.parent_id in ${selectFolderTreeIds(mediaItems.id)}
+			and ${inArray(video.kind, VIDEO_KINDS)} and video.deleted_at is null
+	)
+	else 1
+end`;
+
+const IS_WATCHED = sql`case ${mediaItems.kind}
+	when 'series' then (
+		select min(video_state.completed is true) is true from media_items video
+		left join playback_states video_state on video_state.media_id = video.id
+		where video.series_id = ${mediaItems.id} and video.deleted_at is null
+	)
+	else ${playbackStates.completed} is true
+end`.mapWith(Boolean);
 
 /** Starts a query whose rows are `MediaEntry` objects. Its builder type is inferred. */
 export function selectMediaEntries(database: Queryable) {
@@ -22,6 +51,8 @@ export function selectMediaEntries(database: Queryable) {
 			source: { id: sources.id, type: sources.type, name: sources.name, status: sources.status },
 			playbackState: playbackStates,
 			seriesTitle: series.title,
+			videoCount: VIDEO_COUNT,
+			isWatched: IS_WATCHED,
 			isFavourite: isNotNull(favourites.mediaId).mapWith(Boolean),
 			downloadState: downloads.state,
 		})
@@ -41,14 +72,25 @@ export async function getMediaEntry(database: Queryable, mediaId: string): Promi
 	return entry;
 }
 
-export async function listLibraryEntries(
+interface EntryPageQuery extends RowRange {
+	/** Like `orderBy`, refers to the columns of `media_items` only. */
+	where: SQL | undefined;
+	orderBy: SQL[];
+}
+
+/** Finds the page's rows first, so that the rows before `offset` are never joined. */
+export async function listEntryPage(
 	database: Queryable,
-	sourceId: string,
-	page: { offset: number; limit: number },
+	{ where, orderBy, offset, limit }: EntryPageQuery,
 ): Promise<MediaEntry[]> {
+	const pageRowIds = database
+		.select({ rowId: MEDIA_ROW_ID })
+		.from(mediaItems)
+		.where(where)
+		.orderBy(...orderBy)
+		.limit(limit)
+		.offset(offset);
 	return selectMediaEntries(database)
-		.where(and(eq(mediaItems.sourceId, sourceId), isNull(mediaItems.deletedAt)))
-		.orderBy(mediaItems.sortKey, mediaItems.id)
-		.limit(page.limit)
-		.offset(page.offset);
+		.where(inArray(MEDIA_ROW_ID, pageRowIds))
+		.orderBy(...orderBy);
 }

@@ -10,6 +10,12 @@ import {
 import type { MediaFormat, MediaKind } from "~/models/media-item";
 import { sources } from "./sources";
 
+/**
+ * True for the rows that have their own tile in the Media view. SQLite uses a partial
+ * index only for a query that repeats the index's condition, without parameters.
+ */
+export const IS_MEDIA_TILE = sql`iif(media_items.kind = 'episode', media_items.series_id is null, media_items.kind <> 'folder')`;
+
 export const mediaItems = sqliteTable(
 	"media_items",
 	{
@@ -48,9 +54,35 @@ export const mediaItems = sqliteTable(
 		foreignKey({ columns: [table.seriesId], foreignColumns: [table.id] }).onDelete("set null"),
 		foreignKey({ columns: [table.parentId], foreignColumns: [table.id] }).onDelete("set null"),
 		uniqueIndex("media_items_by_key").on(table.sourceId, table.key),
-		index("media_items_by_name").on(table.sourceId, table.sortKey, table.id),
+		// The trailing columns of the next six indexes let their queries skip rows without reading the table.
+		index("media_tiles_by_name")
+			.on(
+				table.sourceId,
+				table.sortKey,
+				table.parentId,
+				table.kind,
+				table.deletedAt,
+				table.seriesId,
+			)
+			.where(IS_MEDIA_TILE),
+		index("media_tiles_by_date")
+			.on(table.sourceId, table.addedAt, table.sortKey, table.parentId, table.kind, table.deletedAt)
+			.where(IS_MEDIA_TILE),
+		index("media_tiles_by_duration")
+			.on(
+				table.sourceId,
+				table.durationSec,
+				table.sortKey,
+				table.parentId,
+				table.kind,
+				table.deletedAt,
+			)
+			.where(IS_MEDIA_TILE),
+		index("media_items_by_title").on(table.sortKey, table.searchText, table.deletedAt),
+		index("media_items_by_kind").on(table.sourceId, table.kind, table.deletedAt),
+		index("media_items_by_parent").on(table.parentId, table.kind, table.deletedAt, table.seriesId),
 		index("media_items_by_series").on(table.seriesId, table.season, table.episode),
-		index("media_items_by_parent").on(table.parentId),
+
 		index("media_items_to_probe").on(table.sourceId).where(sql`needs_probe = 1`),
 	],
 );

@@ -1,0 +1,43 @@
+import { and, count, not, sql } from "drizzle-orm";
+import { createSortKey } from "~/formats/text/collation";
+import type { MediaEntry } from "~/models/media-item";
+import type { Queryable } from "./database";
+import { isVisible, MEDIA_ROW_ID, matchesSearchText } from "./media-conditions";
+import { listEntryPage, type RowRange } from "./media-entry-repository";
+import { mediaItems } from "./schema/media-items";
+
+const LAST_CODE_POINT = "\u{10ffff}";
+
+/** Searches the titles of all sources. Those that start with `searchText` come first, each part by name. */
+export async function searchEntries(
+	database: Queryable,
+	searchText: string,
+	{ offset, limit }: RowRange,
+): Promise<MediaEntry[]> {
+	const matchesText = matchesSearchText(searchText);
+	if (!matchesText) {
+		return [];
+	}
+	const prefix = createSortKey(searchText.trim());
+	const hasPrefix = sql`(${mediaItems.sortKey} between ${prefix} and ${prefix + LAST_CODE_POINT})`;
+	const isPrefixMatch = and(hasPrefix, matchesText, isVisible(mediaItems));
+	const isOtherMatch = and(matchesText, not(hasPrefix), isVisible(mediaItems));
+	const orderBy = [sql`${mediaItems.sortKey}`, MEDIA_ROW_ID];
+
+	const row = await database.select({ count: count() }).from(mediaItems).where(isPrefixMatch).get();
+	const prefixMatchCount = row?.count ?? 0;
+	const prefixMatches =
+		offset < prefixMatchCount
+			? await listEntryPage(database, { where: isPrefixMatch, orderBy, offset, limit })
+			: [];
+	if (prefixMatches.length === limit) {
+		return prefixMatches;
+	}
+	const otherMatches = await listEntryPage(database, {
+		where: isOtherMatch,
+		orderBy,
+		offset: Math.max(0, offset - prefixMatchCount),
+		limit: limit - prefixMatches.length,
+	});
+	return [...prefixMatches, ...otherMatches];
+}
