@@ -17,10 +17,17 @@ const config: ExpoConfig = {
 	ios: {
 		bundleIdentifier: APP_ID,
 		supportsTablet: true,
+		infoPlist: {
+			// Home servers use plain HTTP. `NSAllowsLocalNetworking` must be absent: it overrides this key.
+			NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
+			NSLocalNetworkUsageDescription:
+				"Spoolight connects to the media servers and file shares that you add on your network.",
+		},
 	},
 	android: {
 		package: APP_ID,
 		allowBackup: false,
+		permissions: ["android.permission.ACCESS_LOCAL_NETWORK"],
 		adaptiveIcon: {
 			foregroundImage: "./assets/adaptive-icon.png",
 			monochromeImage: "./assets/adaptive-icon.png",
@@ -36,6 +43,7 @@ const config: ExpoConfig = {
 	},
 	plugins: [
 		"expo-router",
+		"./plugins/with-network-security-config",
 		["expo-build-properties", { android: { minSdkVersion: 26 } }],
 		["expo-secure-store", { faceIDPermission: false }],
 		[

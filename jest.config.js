@@ -1,8 +1,12 @@
 const ES_MODULE_PACKAGES = [
+	"@exodus",
 	"@expo",
+	"@hono",
 	"@react-native",
 	"@shopify",
+	"entities",
 	"expo",
+	"hono",
 	"iconsax",
 	"iso-639-2",
 	"jotai",
@@ -11,6 +15,7 @@ const ES_MODULE_PACKAGES = [
 	"pretty-bytes",
 	"react-native",
 	"standard-navigation",
+	"txml",
 ];
 
 module.exports = {

@@ -4,6 +4,7 @@ import { createAppContext } from "~/domain/app-context";
 import { registerApp } from "~/register-app";
 import { needsPhoneFrame, showPhoneFrame } from "./browser/phone-frame";
 import { seedScenario, selectScenario } from "./scenarios/scenarios";
+import { connectToHost } from "./stand-ins/host-connection";
 import { createPreviewServices } from "./stand-ins/preview-services";
 
 if (needsPhoneFrame()) {
@@ -11,8 +12,9 @@ if (needsPhoneFrame()) {
 } else {
 	const scenario = selectScenario();
 	registerApp(async () => {
-		const context = await createAppContext(await createPreviewServices(scenario));
-		await seedScenario(context, scenario);
+		const { device, servers } = await connectToHost();
+		const context = await createAppContext(await createPreviewServices(scenario, device));
+		await seedScenario(context, scenario, servers);
 		return context;
 	});
 }

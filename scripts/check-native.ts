@@ -17,6 +17,7 @@ import { join, resolve } from "node:path";
 const MAX_BUNDLE_BYTES = 12_000_000;
 const PREBUILD_INPUTS = ["app.config.ts", "assets", "modules", "package.json", "plugins"];
 const EXPECTED_ANDROID_PERMISSIONS = [
+	"ACCESS_LOCAL_NETWORK",
 	"FOREGROUND_SERVICE",
 	"FOREGROUND_SERVICE_MEDIA_PLAYBACK",
 	"INTERNET",
@@ -71,9 +72,29 @@ function checkPermissions(projectDirectory: string): void {
 	console.log("prebuild: both projects request only the expected permissions");
 }
 
+function checkLanAccess(projectDirectory: string): void {
+	const readProjectFile = (path: string): string =>
+		readFileSync(join(projectDirectory, path), "utf8");
+
+	assert.match(
+		readProjectFile("android/app/src/main/AndroidManifest.xml"),
+		/android:networkSecurityConfig="@xml\/network_security_config"/,
+	);
+	assert.match(
+		readProjectFile("android/app/src/main/res/xml/network_security_config.xml"),
+		/cleartextTrafficPermitted="true".*<certificates src="user"/s,
+	);
+	assert.deepEqual(readProjectFile("ios/Spoolight/Info.plist").match(/NSAllows\w+/g), [
+		"NSAllowsArbitraryLoads",
+	]);
+	console.log("prebuild: both projects allow plain HTTP, and Android trusts user certificates");
+}
+
 const temporaryDirectory = mkdtempSync(join(tmpdir(), "spoolight-native-"));
 try {
-	checkPermissions(join(temporaryDirectory, "project"));
+	const projectDirectory = join(temporaryDirectory, "project");
+	checkPermissions(projectDirectory);
+	checkLanAccess(projectDirectory);
 	const exportDirectory = join(temporaryDirectory, "export");
 	runExpo([
 		"export",

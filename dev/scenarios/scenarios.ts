@@ -1,12 +1,16 @@
 import { z } from "zod";
 import type { AppContext } from "~/domain/app-context";
+import type { HostState } from "../servers/host-state";
 import { seedImports } from "./seed-imports";
 
 const scenarioSchema = z.enum(["demo", "empty"]).catch("demo");
 
 type Scenario = z.infer<typeof scenarioSchema>;
 
-const SEED_STEPS: Record<Scenario, ((context: AppContext) => Promise<void>)[]> = {
+/** `servers` is empty when no stand-in host is running. */
+type SeedStep = (context: AppContext, servers: HostState["servers"]) => Promise<void>;
+
+const SEED_STEPS: Record<Scenario, SeedStep[]> = {
 	demo: [seedImports],
 	empty: [],
 };
@@ -20,13 +24,17 @@ export function selectScenario(): Scenario {
 }
 
 /** Creates the scenario's first state, once per browser profile. */
-export async function seedScenario(context: AppContext, scenario: Scenario): Promise<void> {
+export async function seedScenario(
+	context: AppContext,
+	scenario: Scenario,
+	servers: HostState["servers"],
+): Promise<void> {
 	const seededKey = `seeded-${scenario}`;
 	if (localStorage.getItem(seededKey)) {
 		return;
 	}
 	for (const runSeedStep of SEED_STEPS[scenario]) {
-		await runSeedStep(context);
+		await runSeedStep(context, servers);
 	}
 	localStorage.setItem(seededKey, "true");
 }

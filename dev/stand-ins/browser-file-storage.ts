@@ -1,5 +1,9 @@
 import type { FileStorage, StoragePath, StoredFile } from "~/services/file-storage";
+import type { ObservableStore } from "~/services/observable-store";
 import type { RangeReader } from "~/services/range-reader";
+import type { DeviceState } from "../servers/host-state";
+
+const LOW_FREE_SPACE_BYTES = 50_000_000;
 
 /** Resolves once `public/storage-worker.js` answers this page's requests. */
 export async function startStorageWorker(): Promise<void> {
@@ -22,9 +26,11 @@ function ignoreNotFound(error: unknown): null {
 /** Keeps files in the browser's origin private file system, below `rootName`. */
 export class BrowserFileStorage implements FileStorage {
 	private readonly rootName: string;
+	private readonly device: ObservableStore<DeviceState>;
 
-	constructor(rootName: string) {
+	constructor(rootName: string, device: ObservableStore<DeviceState>) {
 		this.rootName = rootName;
+		this.device = device;
 	}
 
 	getUri(path: StoragePath): string {
@@ -74,7 +80,7 @@ export class BrowserFileStorage implements FileStorage {
 
 	async getFreeSpaceBytes(): Promise<number> {
 		const { quota = 0, usage = 0 } = await navigator.storage.estimate();
-		return quota - usage;
+		return this.device.getSnapshot().isLowOnSpace ? LOW_FREE_SPACE_BYTES : quota - usage;
 	}
 
 	private async writeBlob(path: StoragePath, blob: Blob): Promise<void> {

@@ -1,5 +1,6 @@
 import type { FileStorage } from "~/services/file-storage";
 import type { ThumbnailGenerator } from "~/services/thumbnail-generator";
+import { encodeHeadersInUrl } from "../servers/header-parameter";
 
 function waitForVideoEvent(video: HTMLVideoElement, eventName: string): Promise<unknown> {
 	return new Promise((resolve, reject) => {
@@ -24,7 +25,7 @@ export function createCanvasThumbnailGenerator(fileStorage: FileStorage): Thumbn
 			const video = document.createElement("video");
 			video.crossOrigin = "anonymous";
 			video.preload = "metadata";
-			video.src = stream.url;
+			video.src = encodeHeadersInUrl(stream);
 			try {
 				await waitForVideoEvent(video, "loadeddata");
 				video.currentTime = timeSec;

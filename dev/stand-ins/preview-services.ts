@@ -3,31 +3,45 @@ import { asyncPreferenceStore } from "~/adapters/async-preference-store";
 import { expoFilePicker } from "~/adapters/expo-file-picker";
 import { expoHaptics } from "~/adapters/expo-haptics";
 import { openExpoSqlExecutor } from "~/adapters/expo-sql-executor";
-import { ExpoVideoEngine } from "~/adapters/expo-video-engine";
+import { systemLocalNetworkPermission } from "~/adapters/system-local-network-permission";
 import { showToast } from "~/primitives/toast";
 import type { AppServices } from "~/services/app-services";
+import { createHttpClient } from "~/services/http/http-client";
+import type { ObservableStore } from "~/services/observable-store";
+import type { DeviceState } from "../servers/host-state";
 import { BrowserCompatEngine } from "./browser-compat-engine";
 import { createBrowserDisplay } from "./browser-display";
 import { BrowserFileStorage, startStorageWorker } from "./browser-file-storage";
+import { createBrowserFetch, createPreviewNetworkMonitor } from "./browser-network";
+import { openBrowserSecureStore } from "./browser-secure-store";
+import { BrowserSystemEngine } from "./browser-system-engine";
 import { createCanvasThumbnailGenerator } from "./canvas-thumbnail-generator";
 
 /** The real adapters where they work in a browser, else stand-ins. Each `storageName` has its own data. */
-export async function createPreviewServices(storageName: string): Promise<AppServices> {
+export async function createPreviewServices(
+	storageName: string,
+	device: ObservableStore<DeviceState>,
+): Promise<AppServices> {
 	await startStorageWorker();
-	const fileStorage = new BrowserFileStorage(storageName);
+	const fileStorage = new BrowserFileStorage(storageName, device);
+	const networkMonitor = createPreviewNetworkMonitor(device);
 	return {
 		castPicker: {
 			open: async () => showToast("On a phone, this opens the list of wireless displays"),
 		},
 		createCompatEngine: () => new BrowserCompatEngine(),
-		createSystemEngine: (options) => new ExpoVideoEngine(options),
+		createSystemEngine: (options) => new BrowserSystemEngine(options),
 		createUuid: randomUUID,
 		display: createBrowserDisplay(),
 		filePicker: expoFilePicker,
 		fileStorage,
 		haptics: expoHaptics,
+		httpClient: createHttpClient(createBrowserFetch(networkMonitor)),
+		localNetworkPermission: systemLocalNetworkPermission,
+		networkMonitor,
 		openSqlExecutor: () => openExpoSqlExecutor(`${storageName}.db`),
 		preferenceStore: asyncPreferenceStore,
+		secureStore: await openBrowserSecureStore(storageName),
 		thumbnailGenerator: createCanvasThumbnailGenerator(fileStorage),
 	};
 }

@@ -1,14 +1,19 @@
+import { fetch } from "expo/fetch";
 import { randomUUID } from "expo-crypto";
 import type { AppServices } from "~/services/app-services";
+import { createHttpClient } from "~/services/http/http-client";
 import { asyncPreferenceStore } from "./async-preference-store";
 import { createExpoDisplay } from "./expo-display";
 import { expoFilePicker } from "./expo-file-picker";
 import { expoFileStorage } from "./expo-file-storage";
 import { expoHaptics } from "./expo-haptics";
+import { createExpoNetworkMonitor } from "./expo-network-monitor";
+import { expoSecureStore } from "./expo-secure-store";
 import { openExpoSqlExecutor } from "./expo-sql-executor";
 import { expoThumbnailGenerator } from "./expo-thumbnail-generator";
 import { ExpoVideoEngine } from "./expo-video-engine";
 import { systemCastPicker } from "./system-cast-picker";
+import { systemLocalNetworkPermission } from "./system-local-network-permission";
 import { VlcEngine } from "./vlc-engine";
 
 export function createDeviceServices(): AppServices {
@@ -20,9 +25,13 @@ export function createDeviceServices(): AppServices {
 		display: createExpoDisplay(),
 		filePicker: expoFilePicker,
 		fileStorage: expoFileStorage,
+		httpClient: createHttpClient(fetch),
+		localNetworkPermission: systemLocalNetworkPermission,
+		networkMonitor: createExpoNetworkMonitor(),
 		haptics: expoHaptics,
 		openSqlExecutor: () => openExpoSqlExecutor("spoolight.db"),
 		preferenceStore: asyncPreferenceStore,
+		secureStore: expoSecureStore,
 		thumbnailGenerator: expoThumbnailGenerator,
 	};
 }

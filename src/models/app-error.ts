@@ -1,19 +1,40 @@
 /** Each code has its user-facing text in `translations/en/errors.json`. */
 export type ErrorCode =
 	| "access_lost"
+	| "address_is_file_path"
+	| "address_required"
 	| "auth_failed"
+	| "certificate_invalid"
+	| "digest_only"
+	| "directory_not_found"
+	| "drm_protected"
 	| "empty_file"
+	| "empty_strm"
 	| "forbidden"
+	| "invalid_address"
 	| "invalid_font"
+	| "invalid_link_header"
+	| "invalid_response"
+	| "link_is_web_page"
+	| "link_not_found"
+	| "link_refused"
+	| "local_network_denied"
 	| "no_subtitles"
 	| "not_a_video"
 	| "not_enough_space"
 	| "not_found"
+	| "not_strm"
+	| "not_webdav"
+	| "password_required"
+	| "range_unsupported"
+	| "server_error"
 	| "timeout"
 	| "too_large"
 	| "unreachable"
 	| "unreadable_file"
-	| "unsupported_format";
+	| "unsupported_format"
+	| "unsupported_scheme"
+	| "wrong_credentials";
 
 /** A failure with a known cause. `message` is for developers and is never shown. */
 export class AppError extends Error {
@@ -28,4 +49,10 @@ export class AppError extends Error {
 
 export function getErrorCode(error: unknown): ErrorCode | "unknown" {
 	return error instanceof AppError ? error.code : "unknown";
+}
+
+/** Returns whether `error` means that the server gave no answer. */
+export function isConnectionFailure(error: unknown): boolean {
+	const code = getErrorCode(error);
+	return code === "unreachable" || code === "timeout";
 }

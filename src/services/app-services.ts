@@ -3,8 +3,12 @@ import type { Display } from "./display";
 import type { FilePicker } from "./file-picker";
 import type { FileStorage } from "./file-storage";
 import type { Haptics } from "./haptics";
+import type { HttpClient } from "./http/http-client";
+import type { LocalNetworkPermission } from "./local-network-permission";
+import type { NetworkMonitor } from "./network-monitor";
 import type { EngineOptions, PlaybackEngine } from "./playback-engine";
 import type { PreferenceStore } from "./preference-store";
+import type { SecureStore } from "./secure-store";
 import type { SqlExecutor } from "./sql-executor";
 import type { ThumbnailGenerator } from "./thumbnail-generator";
 
@@ -17,8 +21,12 @@ export interface AppServices {
 	display: Display;
 	filePicker: FilePicker;
 	fileStorage: FileStorage;
+	httpClient: HttpClient;
+	localNetworkPermission: LocalNetworkPermission;
+	networkMonitor: NetworkMonitor;
 	haptics: Haptics;
 	openSqlExecutor(): Promise<SqlExecutor>;
 	preferenceStore: PreferenceStore;
+	secureStore: SecureStore;
 	thumbnailGenerator: ThumbnailGenerator;
 }

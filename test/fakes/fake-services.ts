@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { AppServices } from "~/services/app-services";
 import type { PickedFile } from "~/services/file-picker";
 import type { ThumbnailRequest } from "~/services/thumbnail-generator";
+import { createFakeNetworkServices } from "./fake-network";
 import { createFakePlaybackServices } from "./fake-playback-services";
 import { MemoryFileStorage } from "./memory-file-storage";
 import { createNodeSqlExecutor } from "./node-sql-executor";
@@ -17,6 +18,7 @@ export function createFakeServices() {
 	const thumbnailRequests: ThumbnailRequest[] = [];
 
 	const services = {
+		...createFakeNetworkServices(),
 		...createFakePlaybackServices(),
 		createUuid: (): string => randomUUID(),
 		filePicker: { selectedFiles, pickFiles: async () => selectedFiles.splice(0) },

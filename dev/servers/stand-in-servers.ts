@@ -1,0 +1,19 @@
+import type { Hono } from "hono";
+import type { Login } from "./host-state";
+import { createLinkServer } from "./link-server";
+
+/** A server may have further members, through which tests arrange and inspect it. */
+export interface StandInServer {
+	title: string;
+	app: Pick<Hono, "fetch">;
+	/** Follows the origin in the address that a user types. */
+	addressPath?: string;
+	login?: Login;
+}
+
+/** Returns every server in its initial state. The order decides the ports of `npm run dev`. */
+export function createStandInServers() {
+	return {
+		links: createLinkServer(),
+	} satisfies Record<string, StandInServer>;
+}
