@@ -1,6 +1,7 @@
 /** Box structure of MP4 and MOV files: ISO/IEC 14496-12, section 4.2. */
-import { createDataView, readFourCc, readUint64 } from "~/formats/binary";
+import { readFourCc, readUint64 } from "~/formats/binary";
 import type { RangeReader } from "~/services/range-reader";
+import { type ByteRange, readFields } from "../byte-range";
 
 const HEADER_BYTES = 8;
 const LARGE_HEADER_BYTES = 16;
@@ -9,12 +10,7 @@ const SIZE_IS_LARGE = 1;
 /** Bounds the time spent on a corrupt file that reads as an endless run of tiny boxes. */
 const MAX_CHILD_COUNT = 4096;
 
-/** The offsets of a box's payload. */
-export interface ByteRange {
-	startOffset: number;
-	endOffset: number;
-}
-
+/** The offsets are those of the box's payload. */
 export interface Box extends ByteRange {
 	type: string;
 }
@@ -23,7 +19,7 @@ export interface Box extends ByteRange {
 export async function* iterateBoxes(reader: RangeReader, parent: ByteRange): AsyncGenerator<Box> {
 	let offset = parent.startOffset;
 	for (let index = 0; index < MAX_CHILD_COUNT; index++) {
-		const box = await readBoxHeader(reader, offset, parent.endOffset);
+		const box = await readBoxHeader(reader, { startOffset: offset, endOffset: parent.endOffset });
 		if (!box) {
 			return;
 		}
@@ -32,21 +28,15 @@ export async function* iterateBoxes(reader: RangeReader, parent: ByteRange): Asy
 	}
 }
 
-async function readBoxHeader(
-	reader: RangeReader,
-	offset: number,
-	parentEndOffset: number,
-): Promise<Box | null> {
-	const remainingBytes = parentEndOffset - offset;
-	if (remainingBytes < HEADER_BYTES) {
-		return null;
-	}
-	const header = createDataView(await reader.readRange(offset, LARGE_HEADER_BYTES));
+/** Reads the header at the start of `range`. Returns null unless the box fits in `range`. */
+export async function readBoxHeader(reader: RangeReader, range: ByteRange): Promise<Box | null> {
+	const remainingBytes = range.endOffset - range.startOffset;
+	const header = await readFields(reader, range, LARGE_HEADER_BYTES);
 	let sizeBytes = header.getUint32(0);
 	let headerBytes = HEADER_BYTES;
 	if (sizeBytes === SIZE_TO_END) {
 		sizeBytes = remainingBytes;
-	} else if (sizeBytes === SIZE_IS_LARGE && remainingBytes >= LARGE_HEADER_BYTES) {
+	} else if (sizeBytes === SIZE_IS_LARGE) {
 		sizeBytes = readUint64(header, HEADER_BYTES);
 		headerBytes = LARGE_HEADER_BYTES;
 	}
@@ -55,8 +45,8 @@ async function readBoxHeader(
 	}
 	return {
 		type: readFourCc(header, 4),
-		startOffset: offset + headerBytes,
-		endOffset: offset + sizeBytes,
+		startOffset: range.startOffset + headerBytes,
+		endOffset: range.startOffset + sizeBytes,
 	};
 }
 
@@ -75,14 +65,12 @@ export async function findBox(
 	return null;
 }
 
-/** Reads the first `lengthBytes` of a payload. Fields beyond a short payload read as 0. */
-export async function readFields(
-	reader: RangeReader,
-	box: ByteRange,
-	lengthBytes: number,
-): Promise<DataView> {
-	const availableBytes = Math.min(lengthBytes, box.endOffset - box.startOffset);
-	const fields = new Uint8Array(lengthBytes);
-	fields.set(await reader.readRange(box.startOffset, availableBytes));
-	return createDataView(fields);
+/** Whether a full box has version 1, which widens its times and offsets to 64 bits. */
+export function has64BitFields(fields: DataView): boolean {
+	return fields.getUint8(0) === 1;
+}
+
+/** Reads a field of a full box whose width depends on the box's version. */
+export function readVersionedUint(fields: DataView, offset: number): number {
+	return has64BitFields(fields) ? readUint64(fields, offset) : fields.getUint32(offset);
 }

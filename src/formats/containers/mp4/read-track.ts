@@ -1,80 +1,100 @@
-import { readFourCc } from "~/formats/binary";
 import type { RangeReader } from "~/services/range-reader";
-import type { ContainerTrack } from "../container-info";
-import { type Box, findBox, iterateBoxes, readFields } from "./boxes";
+import { readFields, readPayload, skipBytes } from "../byte-range";
+import { type ContainerTrack, normalizeRotation } from "../container-info";
+import { decodeString } from "../container-string";
+import { findBox, has64BitFields, iterateBoxes } from "./boxes";
+import type { MovieTrack } from "./movie";
+import { getCodecName, readAudioFormat, readVideoFormat } from "./sample-entry";
 
-const CODEC_NAMES: Record<string, string> = {
-	"ac-3": "ac3",
-	av01: "av1",
-	avc1: "h264",
-	avc3: "h264",
-	dvh1: "hevc",
-	dvhe: "hevc",
-	"ec-3": "eac3",
-	fLaC: "flac",
-	hev1: "hevc",
-	hvc1: "hevc",
-	jpeg: "mjpeg",
-	mp4a: "aac",
-	mp4v: "mpeg4",
-	Opus: "opus",
-	vp09: "vp9",
-};
+const TRACK_ENABLED_FLAG = 0x1;
+const ALL_SAMPLES_FORCED_FLAG = 0x80000000;
+/** Indexed by Macintosh language code, which MOV files use in place of ISO 639-2. */
+const MACINTOSH_LANGUAGES = (
+	"eng fra deu ita nld swe spa dan por nor heb jpn ara fin ell isl mlt tur hrv zho urd hin tha " +
+	"kor lit pol hun est lav sme fao fas rus zho nld gle sqi ron ces slk slv yid srp mkd bul ukr"
+).split(" ");
 
-/** Reads a `trak` box. Returns null unless it is a complete video or audio track. */
-export async function readTrack(reader: RangeReader, trak: Box): Promise<ContainerTrack | null> {
-	const tkhd = await findBox(reader, trak, ["tkhd"]);
-	const mdhd = await findBox(reader, trak, ["mdia", "mdhd"]);
-	const hdlr = await findBox(reader, trak, ["mdia", "hdlr"]);
-	const sampleEntry = await findSampleEntry(reader, trak);
-	if (!tkhd || !mdhd || !hdlr || !sampleEntry) {
-		return null;
-	}
+type UserData = Pick<ContainerTrack, "title" | "isForced">;
 
-	const codec = CODEC_NAMES[sampleEntry.type] ?? sampleEntry.type;
-	const language = await readLanguage(reader, mdhd);
-	const sampleFields = await readFields(reader, sampleEntry, 28);
-	switch (readFourCc(await readFields(reader, hdlr, 12), 8)) {
+/** Returns null unless `track` holds video, audio or subtitles. */
+export async function readTrack(
+	reader: RangeReader,
+	track: MovieTrack,
+): Promise<ContainerTrack | null> {
+	const commonFields = {
+		id: track.id,
+		language: parseLanguage(track.mdhdFields),
+		isDefault: (track.tkhdFields.getUint32(0) & TRACK_ENABLED_FLAG) !== 0,
+		...(await readUserData(reader, track)),
+	};
+	switch (track.handlerType) {
 		case "vide":
 			return {
 				type: "video",
-				codec,
-				language,
-				width: sampleFields.getUint16(24),
-				height: sampleFields.getUint16(26),
-				rotationDegrees: await readRotationDegrees(reader, tkhd),
+				...commonFields,
+				...(await readVideoFormat(reader, track.sampleEntry)),
+				rotationDegrees: parseRotationDegrees(track.tkhdFields),
 			};
 		case "soun":
-			return { type: "audio", codec, language, channelCount: sampleFields.getUint16(16) };
+			return {
+				type: "audio",
+				...commonFields,
+				...(await readAudioFormat(reader, track.sampleEntry)),
+			};
+		case "clcp":
+		case "sbtl":
+		case "subp":
+		case "subt":
+		case "text":
+			return {
+				type: "subtitle",
+				...commonFields,
+				codec: getCodecName(track.sampleEntry),
+				isForced: commonFields.isForced || (await hasForcedSamples(reader, track)),
+			};
 		default:
 			return null;
 	}
 }
 
-async function findSampleEntry(reader: RangeReader, trak: Box): Promise<Box | null> {
-	const stsd = await findBox(reader, trak, ["mdia", "minf", "stbl", "stsd"]);
-	if (!stsd) {
-		return null;
+async function readUserData(reader: RangeReader, track: MovieTrack): Promise<UserData> {
+	const userData: UserData = { title: null, isForced: false };
+	const udta = await findBox(reader, track.trak, ["udta"]);
+	for await (const box of udta ? iterateBoxes(reader, udta) : []) {
+		if (box.type === "name") {
+			userData.title = decodeString(await readPayload(reader, box)) || null;
+		} else if (box.type === "kind") {
+			// A null-terminated scheme URI precedes the role.
+			const strings = await readPayload(reader, skipBytes(box, 4));
+			const role = decodeString(strings.subarray(strings.indexOf(0) + 1));
+			userData.isForced ||= role === "forced-subtitle";
+		}
 	}
-	// The entries follow the version, flags and entry count.
-	const entries = { ...stsd, startOffset: stsd.startOffset + 8 };
-	return (await iterateBoxes(reader, entries).next()).value ?? null;
+	return userData;
 }
 
-async function readLanguage(reader: RangeReader, mdhd: Box): Promise<string | null> {
-	const fields = await readFields(reader, mdhd, 34);
-	const packedCode = fields.getUint16(fields.getUint8(0) === 1 ? 32 : 20);
+async function hasForcedSamples(
+	reader: RangeReader,
+	{ sampleEntry }: MovieTrack,
+): Promise<boolean> {
+	const displayFlags = (await readFields(reader, sampleEntry, 12)).getUint32(8);
+	return sampleEntry.type === "tx3g" && (displayFlags & ALL_SAMPLES_FORCED_FLAG) !== 0;
+}
+
+function parseLanguage(mdhdFields: DataView): string | null {
+	const code = mdhdFields.getUint16(has64BitFields(mdhdFields) ? 32 : 20);
 	// Three 5-bit letters, each an offset from 0x60.
-	const language = String.fromCharCode(
-		...[10, 5, 0].map((shift) => ((packedCode >> shift) & 0x1f) + 0x60),
-	);
+	const language =
+		MACINTOSH_LANGUAGES[code] ??
+		String.fromCharCode(...[10, 5, 0].map((shift) => ((code >> shift) & 0x1f) + 0x60));
 	return /^[a-z]{3}$/.test(language) && language !== "und" ? language : null;
 }
 
-async function readRotationDegrees(reader: RangeReader, tkhd: Box): Promise<number> {
-	const fields = await readFields(reader, tkhd, 60);
-	const matrixOffset = fields.getUint8(0) === 1 ? 52 : 40;
-	const radians = Math.atan2(fields.getInt32(matrixOffset + 4), fields.getInt32(matrixOffset));
-	const quarterTurnCount = Math.round(radians / (Math.PI / 2));
-	return (quarterTurnCount * 90 + 360) % 360;
+function parseRotationDegrees(tkhdFields: DataView): number {
+	const matrixOffset = has64BitFields(tkhdFields) ? 52 : 40;
+	const radians = Math.atan2(
+		tkhdFields.getInt32(matrixOffset + 4),
+		tkhdFields.getInt32(matrixOffset),
+	);
+	return normalizeRotation((radians * 180) / Math.PI);
 }

@@ -2,19 +2,19 @@ import * as fc from "fast-check";
 import { describe, expect, it, vi } from "vitest";
 import { createMp4 } from "~test/factories/mp4";
 import { createMemoryReader } from "~test/fakes/memory-reader";
-import { readMp4 } from "./read-mp4";
+import { readContainer } from "./read-container";
 
-describe("readMp4", () => {
+describe("readContainer", () => {
 	it("reads the duration", async () => {
 		const reader = createMemoryReader(createMp4({ durationSec: 83.5 }));
 
-		expect(await readMp4(reader)).toMatchObject({ durationMs: 83_500 });
+		expect(await readContainer(reader)).toMatchObject({ durationMs: 83_500 });
 	});
 
 	it("reads the video track", async () => {
 		const reader = createMemoryReader(createMp4({ width: 1280, height: 720 }));
 
-		const info = await readMp4(reader);
+		const info = await readContainer(reader);
 
 		expect(info?.tracks).toMatchObject([
 			{ type: "video", codec: "h264", width: 1280, height: 720 },
@@ -24,7 +24,7 @@ describe("readMp4", () => {
 	it.each([0, 90, 180, 270])("reads a rotation of %d degrees", async (rotationDegrees) => {
 		const reader = createMemoryReader(createMp4({ rotationDegrees }));
 
-		const info = await readMp4(reader);
+		const info = await readContainer(reader);
 
 		expect(info?.tracks).toMatchObject([{ rotationDegrees }]);
 	});
@@ -33,7 +33,7 @@ describe("readMp4", () => {
 		const reader = createMemoryReader(createMp4({ mediaDataBytes: 5_000_000 }));
 		const readRange = vi.spyOn(reader, "readRange");
 
-		await readMp4(reader);
+		await readContainer(reader);
 
 		expect(readRange).toHaveBeenCalledTimes(2);
 	});
@@ -41,7 +41,7 @@ describe("readMp4", () => {
 	it("returns null for a truncated file", async () => {
 		const reader = createMemoryReader(createMp4().slice(0, -10));
 
-		expect(await readMp4(reader)).toBeNull();
+		expect(await readContainer(reader)).toBeNull();
 	});
 
 	it("resolves when any one byte is corrupt", async () => {
@@ -52,7 +52,7 @@ describe("readMp4", () => {
 			async (offset, value) => {
 				const reader = createMemoryReader(bytes.with(offset, value));
 
-				await expect(readMp4(reader)).resolves.toBeDefined();
+				await expect(readContainer(reader)).resolves.toBeDefined();
 			},
 		);
 
