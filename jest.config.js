@@ -10,6 +10,7 @@ const ES_MODULE_PACKAGES = [
 	"iconsax",
 	"iso-639-2",
 	"jotai",
+	"jschardet",
 	"p-queue",
 	"p-timeout",
 	"pretty-bytes",
