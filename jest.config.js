@@ -1,6 +1,7 @@
 const ES_MODULE_PACKAGES = [
 	"@exodus",
 	"@expo",
+	"@noble",
 	"@hono",
 	"@react-native",
 	"@shopify",

@@ -2,8 +2,9 @@ import { z } from "zod";
 import type { AppContext } from "~/domain/app-context";
 import type { HostState } from "../servers/host-state";
 import { seedImports } from "./seed-imports";
+import { seedLargeFolder, seedSampleFolder } from "./seed-local-folders";
 
-const scenarioSchema = z.enum(["demo", "empty"]).catch("demo");
+const scenarioSchema = z.enum(["demo", "empty", "large"]).catch("demo");
 
 type Scenario = z.infer<typeof scenarioSchema>;
 
@@ -11,8 +12,9 @@ type Scenario = z.infer<typeof scenarioSchema>;
 type SeedStep = (context: AppContext, servers: HostState["servers"]) => Promise<void>;
 
 const SEED_STEPS: Record<Scenario, SeedStep[]> = {
-	demo: [seedImports],
+	demo: [seedImports, seedSampleFolder],
 	empty: [],
+	large: [seedLargeFolder],
 };
 
 /** Reads `?scenario=`. The choice lasts for the tab, because navigation drops the parameter. */

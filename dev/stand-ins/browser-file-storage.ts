@@ -2,6 +2,7 @@ import type { FileStorage, StoragePath, StoredFile } from "~/services/file-stora
 import type { ObservableStore } from "~/services/observable-store";
 import type { RangeReader } from "~/services/range-reader";
 import type { DeviceState } from "../servers/host-state";
+import { createBlobReader } from "./blob-reader";
 
 const LOW_FREE_SPACE_BYTES = 50_000_000;
 
@@ -26,6 +27,8 @@ function ignoreNotFound(error: unknown): null {
 /** Keeps files in the browser's origin private file system, below `rootName`. */
 export class BrowserFileStorage implements FileStorage {
 	private readonly rootName: string;
+	/** A browser cannot set a file's modification time. */
+	private readonly touchTimesMs = new Map<StoragePath, number>();
 	private readonly device: ObservableStore<DeviceState>;
 
 	constructor(rootName: string, device: ObservableStore<DeviceState>) {
@@ -39,7 +42,13 @@ export class BrowserFileStorage implements FileStorage {
 
 	async getFile(path: StoragePath): Promise<StoredFile | null> {
 		const file = await this.openFile(path).catch(ignoreNotFound);
-		return file && { path, sizeBytes: file.size, modifiedAtMs: file.lastModified };
+		return (
+			file && {
+				path,
+				sizeBytes: file.size,
+				modifiedAtMs: this.touchTimesMs.get(path) ?? file.lastModified,
+			}
+		);
 	}
 
 	async listFiles(directoryPath: StoragePath): Promise<StoredFile[]> {
@@ -55,13 +64,7 @@ export class BrowserFileStorage implements FileStorage {
 	}
 
 	async openReader(path: StoragePath): Promise<RangeReader> {
-		const file = await this.openFile(path);
-		return {
-			sizeBytes: file.size,
-			readRange: async (offsetBytes, lengthBytes) =>
-				new Uint8Array(await file.slice(offsetBytes, offsetBytes + lengthBytes).arrayBuffer()),
-			close: () => Promise.resolve(),
-		};
+		return createBlobReader(await this.openFile(path));
 	}
 
 	writeFile(path: StoragePath, bytes: Uint8Array): Promise<void> {
@@ -70,6 +73,10 @@ export class BrowserFileStorage implements FileStorage {
 
 	async importFile(pickedUri: string, path: StoragePath): Promise<void> {
 		await this.writeBlob(path, await (await fetch(pickedUri)).blob());
+	}
+
+	async touchFile(path: StoragePath): Promise<void> {
+		this.touchTimesMs.set(path, Date.now());
 	}
 
 	async deletePath(path: StoragePath): Promise<void> {

@@ -16,6 +16,7 @@ import { createBrowserFetch, createPreviewNetworkMonitor } from "./browser-netwo
 import { openBrowserSecureStore } from "./browser-secure-store";
 import { BrowserSystemEngine } from "./browser-system-engine";
 import { createCanvasThumbnailGenerator } from "./canvas-thumbnail-generator";
+import { createBrowserFolderAccess } from "./folder-access/browser-folder-access";
 
 /** The real adapters where they work in a browser, else stand-ins. Each `storageName` has its own data. */
 export async function createPreviewServices(
@@ -35,6 +36,7 @@ export async function createPreviewServices(
 		display: createBrowserDisplay(),
 		filePicker: expoFilePicker,
 		fileStorage,
+		folderAccess: createBrowserFolderAccess(() => device.getSnapshot().hasFolderGrant),
 		haptics: expoHaptics,
 		httpClient: createHttpClient(createBrowserFetch(networkMonitor)),
 		localNetworkPermission: systemLocalNetworkPermission,

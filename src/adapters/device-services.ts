@@ -6,6 +6,7 @@ import { asyncPreferenceStore } from "./async-preference-store";
 import { createExpoDisplay } from "./expo-display";
 import { expoFilePicker } from "./expo-file-picker";
 import { expoFileStorage } from "./expo-file-storage";
+import { expoFolderAccess } from "./expo-folder-access";
 import { expoHaptics } from "./expo-haptics";
 import { createExpoNetworkMonitor } from "./expo-network-monitor";
 import { expoSecureStore } from "./expo-secure-store";
@@ -25,6 +26,7 @@ export function createDeviceServices(): AppServices {
 		display: createExpoDisplay(),
 		filePicker: expoFilePicker,
 		fileStorage: expoFileStorage,
+		folderAccess: expoFolderAccess,
 		httpClient: createHttpClient(fetch),
 		localNetworkPermission: systemLocalNetworkPermission,
 		networkMonitor: createExpoNetworkMonitor(),

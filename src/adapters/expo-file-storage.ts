@@ -1,7 +1,8 @@
-import { Directory, File, Paths } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 import type { FileStorage, StoragePath, StoredFile } from "~/services/file-storage";
 import { openExpoFileReader } from "./expo-file-reader";
+import { folderAccessModule } from "./folder-access-module";
 
 function getUri(path: StoragePath): string {
 	const [rootName, ...segments] = path.split("/");
@@ -15,29 +16,27 @@ export function prepareDestination(path: StoragePath): File {
 	return file;
 }
 
-function describeFile(path: StoragePath, file: File): StoredFile {
-	return { path, sizeBytes: file.size, modifiedAtMs: file.lastModified ?? 0 };
+async function listFiles(directoryPath: StoragePath): Promise<StoredFile[]> {
+	const uri = getUri(directoryPath);
+	const children = Paths.info(uri).exists ? await folderAccessModule.listChildren(uri) : [];
+	const fileGroups: StoredFile[][] = [];
+	for (const { name, isDirectory, sizeBytes, modifiedAtMs } of children) {
+		const path: StoragePath = `${directoryPath}/${name}`;
+		fileGroups.push(isDirectory ? await listFiles(path) : [{ path, sizeBytes, modifiedAtMs }]);
+	}
+	return fileGroups.flat();
 }
 
-function listDescendantFiles(directoryPath: StoragePath, directory: Directory): StoredFile[] {
-	return directory.list().flatMap((child) => {
-		const path: StoragePath = `${directoryPath}/${child.name}`;
-		return child instanceof Directory
-			? listDescendantFiles(path, child)
-			: [describeFile(path, child)];
-	});
-}
-
+/** Lists and deletes through the local module, because expo-file-system does both on the JavaScript thread. */
 export const expoFileStorage: FileStorage = {
 	getUri,
 	async getFile(path) {
 		const file = new File(getUri(path));
-		return file.exists ? describeFile(path, file) : null;
+		return file.exists
+			? { path, sizeBytes: file.size, modifiedAtMs: file.lastModified ?? 0 }
+			: null;
 	},
-	async listFiles(directoryPath) {
-		const directory = new Directory(getUri(directoryPath));
-		return directory.exists ? listDescendantFiles(directoryPath, directory) : [];
-	},
+	listFiles,
 	openReader: async (path) => openExpoFileReader(getUri(path)),
 	writeFile: async (path, bytes) => prepareDestination(path).write(bytes),
 	async importFile(pickedUri, path) {
@@ -49,12 +48,7 @@ export const expoFileStorage: FileStorage = {
 			await pickedFile.copy(prepareDestination(path));
 		}
 	},
-	async deletePath(path) {
-		const uri = getUri(path);
-		const { exists, isDirectory } = Paths.info(uri);
-		if (exists) {
-			(isDirectory ? new Directory(uri) : new File(uri)).delete();
-		}
-	},
+	touchFile: (path) => folderAccessModule.touchFile(getUri(path)),
+	deletePath: (path) => folderAccessModule.deleteRecursively(getUri(path)),
 	getFreeSpaceBytes: async () => Paths.availableDiskSpace,
 };

@@ -1,7 +1,7 @@
 import { and, count, eq, getTableColumns, inArray, isNull, sql } from "drizzle-orm";
 import { AppError } from "~/models/app-error";
 import { VIDEO_KINDS } from "~/models/media-item";
-import type { Source, SourceSummary, SourceType } from "~/models/source";
+import type { Source, SourceStatus, SourceSummary, SourceType } from "~/models/source";
 import type { Queryable } from "./database";
 import { mediaItems } from "./schema/media-items";
 import { sources } from "./schema/sources";
@@ -19,6 +19,17 @@ export async function updateSource(
 	changes: Partial<Omit<Source, "id">>,
 ): Promise<void> {
 	await database.update(sources).set(changes).where(eq(sources.id, sourceId));
+}
+
+/** Writes only a change, because a write to `sources` refetches every list. */
+export async function updateSourceStatus(
+	database: Queryable,
+	sourceId: string,
+	status: SourceStatus,
+): Promise<void> {
+	if ((await getSource(database, sourceId)).status !== status) {
+		await updateSource(database, sourceId, { status });
+	}
 }
 
 export async function deleteSource(database: Queryable, sourceId: string): Promise<void> {
@@ -40,6 +51,10 @@ export async function findSourceByType(
 	return database.select().from(sources).where(eq(sources.type, type)).get();
 }
 
+export async function listSources(database: Queryable): Promise<Source[]> {
+	return database.select().from(sources);
+}
+
 /** Lists the sources in the order in which they were added. */
 export async function listSourceSummaries(database: Queryable): Promise<SourceSummary[]> {
 	const isListedVideo = and(
@@ -48,7 +63,7 @@ export async function listSourceSummaries(database: Queryable): Promise<SourceSu
 		isNull(mediaItems.deletedAt),
 	);
 	return database
-		.select({ ...getTableColumns(sources), videoCount: count(mediaItems.id) })
+		.select({ ...getTableColumns(sources), videoCount: count(mediaItems.kind) })
 		.from(sources)
 		.leftJoin(mediaItems, isListedVideo)
 		.groupBy(sources.id)

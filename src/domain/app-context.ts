@@ -1,4 +1,3 @@
-import PQueue from "p-queue";
 import { type Database, openDatabase } from "~/database/database";
 import type { AppServices } from "~/services/app-services";
 import type { SourceClient } from "~/services/source-client";
@@ -6,9 +5,9 @@ import {
 	createProgressSyncState,
 	type ProgressSyncState,
 } from "./progress-sync/progress-sync-state";
-
-/** Phones have few hardware decoders, and playback needs one of them. */
-const PREVIEW_CONCURRENCY = 2;
+import { createSyncRegistry, type SyncRegistry } from "./sync/sync-state";
+import { type CacheState, createCacheState } from "./thumbnails/cache-state";
+import { WorkQueues } from "./work-queues";
 
 /** The first argument of every workflow: the services and the state that lasts until the app exits. */
 export interface AppContext extends AppServices {
@@ -16,7 +15,9 @@ export interface AppContext extends AppServices {
 	/** Media ids by queue id; see `storeQueue`. */
 	playbackQueues: Map<string, string[]>;
 	progressSync: ProgressSyncState;
-	previewQueue: PQueue;
+	cache: CacheState;
+	syncs: SyncRegistry;
+	workQueues: WorkQueues;
 	/** Clients by source id; see `getSourceClient`. */
 	sourceClients: Map<string, SourceClient>;
 }
@@ -25,7 +26,9 @@ export async function createAppContext(services: AppServices): Promise<AppContex
 	return {
 		...services,
 		database: await openDatabase(await services.openSqlExecutor()),
-		previewQueue: new PQueue({ concurrency: PREVIEW_CONCURRENCY }),
+		cache: createCacheState(),
+		syncs: createSyncRegistry(),
+		workQueues: new WorkQueues(),
 		progressSync: createProgressSyncState(),
 		playbackQueues: new Map(),
 		sourceClients: new Map(),

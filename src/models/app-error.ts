@@ -10,6 +10,7 @@ export type ErrorCode =
 	| "drm_protected"
 	| "empty_file"
 	| "empty_strm"
+	| "folder_already_added"
 	| "forbidden"
 	| "invalid_address"
 	| "invalid_font"
@@ -49,6 +50,12 @@ export class AppError extends Error {
 
 export function getErrorCode(error: unknown): ErrorCode | "unknown" {
 	return error instanceof AppError ? error.code : "unknown";
+}
+
+/** Returns whether `error` may concern the whole source, and not only the requested item. */
+export function isSourceFailure(error: unknown): boolean {
+	const code = getErrorCode(error);
+	return isConnectionFailure(error) || code === "auth_failed" || code === "access_lost";
 }
 
 /** Returns whether `error` means that the server gave no answer. */

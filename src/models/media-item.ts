@@ -55,6 +55,10 @@ export interface MediaItem {
 	addedAt: Date;
 }
 
+export function isVideo({ kind }: Pick<MediaItem, "kind">): boolean {
+	return kind !== "folder" && kind !== "series";
+}
+
 /** An item with the related rows that its tile shows. */
 export interface MediaEntry {
 	item: MediaItem;

@@ -2,6 +2,7 @@ import type { CastPicker } from "./cast-picker";
 import type { Display } from "./display";
 import type { FilePicker } from "./file-picker";
 import type { FileStorage } from "./file-storage";
+import type { FolderAccess } from "./folder-access";
 import type { Haptics } from "./haptics";
 import type { HttpClient } from "./http/http-client";
 import type { LocalNetworkPermission } from "./local-network-permission";
@@ -21,6 +22,7 @@ export interface AppServices {
 	display: Display;
 	filePicker: FilePicker;
 	fileStorage: FileStorage;
+	folderAccess: FolderAccess;
 	httpClient: HttpClient;
 	localNetworkPermission: LocalNetworkPermission;
 	networkMonitor: NetworkMonitor;

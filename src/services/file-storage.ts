@@ -24,6 +24,8 @@ export interface FileStorage {
 	writeFile(path: StoragePath, bytes: Uint8Array): Promise<void>;
 	/** Stores the file that `FilePicker` returned as `pickedUri`; the user's original stays. */
 	importFile(pickedUri: string, path: StoragePath): Promise<void>;
+	/** Sets the file's modification time to now. */
+	touchFile(path: StoragePath): Promise<void>;
 	/** Deletes a file, or a directory with its contents. A missing `path` is not an error. */
 	deletePath(path: StoragePath): Promise<void>;
 	getFreeSpaceBytes(): Promise<number>;

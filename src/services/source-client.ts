@@ -1,3 +1,4 @@
+import type { FolderContentType } from "~/models/folder-content-type";
 import type { MediaItem } from "~/models/media-item";
 import type { PlaybackProgress } from "~/models/playback-state";
 import type { Timeline } from "~/models/timeline";
@@ -25,12 +26,20 @@ export interface ListingRequest {
 	signal?: AbortSignal;
 	/** The `syncCursor` of the last complete listing. Null requests every item. */
 	syncCursor: string | null;
+	/** Stands for the name of the root directory, which a file path lacks. */
+	sourceName?: string;
+	/** The user's overrides by folder path. */
+	contentTypes?: ReadonlyMap<string, FolderContentType>;
+	/** Lets a client skip the work for an unchanged item. Returns undefined for a new one. */
+	getStoredRevision?(key: string): string | undefined;
 }
 
 export interface SourcePage {
 	items: SourceItem[];
-	/** Items that still exist and have not changed since `ListingRequest.syncCursor`. */
+	/** Items that still exist and have not changed since they were stored. */
 	unchangedKeys?: string[];
+	/** Stored items whose key starts with one of these could not be listed, and are kept. */
+	unreadableKeyPrefixes?: string[];
 	/** The source's own progress for videos on this or an earlier page. Null means unplayed. */
 	progressByKey?: Map<string, PlaybackProgress | null>;
 	/** Stored once the listing has completed. */
@@ -42,6 +51,10 @@ export interface SourceClient {
 	testConnection(signal?: AbortSignal): Promise<void>;
 	/** Lists the whole source, one page at a time. */
 	listItems(request: ListingRequest): AsyncIterable<SourcePage>;
+	/** Set if `listItems` applies `ListingRequest.contentTypes`. */
+	readonly supportsContentTypes?: boolean;
+	/** Makes `listItems` list this folder and its descendants before the rest. */
+	prioritizeFolder?(folderPath: string): void;
 	getStreamUrl(item: MediaItem, options?: StreamOptions): Promise<MediaStream>;
 	getProgress?(item: MediaItem): Promise<PlaybackProgress | null>;
 	pushProgress?(item: MediaItem, progress: PlaybackProgress): Promise<void>;

@@ -4,6 +4,7 @@ import type { AppServices } from "~/services/app-services";
 import type { SourceClient } from "~/services/source-client";
 import { createFileSourceClient } from "./file-based/file-source-client";
 import { createImportedFileTree } from "./imported/imported-file-tree";
+import { createLocalFolderClient } from "./local-folder/local-folder-client";
 
 /** Chooses the client by `source.type`. Code above this layer does not branch on the type. */
 export function createSourceClient(
@@ -12,6 +13,8 @@ export function createSourceClient(
 	database: Database,
 ): SourceClient {
 	switch (source.type) {
+		case "local_folder":
+			return createLocalFolderClient(source, services.folderAccess, database);
 		case "imported":
 			return createFileSourceClient(createImportedFileTree(database, services.fileStorage));
 		default:

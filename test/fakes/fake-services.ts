@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { AppServices } from "~/services/app-services";
 import type { PickedFile } from "~/services/file-picker";
 import type { ThumbnailRequest } from "~/services/thumbnail-generator";
+import { FakeFolderAccess } from "./fake-folder-access";
 import { createFakeNetworkServices } from "./fake-network";
 import { createFakePlaybackServices } from "./fake-playback-services";
 import { MemoryFileStorage } from "./memory-file-storage";
@@ -23,6 +24,7 @@ export function createFakeServices() {
 		createUuid: (): string => randomUUID(),
 		filePicker: { selectedFiles, pickFiles: async () => selectedFiles.splice(0) },
 		fileStorage,
+		folderAccess: new FakeFolderAccess(),
 		openSqlExecutor: async () => sqlExecutor,
 		preferenceStore: {
 			loadEntries: async () => ({ ...preferences }),

@@ -41,6 +41,13 @@ export class MemoryFileStorage implements FileStorage {
 		await this.writeFile(path, bytes);
 	}
 
+	async touchFile(path: StoragePath): Promise<void> {
+		const file = this.files.get(path);
+		if (file) {
+			file.modifiedAtMs = Date.now();
+		}
+	}
+
 	async deletePath(path: StoragePath): Promise<void> {
 		this.files.delete(path);
 		for (const file of await this.listFiles(path)) {

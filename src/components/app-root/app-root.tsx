@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import type { AppContext } from "~/domain/app-context";
 import { AppContextProvider } from "~/state/app-context";
+import { AutomaticSync } from "./automatic-sync";
 import { FailureScreen } from "./failure-screen";
 import { ThemeProvider } from "./theme-provider";
 import { useStartup } from "./use-startup";
@@ -25,6 +26,7 @@ export function AppRoot({ createContext, children }: AppRootProps): ReactNode {
 	}
 	return (
 		<AppContextProvider value={startup.context}>
+			<AutomaticSync />
 			<AtomProvider store={startup.atomStore}>
 				<QueryClientProvider client={startup.queryClient}>
 					<GestureHandlerRootView>

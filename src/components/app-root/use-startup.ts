@@ -4,6 +4,7 @@ import { useEffect, useState } from "react";
 import type { AppContext } from "~/domain/app-context";
 import { runLaunchTasks } from "~/domain/launch-tasks";
 import { showErrorToast } from "~/primitives/toast";
+import { reloadArtworkOnChanges } from "~/queries/artwork";
 import { createQueryClient } from "~/queries/query-client";
 import { type AtomStore, createAtomStore } from "~/state/preferences";
 import { loadAppFonts } from "~/theme/load-fonts";
@@ -17,6 +18,7 @@ async function startApp(createContext: () => Promise<AppContext>): Promise<Start
 	const [context] = await Promise.all([createContext(), loadAppFonts()]);
 	const atomStore = await createAtomStore(context.preferenceStore);
 	const queryClient = createQueryClient(context.database, showErrorToast);
+	reloadArtworkOnChanges(queryClient, context);
 	runLaunchTasks(context).catch(showErrorToast);
 	return { status: "ready", context, atomStore, queryClient };
 }

@@ -1,4 +1,5 @@
-import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import { integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import type { FolderContentType } from "~/models/folder-content-type";
 import type { SourceStatus, SourceType } from "~/models/source";
 import type { StoragePath } from "~/services/file-storage";
 
@@ -15,6 +16,19 @@ export const sources = sqliteTable("sources", {
 	lastSyncAt: integer({ mode: "timestamp_ms" }),
 	syncCursor: text(),
 });
+
+/** Keyed by path, because the root has no item. */
+export const folderContentTypes = sqliteTable(
+	"folder_content_types",
+	{
+		sourceId: text()
+			.notNull()
+			.references(() => sources.id, { onDelete: "cascade" }),
+		folderPath: text().notNull(),
+		contentType: text().$type<FolderContentType>().notNull(),
+	},
+	(table) => [primaryKey({ columns: [table.sourceId, table.folderPath] })],
+);
 
 /** The directory listing of the `imported` source. */
 export const importedFiles = sqliteTable("imported_files", {

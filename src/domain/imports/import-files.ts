@@ -4,7 +4,7 @@ import { splitFileName } from "~/formats/file-names/file-name";
 import type { PickedFile } from "~/services/file-picker";
 import type { AppContext } from "../app-context";
 import { removeSource } from "../sources/remove-source";
-import { syncSource } from "../sync/sync-source";
+import { restartSync, waitForSyncCompletion } from "../sync/sync-source";
 import { copyPickedVideo } from "./copy-picked-video";
 
 export interface ImportProgress {
@@ -67,7 +67,8 @@ export async function importFiles(
 
 	const importedCount = files.length - failures.length;
 	if (importedCount > 0) {
-		await syncSource(context, sourceId);
+		await restartSync(context, sourceId);
+		await waitForSyncCompletion(context, sourceId);
 	} else if (!existingSource) {
 		await removeSource(context, sourceId);
 	}

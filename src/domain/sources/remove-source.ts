@@ -1,11 +1,33 @@
-import { deleteSource } from "~/database/source-repository";
+import { deleteSource, getSource } from "~/database/source-repository";
+import type { SourceClient } from "~/services/source-client";
 import type { AppContext } from "../app-context";
+import { cancelSync } from "../sync/sync-source";
+import { closeSourceClient, getSourceClient } from "./source-clients";
 import { getSourceCacheDirectory, getSourceDocumentDirectory } from "./source-directories";
 
-/** Deletes the source's files first, so that an interrupted removal can be repeated. */
+const REVOKE_TIMEOUT_MS = 2000;
+
+/** Deletes the source's row last, so that an interrupted removal can be repeated. */
 export async function removeSource(context: AppContext, sourceId: string): Promise<void> {
+	const { keychainKey } = await getSource(context.database, sourceId);
+	cancelSync(context, sourceId);
+	await tryRevokeAccess(await getSourceClient(context, sourceId));
+	if (keychainKey !== null) {
+		await context.secureStore.deleteSecret(keychainKey);
+	}
 	await context.fileStorage.deletePath(getSourceDocumentDirectory(sourceId));
 	await context.fileStorage.deletePath(getSourceCacheDirectory(sourceId));
 	await deleteSource(context.database, sourceId);
-	context.sourceClients.delete(sourceId);
+	closeSourceClient(context, sourceId);
+}
+
+/** A server that fails or does not answer must not prevent the removal. */
+function tryRevokeAccess(client: SourceClient): Promise<void> {
+	return new Promise((resolve) => {
+		const timeoutId = setTimeout(resolve, REVOKE_TIMEOUT_MS);
+		void Promise.allSettled([client.revokeAccess?.()]).then(() => {
+			clearTimeout(timeoutId);
+			resolve();
+		});
+	});
 }

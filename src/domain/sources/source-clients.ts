@@ -14,3 +14,11 @@ export async function getSourceClient(
 	context.sourceClients.set(sourceId, client);
 	return client;
 }
+
+/** Discards the source's client, so that the next request uses the source's current settings. */
+export function closeSourceClient(context: AppContext, sourceId: string): void {
+	const client = context.sourceClients.get(sourceId);
+	context.sourceClients.delete(sourceId);
+	// Closing a connection to a server that is down can take until its timeout, or fail.
+	void Promise.allSettled([client?.close?.()]);
+}

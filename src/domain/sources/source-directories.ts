@@ -1,12 +1,14 @@
 /** Every file that belongs to a source is below one of these, so removing the source leaves none. */
 import type { StoragePath } from "~/services/file-storage";
 
+export const CACHE_DIRECTORY = "cache/sources";
+
 export function getSourceDocumentDirectory(sourceId: string): StoragePath {
 	return `documents/sources/${sourceId}`;
 }
 
 export function getSourceCacheDirectory(sourceId: string): StoragePath {
-	return `cache/sources/${sourceId}`;
+	return `${CACHE_DIRECTORY}/${sourceId}`;
 }
 
 export function getItemCacheDirectory(item: { id: string; sourceId: string }): StoragePath {

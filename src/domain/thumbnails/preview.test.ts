@@ -27,7 +27,7 @@ describe("getPreviewUri", () => {
 		const context = await createTestContext();
 		const item = await importVideo(context);
 
-		await getPreviewUri(context, item, AbortSignal.abort());
+		await Promise.allSettled([getPreviewUri(context, item, AbortSignal.abort())]);
 
 		expect(context.thumbnailGenerator.requests).toEqual([]);
 	});

@@ -1,42 +1,46 @@
 import type { MediaItem } from "~/models/media-item";
 import type { StoragePath } from "~/services/file-storage";
 import type { AppContext } from "../app-context";
-import { getSourceClient } from "../sources/source-clients";
 import { getItemCacheDirectory } from "../sources/source-directories";
+import { assertSourceAvailable, requestFromSource } from "../sources/source-requests";
+import { ensureItemProbed } from "../sync/probe-items";
+import { getCachedFileUri } from "./cache";
 
 const PREVIEW_SIZE_PX = 720;
 /** Far enough into a video to be past a fade-in or a studio logo. */
 const PREVIEW_POSITION_FRACTION = 0.15;
 
 /**
- * Returns the URI of the item's preview frame, generating it on first use.
+ * Returns the URI of the video's preview frame, generating it on first use.
  * Aborting `signal` drops a request that is still queued.
  */
-export async function getPreviewUri(
+export function getPreviewUri(
 	context: AppContext,
 	item: MediaItem,
 	signal?: AbortSignal,
 ): Promise<string> {
-	const outputPath: StoragePath = `${getItemCacheDirectory(item)}/preview.jpg`;
-	if (!(await context.fileStorage.getFile(outputPath))) {
-		await context.previewQueue.add(async () => {
-			if (!signal?.aborted) {
-				await generatePreview(context, item, outputPath);
-			}
-		});
-	}
-	return context.fileStorage.getUri(outputPath);
+	// `addedAt` is the file's modification time, so a changed file gets a new preview.
+	const outputPath: StoragePath = `${getItemCacheDirectory(item)}/preview-${item.addedAt.getTime()}.jpg`;
+	return getCachedFileUri(context, outputPath, () =>
+		context.workQueues.runPreview(() => generatePreview(context, item, outputPath, signal), signal),
+	);
 }
 
 async function generatePreview(
 	context: AppContext,
 	item: MediaItem,
 	outputPath: StoragePath,
+	signal?: AbortSignal,
 ): Promise<void> {
-	const client = await getSourceClient(context, item.sourceId);
+	await assertSourceAvailable(context, item.sourceId);
+	const { durationSec } = await ensureItemProbed(context, item, signal);
+	const stream = await requestFromSource(context, item.sourceId, (client) =>
+		client.getStreamUrl(item),
+	);
+	signal?.throwIfAborted();
 	await context.thumbnailGenerator.generateThumbnail({
-		stream: await client.getStreamUrl(item),
-		timeSec: (item.durationSec ?? 0) * PREVIEW_POSITION_FRACTION,
+		stream,
+		timeSec: (durationSec ?? 0) * PREVIEW_POSITION_FRACTION,
 		maxSizePx: PREVIEW_SIZE_PX,
 		outputPath,
 	});

@@ -1,41 +1,47 @@
-import { isVideoFileName, splitFileName } from "~/formats/file-names/file-name";
+import { AppError } from "~/models/app-error";
 import type { MediaItem } from "~/models/media-item";
-import type { FileTree, FileTreeEntry } from "~/services/file-tree";
-import { readAndClose } from "~/services/range-reader";
-import type { SourceClient, SourceItem } from "~/services/source-client";
-import { probeFile } from "./probe-file";
+import type { FileTree } from "~/services/file-tree";
+import { type RangeReader, readAndClose } from "~/services/range-reader";
+import type { SourceClient } from "~/services/source-client";
+import { probeFile, readTimeline } from "./probe-file";
+import { scanFileTree } from "./scan-file-tree";
+import { getReferencedPath } from "./sidecars";
+
+const MAX_IMAGE_BYTES = 32 * 1024 * 1024;
 
 /** The one client for every source that is a tree of plain files. */
 export function createFileSourceClient(fileTree: FileTree): SourceClient {
+	let priorityPath = "";
+
 	return {
+		supportsContentTypes: true,
 		async testConnection(signal) {
 			await fileTree.listDirectory("", signal);
 		},
-		async *listItems({ signal }) {
-			const entries = await fileTree.listDirectory("", signal);
-			yield {
-				items: entries
-					.filter((entry) => !entry.isDirectory && isVideoFileName(entry.name))
-					.map(createVideoItem),
-			};
+		listItems: (request) => scanFileTree(fileTree, request, () => priorityPath),
+		prioritizeFolder(folderPath) {
+			priorityPath = folderPath;
 		},
 		getStreamUrl: (item) => fileTree.getStreamUrl(getFilePath(item)),
+		getTimeline: (item, signal) =>
+			readAndClose(fileTree.openReader(getFilePath(item), signal), readTimeline),
 		probeItem(item, signal) {
 			const path = getFilePath(item);
 			return readAndClose(fileTree.openReader(path, signal), (reader) => probeFile(reader, path));
 		},
+		readArtwork: (artworkPath, signal) =>
+			readAndClose(fileTree.openReader(getReferencedPath(artworkPath), signal), readImage),
 	};
 }
 
-function createVideoItem(entry: FileTreeEntry): SourceItem {
-	return {
-		key: entry.name,
-		revision: `${entry.sizeBytes}:${entry.modifiedAtMs}`,
-		path: entry.name,
-		kind: "home_video",
-		title: splitFileName(entry.name).stem,
-		addedAt: new Date(entry.modifiedAtMs),
-	};
+function readImage(reader: RangeReader): Promise<Uint8Array> {
+	if (reader.sizeBytes > MAX_IMAGE_BYTES) {
+		throw new AppError(
+			"too_large",
+			`Image sizeBytes=${reader.sizeBytes} exceeds ${MAX_IMAGE_BYTES}`,
+		);
+	}
+	return reader.readRange(0, reader.sizeBytes);
 }
 
 function getFilePath(item: MediaItem): string {

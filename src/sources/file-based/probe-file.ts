@@ -1,11 +1,20 @@
-import { readMp4 } from "~/formats/containers/mp4/read-mp4";
+import { readContainer } from "~/formats/containers/read-container";
 import { splitFileName } from "~/formats/file-names/file-name";
+import type { Timeline } from "~/models/timeline";
 import type { RangeReader } from "~/services/range-reader";
 import type { MediaMetadata } from "~/services/source-client";
 
+export async function readTimeline(reader: RangeReader): Promise<Timeline> {
+	const chapters = (await readContainer(reader))?.chapters ?? [];
+	return {
+		chapters: chapters.map(({ startMs, title }) => ({ startSec: startMs / 1000, title })),
+		skipRanges: [],
+	};
+}
+
 /** Reads a video file's metadata. The fields of an unknown or corrupt container are null. */
 export async function probeFile(reader: RangeReader, path: string): Promise<MediaMetadata> {
-	const info = await readMp4(reader);
+	const info = await readContainer(reader);
 	const tracks = info?.tracks ?? [];
 	const video = tracks.find((track) => track.type === "video");
 	const isTransposed = video?.rotationDegrees === 90 || video?.rotationDegrees === 270;

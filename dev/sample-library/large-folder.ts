@@ -1,0 +1,75 @@
+import { SAMPLE_CLIPS } from "./catalog";
+import type { SampleFile } from "./sample-folder";
+import { getClipPath, getLongVideoPath } from "./sample-paths";
+
+const ADJECTIVES = "Amber Broken Distant Golden Hidden Last Northern Quiet Silver Wild".split(" ");
+const NOUNS = "Café Crossing Garden Harbour Island Orchard River Signal Valley 海辺".split(" ");
+const OLDEST_FILE_MS = Date.UTC(2012, 0, 1);
+const NEWEST_FILE_MS = Date.UTC(2026, 11, 1);
+const MOVIE_FRACTION = 0.05;
+const EPISODE_FRACTION = 0.25;
+/** The share of all files that is in the one directory `Camera`. */
+const CAMERA_FRACTION = 0.15;
+const EPISODES_PER_SEASON = 25;
+const EPISODES_PER_SERIES = 100;
+const CLIPS_PER_ALBUM = 500;
+
+type FileFactory = (index: number, date: Date) => Omit<SampleFile, "modifiedAtMs">;
+
+/** Lists `videoCount` movies, episodes and phone clips, for the `large` scenario and the scan benchmark. */
+export function listLargeFolderFiles(videoCount: number): SampleFile[] {
+	const albumFraction = 1 - MOVIE_FRACTION - EPISODE_FRACTION - CAMERA_FRACTION;
+	return [
+		...createFiles(videoCount * CAMERA_FRACTION, (index, date) =>
+			createClip("Camera", index, date),
+		),
+		...createFiles(videoCount * MOVIE_FRACTION, createMovie),
+		...createFiles(videoCount * EPISODE_FRACTION, createEpisode),
+		...createFiles(videoCount * albumFraction, (index, date) =>
+			createClip(`Albums/Album ${Math.floor(index / CLIPS_PER_ALBUM) + 1}`, index, date),
+		),
+	];
+}
+
+/** The modification times are spread evenly from the oldest to the newest. */
+function createFiles(fileCount: number, createFile: FileFactory): SampleFile[] {
+	const intervalMs = Math.floor((NEWEST_FILE_MS - OLDEST_FILE_MS) / fileCount);
+	return Array.from({ length: Math.round(fileCount) }, (_, index) => {
+		const modifiedAtMs = OLDEST_FILE_MS + index * intervalMs;
+		return { ...createFile(index, new Date(modifiedAtMs)), modifiedAtMs };
+	});
+}
+
+function createTitle(index: number): string {
+	const adjective = ADJECTIVES[index % ADJECTIVES.length];
+	const noun = NOUNS[Math.floor(index / ADJECTIVES.length) % NOUNS.length];
+	return `${adjective} ${noun} ${Math.floor(index / ADJECTIVES.length / NOUNS.length) + 1}`;
+}
+
+function createMovie(index: number): ReturnType<FileFactory> {
+	return {
+		path: `Films/${createTitle(index)} (${1970 + (index % 57)}).mp4`,
+		contentUrl: getLongVideoPath(index % 3 === 0 ? "short-film" : "feature-film"),
+	};
+}
+
+function createEpisode(index: number): ReturnType<FileFactory> {
+	const title = createTitle(Math.floor(index / EPISODES_PER_SERIES));
+	const season = Math.floor((index % EPISODES_PER_SERIES) / EPISODES_PER_SEASON) + 1;
+	const episode = String((index % EPISODES_PER_SEASON) + 1).padStart(2, "0");
+	return {
+		path: `Series/${title}/Season ${season}/${title} S0${season}E${episode}.mp4`,
+		contentUrl: getLongVideoPath("episode"),
+	};
+}
+
+function createClip(directoryPath: string, index: number, date: Date): ReturnType<FileFactory> {
+	const timestamp = date
+		.toISOString()
+		.replace(/[-:]|\..*/g, "")
+		.replace("T", "_");
+	return {
+		path: `${directoryPath}/VID_${timestamp}.mp4`,
+		contentUrl: getClipPath(SAMPLE_CLIPS[index % SAMPLE_CLIPS.length]?.scene ?? "lake"),
+	};
+}

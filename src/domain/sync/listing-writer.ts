@@ -1,0 +1,147 @@
+import {
+	listStoredItems,
+	type StoredItem,
+	setItemsDeletedAt,
+	upsertMediaItems,
+} from "~/database/listing-repository";
+import type { MediaItemRow } from "~/database/media-item-repository";
+import { splitIntoBatches } from "~/formats/batches";
+import { createSortKey, normalizeForSearch } from "~/formats/text/collation";
+import { isVideo } from "~/models/media-item";
+import type { SourceItem, SourcePage } from "~/services/source-client";
+import { createTimeSlicer } from "~/services/time-slicer";
+import type { AppContext } from "../app-context";
+
+/** Each takes about 2 ms to process without a JIT compiler. */
+const WRITE_BATCH_SIZE = 100;
+const READ_BATCH_SIZE = 250;
+
+/** Compares one listing with the stored items and writes the differences. Stops once `signal` aborts. */
+export class ListingWriter {
+	videoCount = 0;
+	private readonly context: AppContext;
+	private readonly sourceId: string;
+	private readonly signal: AbortSignal;
+	private readonly storedItemsByKey = new Map<string, StoredItem>();
+	private readonly unlistedItemsByKey = new Map<string, StoredItem>();
+	private readonly unreadableKeyPrefixes: string[] = [];
+	private readonly yieldIfDue = createTimeSlicer();
+
+	constructor(context: AppContext, sourceId: string, signal: AbortSignal) {
+		this.context = context;
+		this.sourceId = sourceId;
+		this.signal = signal;
+	}
+
+	async loadStoredItems(): Promise<void> {
+		let items: StoredItem[] = [];
+		do {
+			await this.yieldOrAbort();
+			items = await listStoredItems(this.context.database, this.sourceId, {
+				afterKey: items.at(-1)?.key,
+				limit: READ_BATCH_SIZE,
+			});
+			for (const item of items) {
+				this.storedItemsByKey.set(item.key, item);
+				if (!item.deletedAt) {
+					this.unlistedItemsByKey.set(item.key, item);
+				}
+			}
+		} while (items.length === READ_BATCH_SIZE);
+	}
+
+	/** Returns undefined for a new or soft-deleted item. */
+	getStoredRevision(key: string): string | undefined {
+		const stored = this.storedItemsByKey.get(key);
+		return stored?.deletedAt ? undefined : stored?.revision;
+	}
+
+	async writePage(page: SourcePage): Promise<void> {
+		for (const items of splitIntoBatches(page.items, WRITE_BATCH_SIZE)) {
+			await this.yieldOrAbort();
+			await this.writeItems(items);
+		}
+		for (const keys of splitIntoBatches(page.unchangedKeys ?? [], READ_BATCH_SIZE)) {
+			await this.yieldOrAbort();
+			await this.keepUnchangedItems(keys);
+		}
+		this.unreadableKeyPrefixes.push(...(page.unreadableKeyPrefixes ?? []));
+		await this.yieldOrAbort();
+	}
+
+	/** Keeps the contents of unreadable folders, and the series of the episodes among them. */
+	async deleteUnlistedItems(): Promise<void> {
+		const batches = splitIntoBatches([...this.unlistedItemsByKey.values()], READ_BATCH_SIZE);
+		const keptIds = new Set<string | null>();
+		for (const items of batches) {
+			await this.yieldOrAbort();
+			for (const { id, key, seriesId } of items) {
+				if (this.unreadableKeyPrefixes.some((prefix) => key.startsWith(prefix))) {
+					keptIds.add(id).add(seriesId);
+				}
+			}
+		}
+		for (const items of batches) {
+			await this.yieldOrAbort();
+			const deletedIds = items.map((item) => item.id).filter((id) => !keptIds.has(id));
+			await setItemsDeletedAt(this.context.database, deletedIds, new Date());
+		}
+		this.signal.throwIfAborted();
+	}
+
+	private async writeItems(items: SourceItem[]): Promise<void> {
+		const rows: MediaItemRow[] = [];
+		for (const item of items) {
+			if (this.getStoredRevision(item.key) !== item.revision) {
+				rows.push(this.registerRow(item));
+			}
+			this.markListed(item);
+		}
+		await upsertMediaItems(this.context.database, rows);
+	}
+
+	private async keepUnchangedItems(keys: string[]): Promise<void> {
+		const restoredIds: string[] = [];
+		for (const item of keys.flatMap((key) => this.storedItemsByKey.get(key) ?? [])) {
+			if (item.deletedAt) {
+				restoredIds.push(item.id);
+				item.deletedAt = null;
+			}
+			this.markListed(item);
+		}
+		await setItemsDeletedAt(this.context.database, restoredIds, null);
+	}
+
+	private markListed(item: Pick<SourceItem, "key" | "kind">): void {
+		this.unlistedItemsByKey.delete(item.key);
+		this.videoCount += isVideo(item) ? 1 : 0;
+	}
+
+	/** Returns the row for `item` and records it, so that later items can refer to it by key. */
+	private registerRow(item: SourceItem): MediaItemRow {
+		const { key, kind, revision } = item;
+		const id = this.findId(key) ?? this.context.createUuid();
+		const seriesId = this.findId(item.seriesKey);
+		this.storedItemsByKey.set(key, { id, key, kind, revision, seriesId, deletedAt: null });
+		return {
+			id,
+			sourceId: this.sourceId,
+			parentId: this.findId(item.parentKey),
+			seriesId,
+			sortKey: createSortKey(item.title),
+			searchText: normalizeForSearch(item.title),
+			needsProbe: isVideo(item) && item.formats === undefined,
+			...item,
+			formats: item.formats ?? [],
+		};
+	}
+
+	private findId(key: string | undefined): string | null {
+		return key === undefined ? null : (this.storedItemsByKey.get(key)?.id ?? null);
+	}
+
+	private async yieldOrAbort(): Promise<void> {
+		await this.yieldIfDue();
+		this.signal.throwIfAborted();
+	}
+}
