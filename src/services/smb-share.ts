@@ -1,0 +1,27 @@
+import type { FileTree } from "./file-tree";
+
+export interface SmbLocation {
+	/** A host name or an IP address, without brackets. */
+	host: string;
+	port: number;
+	shareName: string;
+	/** The slash-separated path of the tree's root within the share; `""` for the whole share. */
+	directory: string;
+}
+
+/** An empty `username` means guest access. */
+export interface SmbCredentials {
+	username: string;
+	password: string;
+	domain: string;
+}
+
+export interface SmbShare extends FileTree {
+	close(): Promise<void>;
+}
+
+/** Opens no connection: the share connects on its first operation. */
+export type SmbShareOpener = (
+	location: SmbLocation,
+	credentials: SmbCredentials,
+) => Promise<SmbShare>;

@@ -1,0 +1,39 @@
+import type { RangeReader } from "~/services/range-reader";
+import type { SmbCredentials, SmbLocation, SmbShare } from "~/services/smb-share";
+import { connectShare, type SmbPlatform } from "./connect-share";
+import { listSmbDirectory } from "./list-directory";
+import { createRangeServer } from "./range-server/range-server";
+import { ShareConnector } from "./share-connector";
+import { openSmbFileReader } from "./smb-file-reader";
+
+export function createSmbFileTree(
+	platform: SmbPlatform,
+	location: SmbLocation,
+	credentials: SmbCredentials,
+): SmbShare {
+	const connector = new ShareConnector(() => connectShare(platform, location, credentials));
+	const rangeServer = createRangeServer(platform, openReader);
+
+	async function openReader(path: string, signal?: AbortSignal): Promise<RangeReader> {
+		signal?.throwIfAborted();
+		return openSmbFileReader(connector, `${location.directory}/${path}`);
+	}
+
+	return {
+		listDirectory: (path, signal) =>
+			connector.runOperation((connection) =>
+				listSmbDirectory(connection, `${location.directory}/${path}`, signal),
+			),
+		openReader,
+		async getStreamUrl(path) {
+			// A player reports every HTTP failure alike, so the cause is detected here.
+			const reader = await openReader(path);
+			void reader.close();
+			return { url: await rangeServer.getFileUrl(path) };
+		},
+		async close() {
+			rangeServer.close();
+			connector.close();
+		},
+	};
+}
