@@ -10,6 +10,8 @@ export { default as CloudIcon } from "iconsax-react-nativejs/dist/esm/Cloud";
 export { default as ErrorIcon } from "iconsax-react-nativejs/dist/esm/Danger";
 export { default as ImportIcon } from "iconsax-react-nativejs/dist/esm/DocumentDownload";
 export { default as ServerIcon } from "iconsax-react-nativejs/dist/esm/Driver";
+export { default as ShowPasswordIcon } from "iconsax-react-nativejs/dist/esm/Eye";
+export { default as HidePasswordIcon } from "iconsax-react-nativejs/dist/esm/EyeSlash";
 export { default as FolderIcon } from "iconsax-react-nativejs/dist/esm/Folder2";
 export { default as NetworkShareIcon } from "iconsax-react-nativejs/dist/esm/FolderConnection";
 export { default as SeekForwardIcon } from "iconsax-react-nativejs/dist/esm/Forward10Seconds";

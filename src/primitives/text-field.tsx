@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import type { ReactNode } from "react";
+import type { ReactNode, RefCallback } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 import { StyleSheet, withUnistyles } from "react-native-unistyles";
 import { useTheme } from "~/theme/use-theme";
@@ -8,6 +8,8 @@ import { Text } from "./text";
 const SheetTextInput = withUnistyles(BottomSheetTextInput);
 
 export interface TextFieldProps extends Omit<TextInputProps, "style"> {
+	/** Receives the input, so that a form can focus it. */
+	ref?: RefCallback<unknown>;
 	label: string;
 	/** Leaves `label` to screen readers and the placeholder. */
 	isLabelHidden?: boolean;

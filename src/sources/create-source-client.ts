@@ -5,6 +5,7 @@ import type { SourceClient } from "~/services/source-client";
 import { createFileSourceClient } from "./file-based/file-source-client";
 import { createImportedFileTree } from "./imported/imported-file-tree";
 import { createLocalFolderClient } from "./local-folder/local-folder-client";
+import { createWebDavSourceClient } from "./webdav/webdav-source-client";
 
 /** Chooses the client by `source.type`. Code above this layer does not branch on the type. */
 export function createSourceClient(
@@ -17,6 +18,8 @@ export function createSourceClient(
 			return createLocalFolderClient(source, services.folderAccess, database);
 		case "imported":
 			return createFileSourceClient(createImportedFileTree(database, services.fileStorage));
+		case "webdav":
+			return createWebDavSourceClient(source, services);
 		default:
 			throw new Error(`No client supports source type=${source.type}`);
 	}

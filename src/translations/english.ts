@@ -6,6 +6,7 @@ import library from "./en/library.json";
 import media from "./en/media.json";
 import player from "./en/player.json";
 import settings from "./en/settings.json";
+import sourceForm from "./en/source-form.json";
 import sources from "./en/sources.json";
 
 export const english = {
@@ -17,5 +18,6 @@ export const english = {
 	media,
 	player,
 	settings,
+	sourceForm,
 	sources,
 };

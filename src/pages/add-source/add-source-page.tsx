@@ -1,14 +1,19 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native-unistyles";
-import { ListRow } from "~/components/list-row";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScrollView } from "~/components/screen/screen-scroll";
-import { Icon } from "~/primitives/icon";
-import { IconTile } from "~/primitives/icon-tile";
-import { ChevronIcon, ImportIcon } from "~/primitives/icons";
-import { Text } from "~/primitives/text";
+import { SOURCE_ICONS } from "~/components/source-icons";
+import { openSourceForm } from "~/components/source-navigation";
+import { ImportIcon } from "~/primitives/icons";
+import { ChoiceGroup, ChoiceRow } from "./choice-group";
 import { useFileImport } from "./use-file-import";
+
+const NETWORK_CHOICES = [
+	{ choice: "mediaServer", type: "server_a" },
+	{ choice: "webdav", type: "webdav" },
+	{ choice: "smb", type: "smb" },
+	{ choice: "link", type: "link" },
+] as const;
 
 export function AddSourcePage(): ReactNode {
 	const { t } = useTranslation();
@@ -16,21 +21,20 @@ export function AddSourcePage(): ReactNode {
 	return (
 		<Screen title={t("sources.addSource")}>
 			<ScreenScrollView>
-				<Text role="heading" variant="caption" color="secondaryText" style={styles.groupTitle}>
-					{t("sources.choices.onThisPhone")}
-				</Text>
-				<ListRow
-					title={t("sources.choices.importFiles.title")}
-					caption={t("sources.choices.importFiles.description")}
-					leading={<IconTile icon={ImportIcon} />}
-					trailing={<Icon icon={ChevronIcon} size={18} />}
-					onPress={startImport}
-				/>
+				<ChoiceGroup title={t("sourceForm.choices.onThisPhone")}>
+					<ChoiceRow choice="importFiles" icon={ImportIcon} onPress={startImport} />
+				</ChoiceGroup>
+				<ChoiceGroup title={t("sourceForm.choices.onYourNetwork")}>
+					{NETWORK_CHOICES.map(({ choice, type }) => (
+						<ChoiceRow
+							key={choice}
+							choice={choice}
+							icon={SOURCE_ICONS[type]}
+							onPress={() => openSourceForm({ type })}
+						/>
+					))}
+				</ChoiceGroup>
 			</ScreenScrollView>
 		</Screen>
 	);
 }
-
-const styles = StyleSheet.create((theme) => ({
-	groupTitle: { paddingHorizontal: theme.screenMargin, paddingTop: theme.space(1) },
-}));

@@ -1,0 +1,36 @@
+import { getSource, insertSource, updateSource } from "~/database/source-repository";
+import type { Source } from "~/models/source";
+import type { AppContext } from "../app-context";
+import { closeSourceClient } from "../sources/source-clients";
+import { cancelSync, startSync } from "../sync/sync-source";
+
+export interface SaveSourceRequest {
+	/** The source to change, which keeps its items and history. Absent for a new source. */
+	source?: Source;
+	fields: Pick<Source, "type" | "name" | "baseUrl" | "username"> &
+		Partial<Pick<Source, "serverUserId">>;
+	/** The password or token. It is stored only in the keychain. */
+	secret: string;
+}
+
+/** Stores a remote source whose connection has been tested, and starts its sync. */
+export async function saveSource(
+	context: AppContext,
+	{ source, fields, secret }: SaveSourceRequest,
+): Promise<Source> {
+	const id = source?.id ?? context.createUuid();
+	const keychainKey = source?.keychainKey ?? `source.${id}`;
+	// Another address or account can see other items, so the next listing must be complete.
+	const changes = { ...fields, keychainKey, status: "ok", syncCursor: null } as const;
+
+	cancelSync(context, id);
+	await context.secureStore.setSecret(keychainKey, secret);
+	if (source) {
+		await updateSource(context.database, id, changes);
+		closeSourceClient(context, id);
+	} else {
+		await insertSource(context.database, { id, ...changes });
+	}
+	startSync(context, id);
+	return getSource(context.database, id);
+}
