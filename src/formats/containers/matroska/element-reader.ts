@@ -53,3 +53,16 @@ export async function* iterateElements(
 		startOffset = element.endOffset;
 	}
 }
+
+export async function findElement(
+	reader: RangeReader,
+	parent: ByteRange,
+	id: number,
+): Promise<EbmlElement | null> {
+	for await (const element of iterateElements(reader, parent)) {
+		if (element.id === id) {
+			return element;
+		}
+	}
+	return null;
+}

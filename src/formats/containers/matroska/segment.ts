@@ -2,7 +2,7 @@ import type { RangeReader } from "~/services/range-reader";
 import { type ByteRange, readPayload, skipBytes } from "../byte-range";
 import { type EbmlElement, findChildren, findFloat, findUint } from "./ebml";
 import { ElementId } from "./element-ids";
-import { iterateElements, readElementHeader } from "./element-reader";
+import { findElement, iterateElements, readElementHeader } from "./element-reader";
 
 export const NS_PER_MS = 1_000_000;
 
@@ -62,19 +62,16 @@ export async function readTopLevelPayload(
 }
 
 async function readLayout(reader: RangeReader): Promise<SegmentLayout | null> {
-	for await (const element of iterateElements(reader, {
-		startOffset: 0,
-		endOffset: reader.sizeBytes,
-	})) {
-		if (element.id === ElementId.Segment) {
-			const leading = await listLeadingElements(reader, element);
-			const indexed = await readSeekHead(reader, { ...element, positionsById: leading });
-			// An edited file's first SeekHead can point to a second one.
-			const appended = await readSeekHead(reader, { ...element, positionsById: indexed });
-			return { ...element, positionsById: new Map([...appended, ...indexed, ...leading]) };
-		}
+	const file = { startOffset: 0, endOffset: reader.sizeBytes };
+	const segment = await findElement(reader, file, ElementId.Segment);
+	if (!segment) {
+		return null;
 	}
-	return null;
+	const leading = await listLeadingElements(reader, segment);
+	const indexed = await readSeekHead(reader, { ...segment, positionsById: leading });
+	// An edited file's first SeekHead can point to a second one.
+	const appended = await readSeekHead(reader, { ...segment, positionsById: indexed });
+	return { ...segment, positionsById: new Map([...appended, ...indexed, ...leading]) };
 }
 
 /** Returns the positions of the elements up to and including the first Cluster. */

@@ -53,7 +53,7 @@ async function readChapterTrack(
 		const endOffset = Math.min(sample.endOffset, sample.startOffset + MAX_TITLE_SAMPLE_BYTES);
 		chapters.push({
 			startMs: convertTicksToMs(sample.startTicks, track.ticksPerSec),
-			title: parseTextSample(await readPayload(reader.sparse, { ...sample, endOffset })),
+			title: parseTextSample(await readPayload(reader.sparse, { ...sample, endOffset })).text,
 		});
 	}
 	return chapters;
