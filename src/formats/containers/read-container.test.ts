@@ -1,61 +1,144 @@
+import { deflateSync } from "node:zlib";
 import * as fc from "fast-check";
-import { describe, expect, it, vi } from "vitest";
-import { createMp4 } from "~test/factories/mp4";
+import { describe, expect, it } from "vitest";
+import { AppError } from "~/models/app-error";
+import type { RangeReader } from "~/services/range-reader";
+import {
+	createAttachedFile,
+	createChapterAtom,
+	createElement,
+	createMatroska,
+	createTrackEntry,
+} from "~test/factories/matroska";
+import {
+	createAudioTrack,
+	createBox,
+	createMp4Movie,
+	createTextSample,
+	createTextTrack,
+	createVideoTrack,
+	encodeUint32s,
+} from "~test/factories/mp4-boxes";
 import { createMemoryReader } from "~test/fakes/memory-reader";
+import { openEmbeddedTrack } from "./embedded-subtitles/open-embedded-track";
 import { readContainer } from "./read-container";
 
+const SUBTITLE_TRACK_IDS = [2, 3];
+const MAX_REQUEST_BYTES = 64 * 1024;
+
+const zlibEncoding = createElement("ContentEncodings", createElement("ContentEncoding"));
+const matroska = createMatroska({
+	trackEntries: [
+		createTrackEntry(1, "V_VP9"),
+		createTrackEntry(2, "S_TEXT/ASS", zlibEncoding),
+		createTrackEntry(3, "S_HDMV/PGS"),
+	],
+	blocks: [
+		{ trackId: 2, startMs: 0, durationMs: 900, data: deflateSync("0,0,Default,,0,0,0,,Text") },
+		{ trackId: 3, startMs: 500, data: Uint8Array.of(0x80, 0, 0) },
+	],
+	cuedTrackIds: [2],
+	editions: [createElement("EditionEntry", createChapterAtom(0, "One"))],
+	attachedFiles: [createAttachedFile("a.ttf", "font/ttf", new Uint8Array(8))],
+});
+
+const tracks = [
+	{ ...createVideoTrack(), boxes: [createBox("tref", createBox("chap", encodeUint32s([2])))] },
+	createTextTrack("tx3g", [createTextSample("Text", 900)]),
+	createTextTrack("wvtt", [
+		{ durationMs: 900, data: createBox("vttc", createBox("payl", Buffer.from("Text"))) },
+	]),
+	createAudioTrack(),
+];
+const mp4 = createMp4Movie({ durationMs: 900, tracks });
+
+const mvex = createBox("mvex", createBox("trex", encodeUint32s([0, 2, 1, 900, 6, 0])));
+const traf = createBox(
+	"traf",
+	createBox("tfhd", encodeUint32s([0, 2])),
+	createBox("tfdt", encodeUint32s([0, 900])),
+	createBox("trun", encodeUint32s([0x301, 1, 0, 900, 6])),
+);
+const fragmentedMp4 = Uint8Array.from([
+	...createMp4Movie({ durationMs: 0, tracks, boxes: [mvex] }),
+	...createBox("moof", createBox("mfhd", encodeUint32s([0, 1])), traf),
+]);
+
+/** Rejects the requests that would fail or allocate too much on a real source. */
+function createStrictReader(bytes: Uint8Array): RangeReader {
+	const reader = createMemoryReader(bytes);
+	return {
+		...reader,
+		async readRange(offsetBytes, lengthBytes) {
+			if (offsetBytes < 0 || offsetBytes >= bytes.length || lengthBytes > MAX_REQUEST_BYTES) {
+				throw new RangeError(
+					`Invalid read: offsetBytes=${offsetBytes}, lengthBytes=${lengthBytes}`,
+				);
+			}
+			return reader.readRange(offsetBytes, lengthBytes);
+		},
+	};
+}
+
+async function readMetadataAndSubtitles(bytes: Uint8Array): Promise<void> {
+	const reader = createStrictReader(bytes);
+	await readContainer(reader);
+	for (const trackId of SUBTITLE_TRACK_IDS) {
+		const track = await openEmbeddedTrack(reader, trackId);
+		await track?.extractSubtitles();
+	}
+}
+
+describe.each([
+	["Matroska", matroska],
+	["MP4", mp4],
+	["fragmented MP4", fragmentedMp4],
+])("reading %s", (_format, bytes) => {
+	const offsets = fc.noBias(fc.nat(bytes.length - 1));
+
+	it("resolves when bytes are corrupt", async () => {
+		const edits = fc.array(fc.tuple(offsets, fc.nat(255)), { minLength: 1, maxLength: 8 });
+		const property = fc.asyncProperty(edits, async (byteEdits) => {
+			const corruptBytes = byteEdits.reduce(
+				(edited, [offset, value]) => edited.with(offset, value),
+				bytes,
+			);
+
+			await expect(readMetadataAndSubtitles(corruptBytes)).resolves.toBeUndefined();
+		});
+
+		await fc.assert(property, { seed: 1, numRuns: 500 });
+	});
+
+	it("resolves when the file is truncated", async () => {
+		const property = fc.asyncProperty(offsets, async (sizeBytes) => {
+			await expect(readMetadataAndSubtitles(bytes.slice(0, sizeBytes))).resolves.toBeUndefined();
+		});
+
+		await fc.assert(property, { seed: 1, numRuns: 300 });
+	});
+
+	it("propagates an I/O error", async () => {
+		const error = new AppError("timeout", "readRange timed out");
+		const reader = { ...createMemoryReader(bytes), readRange: () => Promise.reject(error) };
+
+		await expect(readContainer(reader)).rejects.toBe(error);
+	});
+});
+
 describe("readContainer", () => {
-	it("reads the duration", async () => {
-		const reader = createMemoryReader(createMp4({ durationSec: 83.5 }));
-
-		expect(await readContainer(reader)).toMatchObject({ durationMs: 83_500 });
-	});
-
-	it("reads the video track", async () => {
-		const reader = createMemoryReader(createMp4({ width: 1280, height: 720 }));
-
-		const info = await readContainer(reader);
-
-		expect(info?.tracks).toMatchObject([
-			{ type: "video", codec: "h264", width: 1280, height: 720 },
-		]);
-	});
-
-	it.each([0, 90, 180, 270])("reads a rotation of %d degrees", async (rotationDegrees) => {
-		const reader = createMemoryReader(createMp4({ rotationDegrees }));
-
-		const info = await readContainer(reader);
-
-		expect(info?.tracks).toMatchObject([{ rotationDegrees }]);
-	});
-
-	it("skips the media data before the moov box", async () => {
-		const reader = createMemoryReader(createMp4({ mediaDataBytes: 5_000_000 }));
-		const readRange = vi.spyOn(reader, "readRange");
-
-		await readContainer(reader);
-
-		expect(readRange).toHaveBeenCalledTimes(2);
-	});
-
-	it("returns null for a truncated file", async () => {
-		const reader = createMemoryReader(createMp4().slice(0, -10));
-
-		expect(await readContainer(reader)).toBeNull();
-	});
-
-	it("resolves when any one byte is corrupt", async () => {
-		const bytes = createMp4();
+	it("returns null for arbitrary bytes", async () => {
 		const property = fc.asyncProperty(
-			fc.nat(bytes.length - 1),
-			fc.nat(255),
-			async (offset, value) => {
-				const reader = createMemoryReader(bytes.with(offset, value));
-
-				await expect(readContainer(reader)).resolves.toBeDefined();
+			fc.uint8Array({ maxLength: 500, size: "max" }),
+			async (bytes) => {
+				expect(await readContainer(createStrictReader(bytes))).toBeNull();
 			},
 		);
 
-		await fc.assert(property, { seed: 1, numRuns: 1000 });
+		await fc.assert(property, { seed: 1, numRuns: 500 });
+	});
+
+	it("returns null for a preallocated file of null bytes", async () => {
+		expect(await readContainer(createStrictReader(new Uint8Array(1_000_000)))).toBeNull();
 	});
 });
