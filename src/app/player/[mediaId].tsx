@@ -6,6 +6,8 @@ import { PlayerPage } from "~/pages/player/player-page";
 const paramsSchema = z.object({
 	mediaId: z.string(),
 	startPositionSec: z.coerce.number().nonnegative().optional().catch(undefined),
+	versionId: z.string().optional().catch(undefined),
+	queueId: z.string().optional().catch(undefined),
 });
 
 export default function PlayerRoute(): ReactNode {

@@ -1,36 +1,32 @@
 import { getMediaEntry } from "~/database/media-entry-repository";
 import type { MediaItem } from "~/models/media-item";
-import type { StreamLocation } from "~/services/stream-location";
+import type { MediaStream, StreamOptions } from "~/services/media-stream";
 import type { AppContext } from "../app-context";
-import { getSourceClient } from "../sources/source-clients";
+import { requestFromSource } from "../sources/source-requests";
 import { getStartPositionSec } from "./progress-rules";
 
-export interface PlaybackRequest {
+export interface PlaybackRequest extends StreamOptions {
 	mediaId: string;
 	/** Overrides the saved position. */
 	startPositionSec?: number;
-	/** A `MediaFormat.versionId` of the item. */
-	versionId?: string;
 	/** From `storeQueue`. Without it, an episode's queue is its series. */
 	queueId?: string;
 }
 
 export interface ResolvedPlayback {
 	item: MediaItem;
-	stream: StreamLocation;
+	stream: MediaStream;
 	startPositionSec: number;
 }
 
 /** Finds what to play for `request`, and where to start. */
 export async function resolvePlayback(
 	context: AppContext,
-	request: PlaybackRequest,
+	{ mediaId, startPositionSec, versionId, audioTrackId, bestDelivery }: PlaybackRequest,
 ): Promise<ResolvedPlayback> {
-	const { item, playbackState } = await getMediaEntry(context.database, request.mediaId);
-	const client = await getSourceClient(context, item.sourceId);
-	return {
-		item,
-		stream: await client.getStreamUrl(item),
-		startPositionSec: request.startPositionSec ?? getStartPositionSec(playbackState),
-	};
+	const { item, playbackState } = await getMediaEntry(context.database, mediaId);
+	const stream = await requestFromSource(context, item.sourceId, (client) =>
+		client.getStreamUrl(item, { versionId, audioTrackId, bestDelivery }),
+	);
+	return { item, stream, startPositionSec: startPositionSec ?? getStartPositionSec(playbackState) };
 }

@@ -1,26 +1,68 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { ErrorState } from "~/components/error-state";
+import { EmptyState } from "~/components/empty-state";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScrollView } from "~/components/screen/screen-scroll";
-import type { MediaItem } from "~/models/media-item";
-import { UnplayableIcon } from "~/primitives/icons";
+import { isOnDevice } from "~/domain/library/availability";
+import type { PlaybackSession } from "~/domain/playback/playback-session";
+import type { LoadedVideo } from "~/domain/playback/session-state";
+import { getErrorCode } from "~/models/app-error";
+import { Button } from "~/primitives/button";
+import { ErrorIcon, UnplayableIcon } from "~/primitives/icons";
+import { getErrorText } from "~/translations/error-text";
+import { formatCodecName } from "~/translations/format-media";
+import type { PlayerProps } from "./player-props";
+import { useSessionState } from "./use-playback-session";
 
-interface PlaybackFailureProps {
-	item: MediaItem | undefined;
-	error: Error;
-	onRetry(): void;
-}
+export function PlaybackFailure({ session }: { session: PlaybackSession }): ReactNode {
+	const { error, video, requestedEntry, nextEntry } = useSessionState(session);
+	const unsupportedVideo = getErrorCode(error) === "unsupported_format" && video?.entry === requestedEntry ? video : null;
+	const { title, hint } = getErrorText(error);
 
-export function PlaybackFailure({ item, error, onRetry }: PlaybackFailureProps): ReactNode {
 	return (
 		<View style={StyleSheet.absoluteFillObject}>
-			<Screen title={item?.title ?? ""} backdropItem={item}>
+			<Screen title={requestedEntry?.item.title ?? ""} backdropItem={requestedEntry?.item}>
 				<ScreenScrollView>
-					<ErrorState icon={UnplayableIcon} error={error} onRetry={onRetry} />
+					<EmptyState
+						icon={unsupportedVideo ? UnplayableIcon : ErrorIcon}
+						title={title}
+						message={(unsupportedVideo && getFormatHint(unsupportedVideo)) ?? hint}
+					>
+						{unsupportedVideo && isOnDevice(unsupportedVideo.entry) ? (
+							<OtherEngineButton session={session} video={unsupportedVideo} />
+						) : (
+							<Button label={t("common.retry")} onPress={() => session.retry()} />
+						)}
+						{nextEntry && <Button variant="tonal" label={t("player.next")} onPress={() => session.playEntry(nextEntry)} />}
+					</EmptyState>
 				</ScreenScrollView>
 			</Screen>
 		</View>
 	);
+}
+
+function OtherEngineButton({ session, video }: PlayerProps): ReactNode {
+	return video.engineKind === "system" ? (
+		<Button label={t("player.failure.tryCompat")} onPress={() => session.switchEngine("compat")} />
+	) : (
+		<Button label={t("player.failure.trySystem")} onPress={() => session.switchEngine("system")} />
+	);
+}
+
+/** Returns null if the video's format is unknown. */
+function getFormatHint({ entry, stream, engineKind }: LoadedVideo): string | null {
+	if (engineKind === "compat") {
+		return t("player.failure.compatHint");
+	}
+	const format = entry.item.formats.find(({ versionId }) => versionId === stream.session?.versionId);
+	if (!format?.videoCodec) {
+		return null;
+	}
+	const codecs = new Set([format.videoCodec, ...format.audioTracks.map((track) => track.codec)]);
+	return t("player.failure.systemHint", {
+		container: format.container.toUpperCase(),
+		codecs: [...codecs].map(formatCodecName).join(", "),
+	});
 }

@@ -1,55 +1,53 @@
-import { type ReactNode, useEffect, useState } from "react";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
-import { useProgressTracking } from "~/components/playback/use-progress-tracking";
+import { BlurTargetView } from "expo-blur";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { useDarkScreen } from "~/components/screen/use-dark-screen";
+import { useFreeOrientation } from "~/components/screen/use-orientation";
+import { useScreenBlurTarget } from "~/components/screen/use-screen-blur-target";
+import type { PlaybackSession } from "~/domain/playback/playback-session";
 import type { PlaybackRequest } from "~/domain/playback/resolve-playback";
-import { useMediaEntry } from "~/queries/media-entries";
-import type { PlaybackEngine } from "~/services/playback-engine";
-import { useAppContext } from "~/state/app-context";
-import { PlayerControls } from "./controls/player-controls";
+import { useBackgroundWorkPause } from "~/queries/background-work";
+import type { ContentFit } from "~/services/playback-engine";
 import { PlaybackFailure } from "./playback-failure";
-import { usePlaybackLoading } from "./use-playback-loading";
+import { PlayerLoading } from "./playback-status";
+import { PlayerOverlay } from "./player-overlay";
+import { usePlaybackSession, useSessionState } from "./use-playback-session";
+
+const BLACK_SCREEN = { flex: 1, backgroundColor: "black" };
 
 export function PlayerPage({ request }: { request: PlaybackRequest }): ReactNode {
-	const { createSystemEngine } = useAppContext();
-	const [engine, setEngine] = useState<PlaybackEngine | null>(null);
+	const session = usePlaybackSession(request);
+	const blurTarget = useScreenBlurTarget();
 	useDarkScreen();
-
-	useEffect(() => {
-		const createdEngine = createSystemEngine();
-		setEngine(createdEngine);
-		return () => createdEngine.release();
-	}, [createSystemEngine]);
+	useFreeOrientation();
+	useBackgroundWorkPause();
 
 	return (
-		<View style={styles.screen}>{engine && <Player engine={engine} request={request} />}</View>
+		<BlurTargetView ref={blurTarget} style={BLACK_SCREEN}>
+			{session && <Player session={session} />}
+		</BlurTargetView>
 	);
 }
 
-function Player({
-	engine,
-	request,
-}: {
-	engine: PlaybackEngine;
-	request: PlaybackRequest;
-}): ReactNode {
-	const { data: entry } = useMediaEntry(request.mediaId);
-	const { playback, error, retry } = usePlaybackLoading(engine, request);
-	useProgressTracking(engine, playback?.item);
+function Player({ session }: { session: PlaybackSession }): ReactNode {
+	const { video, requestedEntry, error } = useSessionState(session);
+	const [contentFit, setContentFit] = useState<ContentFit>("contain");
+	// The surface mounts first, so that rendering the controls does not delay the video.
+	const hasSurface = useDeferredValue(video !== null);
+
+	function renderOverlay(): ReactNode {
+		if (error) {
+			return <PlaybackFailure session={session} />;
+		}
+		if (!video || !hasSurface) {
+			return <PlayerLoading title={requestedEntry?.item.title ?? ""} />;
+		}
+		return <PlayerOverlay session={session} video={video} contentFit={contentFit} onContentFitChange={setContentFit} />;
+	}
 
 	return (
 		<>
-			<engine.VideoSurface contentFit="contain" />
-			{error ? (
-				<PlaybackFailure item={entry?.item} error={error} onRetry={retry} />
-			) : (
-				<PlayerControls engine={engine} title={entry?.item.title ?? ""} />
-			)}
+			{video && <video.engine.VideoSurface contentFit={contentFit} />}
+			{renderOverlay()}
 		</>
 	);
 }
-
-const styles = StyleSheet.create({
-	screen: { flex: 1, backgroundColor: "black" },
-});

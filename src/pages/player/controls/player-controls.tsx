@@ -1,95 +1,73 @@
-import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
-import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
-import { type EdgeInsets, useSafeAreaInsets } from "react-native-safe-area-context";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { BackButton } from "~/components/navigation/back-button";
-import { useEngineState } from "~/components/playback/use-engine-state";
+import { SeekBar } from "~/components/playback/seek-bar";
+import type { FrameProvider } from "~/domain/frames/frame-provider";
 import { Gradient } from "~/primitives/gradient";
-import { Spinner } from "~/primitives/spinner";
-import { Text } from "~/primitives/text";
-import type { PlaybackEngine } from "~/services/playback-engine";
-import { FADE_DURATION_MS } from "~/theme/themes";
-import { SeekBar } from "./seek-bar";
+import { FadingView, OverlayLayer } from "../overlay-layer";
+import type { ContentFitProps } from "../player-props";
+import { SkipButton } from "../prompts/skip-button";
+import { UpNextCard } from "../prompts/up-next-card";
+import { useIsLandscape } from "../use-is-landscape";
+import { useTimeline } from "../use-timeline";
+import { TimeLabels } from "./time-labels";
+import { Toolbar, type ToolbarProps } from "./toolbar";
+import { TopBar } from "./top-bar";
 import { TransportButtons } from "./transport-buttons";
-import { useControlsVisibility } from "./use-controls-visibility";
+import type { ControlsVisibility } from "./use-controls-visibility";
 
-const SCRIM_COLORS = ["#000000b0", "#00000000", "#00000000", "#000000d0"] as const;
+const SCRIM_COLORS = ["#000000b0", "#00000018", "#00000040", "#000000d8"] as const;
+const CENTRED_LAYER = { position: "absolute", inset: 0, justifyContent: "center" } as const;
 
-interface PlayerControlsProps {
-	engine: PlaybackEngine;
-	title: string;
+interface PlayerControlsProps extends ToolbarProps, ContentFitProps {
+	visibility: ControlsVisibility;
+	frameProvider: FrameProvider | null | undefined;
 }
 
-export function PlayerControls({ engine, title }: PlayerControlsProps): ReactNode {
-	const { t } = useTranslation();
-	const insets = useSafeAreaInsets();
-	const { isVisible, toggleVisibility, setIsTouched } = useControlsVisibility(engine);
-	const isWaiting = useEngineState(
-		engine,
-		({ status }) => status === "loading" || status === "buffering",
-	);
+export function PlayerControls({ visibility, frameProvider, contentFit, onContentFitChange, ...toolbarProps }: PlayerControlsProps): ReactNode {
+	const { session, video } = toolbarProps;
+	const { isVisible, isScrubbing } = visibility;
+	const isLandscape = useIsLandscape();
+	const { chapters } = useTimeline(video);
+	const keepVisible = (): void => visibility.setIsShown(true);
+	const transportButtons = <TransportButtons session={session} video={video} isHidden={isScrubbing} />;
 
 	return (
-		<View
-			style={StyleSheet.absoluteFillObject}
-			onTouchStart={() => setIsTouched(true)}
-			onTouchEnd={() => setIsTouched(false)}
-		>
-			<StatusBar hidden={!isVisible} style="light" />
-			<Pressable
-				role="button"
-				aria-label={t(isVisible ? "player.hideControls" : "player.showControls")}
-				onPress={toggleVisibility}
-				style={styles.videoArea}
-			>
-				{isWaiting && <Spinner size="large" />}
-			</Pressable>
+		<>
 			{isVisible && (
-				<Animated.View
-					entering={FadeIn.duration(FADE_DURATION_MS)}
-					exiting={FadeOut.duration(FADE_DURATION_MS)}
-					pointerEvents="box-none"
-					style={StyleSheet.absoluteFillObject}
-				>
+				<FadingView pointerEvents="none" style={StyleSheet.absoluteFillObject}>
 					<Gradient colors={SCRIM_COLORS} style={styles.scrim} />
-					<View pointerEvents="box-none" style={styles.bars(insets)}>
-						<View style={styles.topBar}>
-							<BackButton />
-							<Text role="heading" variant="item" numberOfLines={2} style={styles.title}>
-								{title}
-							</Text>
-						</View>
-						<View pointerEvents="box-none" style={styles.bottomBar}>
-							<TransportButtons engine={engine} />
-							<SeekBar engine={engine} onScrubbingChange={setIsTouched} />
-						</View>
-					</View>
-				</Animated.View>
+				</FadingView>
 			)}
-		</View>
+			{isVisible && isLandscape && (
+				<FadingView style={CENTRED_LAYER} onTouchStart={keepVisible}>{transportButtons}</FadingView>
+			)}
+			<OverlayLayer>
+				{isVisible && (
+					<FadingView onTouchStart={keepVisible}>
+						<TopBar video={video} contentFit={contentFit} onContentFitChange={onContentFitChange} />
+					</FadingView>
+				)}
+				<View pointerEvents="box-none" style={styles.prompts}>
+					<UpNextCard session={session} video={video} fallback={<SkipButton video={video} />} />
+				</View>
+				{isVisible && (
+					<FadingView onTouchStart={keepVisible}>
+						{!isLandscape && transportButtons}
+						<View style={styles.progress}>
+							<SeekBar engine={video.engine} chapters={chapters} frameProvider={frameProvider} onScrubbingChange={visibility.setIsScrubbing} />
+							<TimeLabels engine={video.engine} hasEndTime={isLandscape} />
+						</View>
+						<Toolbar {...toolbarProps} />
+					</FadingView>
+				)}
+			</OverlayLayer>
+		</>
 	);
 }
 
 const styles = StyleSheet.create((theme) => ({
-	videoArea: { flex: 1, alignItems: "center", justifyContent: "center" },
-	scrim: { ...StyleSheet.absoluteFillObject, pointerEvents: "none" },
-	bars: (insets: EdgeInsets) => ({
-		flex: 1,
-		justifyContent: "space-between",
-		paddingTop: insets.top,
-		paddingBottom: insets.bottom,
-		paddingLeft: insets.left,
-		paddingRight: insets.right,
-	}),
-	topBar: {
-		flexDirection: "row",
-		alignItems: "center",
-		gap: theme.space(0.5),
-		padding: theme.space(0.5),
-	},
-	title: { flex: 1, marginRight: theme.screenMargin },
-	bottomBar: { gap: theme.space(1), padding: theme.screenMargin },
+	scrim: { flex: 1 },
+	prompts: { flex: 1, alignItems: "flex-end", justifyContent: "flex-end", paddingHorizontal: theme.screenMargin, paddingBottom: theme.space(1) },
+	progress: { marginHorizontal: theme.screenMargin },
 }));

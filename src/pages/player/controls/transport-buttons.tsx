@@ -1,13 +1,18 @@
+import { MIN_TOUCH_SIZE } from "~/theme/themes";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useEngineState } from "~/components/playback/use-engine-state";
+import type { PlaybackSession } from "~/domain/playback/playback-session";
 import { SEEK_STEP_SEC, seekByOffset, togglePlayback } from "~/domain/playback/transport";
 import { PlayIcon } from "~/primitives/custom-icons";
 import { IconButton } from "~/primitives/icon-button";
-import { PauseIcon, RestartIcon, SeekBackwardIcon, SeekForwardIcon } from "~/primitives/icons";
-import type { PlaybackEngine, PlaybackSnapshot } from "~/services/playback-engine";
+import { NextIcon, PauseIcon, PreviousIcon, RestartIcon, SeekBackwardIcon, SeekForwardIcon } from "~/primitives/icons";
+import type { PlaybackSnapshot } from "~/services/playback-engine";
+import type { PlayerProps } from "../player-props";
+import { useIsLandscape } from "../use-is-landscape";
+import { useSessionState } from "../use-playback-session";
 
 const MAIN_BUTTON_ICONS = {
 	play: { icon: PlayIcon, iconVariant: "bold" },
@@ -22,36 +27,56 @@ function getMainAction({ status, isPaused }: PlaybackSnapshot): keyof typeof MAI
 	return isPaused ? "play" : "pause";
 }
 
-export function TransportButtons({ engine }: { engine: PlaybackEngine }): ReactNode {
+interface TransportButtonsProps extends PlayerProps {
+	/** Makes room for the preview frame without changing the layout. */
+	isHidden: boolean;
+}
+
+export function TransportButtons({ session, video: { engine }, isHidden }: TransportButtonsProps): ReactNode {
 	const { t } = useTranslation();
 	const mainAction = useEngineState(engine, getMainAction);
+	// In landscape the buttons lie over the middle of the picture, where the scrim is clear.
+	const variant = useIsLandscape() ? "overlay" : "tonal";
 	return (
-		<View style={styles.row}>
-			<IconButton
-				icon={SeekBackwardIcon}
-				label={t("player.seekBackward")}
-				variant="tonal"
-				size={52}
-				onPress={() => seekByOffset(engine, -SEEK_STEP_SEC)}
-			/>
-			<IconButton
-				{...MAIN_BUTTON_ICONS[mainAction]}
-				label={t(`player.${mainAction}`)}
-				variant="tonal"
-				size={68}
-				onPress={() => togglePlayback(engine)}
-			/>
-			<IconButton
-				icon={SeekForwardIcon}
-				label={t("player.seekForward")}
-				variant="tonal"
-				size={52}
-				onPress={() => seekByOffset(engine, SEEK_STEP_SEC)}
-			/>
+		<View pointerEvents="box-none" style={[styles.row, isHidden && styles.hidden]}>
+			<QueueButton session={session} direction="previous" />
+			<IconButton icon={SeekBackwardIcon} label={t("player.seekBackward")} variant={variant} size={52} onPress={() => seekByOffset(engine, -SEEK_STEP_SEC)} />
+			<IconButton {...MAIN_BUTTON_ICONS[mainAction]} label={t(`player.${mainAction}`)} variant={variant} size={68} onPress={() => togglePlayback(engine)} />
+			<IconButton icon={SeekForwardIcon} label={t("player.seekForward")} variant={variant} size={52} onPress={() => seekByOffset(engine, SEEK_STEP_SEC)} />
+			<QueueButton session={session} direction="next" />
+		</View>
+	);
+}
+
+function QueueButton({ session, direction }: { session: PlaybackSession; direction: "previous" | "next" }): ReactNode {
+	const { t } = useTranslation();
+	const { previousEntry, nextEntry } = useSessionState(session);
+	const entry = direction === "next" ? nextEntry : previousEntry;
+	return (
+		<View pointerEvents="box-none" style={styles.queueButton}>
+			{(previousEntry || nextEntry) && (
+				<IconButton
+					icon={direction === "next" ? NextIcon : PreviousIcon}
+					iconVariant="bold"
+					label={t(`player.${direction}`)}
+					isDisabled={!entry}
+					onPress={() => entry && session.playEntry(entry)}
+				/>
+			)}
 		</View>
 	);
 }
 
 const styles = StyleSheet.create((theme) => ({
-	row: { flexDirection: "row", alignSelf: "center", alignItems: "center", gap: theme.space(4.5) },
+	row: {
+		width: "100%",
+		maxWidth: 420,
+		flexDirection: "row",
+		alignSelf: "center",
+		alignItems: "center",
+		justifyContent: "space-between",
+		padding: theme.space(1),
+	},
+	hidden: { opacity: 0 },
+	queueButton: { width: MIN_TOUCH_SIZE },
 }));

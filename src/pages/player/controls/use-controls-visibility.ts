@@ -1,36 +1,40 @@
+import { useAtomValue } from "jotai";
 import { useEffect, useState } from "react";
 import { useEngineState } from "~/components/playback/use-engine-state";
+import { isPlaying } from "~/services/engine-store";
 import type { PlaybackEngine } from "~/services/playback-engine";
+import { sheetAtom } from "~/state/sheet";
 
 const AUTO_HIDE_DELAY_MS = 4000;
 
-interface ControlsVisibility {
+export interface ControlsVisibility {
 	isVisible: boolean;
-	toggleVisibility(): void;
-	/** The controls stay while a finger is on them. */
-	setIsTouched(isTouched: boolean): void;
+	isScrubbing: boolean;
+	/** Passing true also restarts the delay. */
+	setIsShown(isShown: boolean): void;
+	setIsScrubbing(isScrubbing: boolean): void;
 }
 
 /** Hides the controls after 4 s of untouched playback, and shows them when the video ends. */
 export function useControlsVisibility(engine: PlaybackEngine): ControlsVisibility {
-	const [isShown, setIsShown] = useState(true);
-	const [isTouched, setIsTouched] = useState(false);
-	const isPlaying = useEngineState(
-		engine,
-		({ status, isPaused }) => status === "ready" && !isPaused,
-	);
+	// Each request is a new object, so that it restarts the timer.
+	const [request, setRequest] = useState({ isShown: true });
+	const [isScrubbing, setIsScrubbing] = useState(false);
+	const isSheetOpen = useAtomValue(sheetAtom) !== null;
+	const canHide = useEngineState(engine, isPlaying) && !isScrubbing && !isSheetOpen;
 	const hasEnded = useEngineState(engine, ({ status }) => status === "ended");
 
 	useEffect(() => {
-		if (isShown && isPlaying && !isTouched) {
-			const timer = setTimeout(() => setIsShown(false), AUTO_HIDE_DELAY_MS);
+		if (request.isShown && canHide) {
+			const timer = setTimeout(() => setRequest({ isShown: false }), AUTO_HIDE_DELAY_MS);
 			return () => clearTimeout(timer);
 		}
-	}, [isShown, isPlaying, isTouched]);
+	}, [request, canHide]);
 
 	return {
-		isVisible: isShown || hasEnded,
-		toggleVisibility: () => setIsShown(!isShown),
-		setIsTouched,
+		isVisible: request.isShown || hasEnded,
+		isScrubbing,
+		setIsShown: (isShown) => setRequest({ isShown }),
+		setIsScrubbing,
 	};
 }

@@ -1,0 +1,101 @@
+import PQueue from "p-queue";
+import type { FileStorage, StoragePath } from "~/services/file-storage";
+import { createObservableStore } from "~/services/observable-store";
+import type { TimeThumbsLayout } from "~/services/time-thumbs";
+
+/** Where a video's frames come from. A frame that the device extracts is a sheet of one cell. */
+export interface FrameSource {
+	layout: TimeThumbsLayout;
+	/** A frame's width divided by its height. */
+	aspectRatio: number;
+	cacheDirectory: StoragePath;
+	writeSheet(sheetIndex: number, outputPath: StoragePath): Promise<void>;
+}
+
+/** One cell of the image at `uri`. */
+export interface FrameLocation {
+	uri: string;
+	columnIndex: number;
+	rowIndex: number;
+}
+
+/** Serves the frames of one video from its cache directory, writing one missing sheet at a time. */
+export class FrameProvider {
+	private readonly cachedSheetIndexes = new Set<number>();
+	private readonly store = createObservableStore({ cachedSheetCount: 0 });
+	private readonly queue = new PQueue({ concurrency: 1 });
+	private readonly framesPerSheet: number;
+
+	/** Notifies after a sheet has been added to the cache. */
+	readonly subscribe = this.store.subscribe;
+
+	constructor(
+		private readonly fileStorage: FileStorage,
+		readonly source: FrameSource,
+	) {
+		this.framesPerSheet = source.layout.columnCount * source.layout.rowCount;
+	}
+
+	/** Registers the sheets that an earlier playback cached. */
+	async indexCache(): Promise<void> {
+		const { cacheDirectory } = this.source;
+		for (const { path } of await this.fileStorage.listFiles(cacheDirectory)) {
+			this.cachedSheetIndexes.add(Number.parseInt(path.slice(cacheDirectory.length + 1), 10));
+		}
+	}
+
+	/** Returns the index of the last frame at or before `timeSec`. */
+	getFrameIndex(timeSec: number): number {
+		const { intervalSec, frameCount } = this.source.layout;
+		return Math.min(Math.floor(timeSec / intervalSec), frameCount - 1);
+	}
+
+	isCached(frameIndex: number): boolean {
+		return this.cachedSheetIndexes.has(this.getSheetIndex(frameIndex));
+	}
+
+	/** Returns null if no frame is cached. */
+	findNearestCachedIndex(frameIndex: number): number | null {
+		let nearestIndex: number | null = null;
+		for (const sheetIndex of this.cachedSheetIndexes) {
+			const firstIndex = sheetIndex * this.framesPerSheet;
+			const candidateIndex = Math.min(Math.max(frameIndex, firstIndex), firstIndex + this.framesPerSheet - 1);
+			if (nearestIndex === null || Math.abs(candidateIndex - frameIndex) < Math.abs(nearestIndex - frameIndex)) {
+				nearestIndex = candidateIndex;
+			}
+		}
+		return nearestIndex;
+	}
+
+	locateFrame(frameIndex: number): FrameLocation {
+		const { columnCount } = this.source.layout;
+		const cellIndex = frameIndex % this.framesPerSheet;
+		return {
+			uri: this.fileStorage.getUri(this.getSheetPath(this.getSheetIndex(frameIndex))),
+			columnIndex: cellIndex % columnCount,
+			rowIndex: Math.floor(cellIndex / columnCount),
+		};
+	}
+
+	/** Caches the frame. Aborting `signal` drops a request that is still queued. */
+	loadFrame(frameIndex: number, signal?: AbortSignal): Promise<void> {
+		// p-queue's own `signal` option would start the next task while the decoder is still busy.
+		return this.queue.add(async () => {
+			if (signal?.aborted || this.isCached(frameIndex)) {
+				return;
+			}
+			const sheetIndex = this.getSheetIndex(frameIndex);
+			await this.source.writeSheet(sheetIndex, this.getSheetPath(sheetIndex));
+			this.cachedSheetIndexes.add(sheetIndex);
+			this.store.update({ cachedSheetCount: this.cachedSheetIndexes.size });
+		});
+	}
+
+	private getSheetIndex(frameIndex: number): number {
+		return Math.floor(frameIndex / this.framesPerSheet);
+	}
+
+	private getSheetPath(sheetIndex: number): StoragePath {
+		return `${this.source.cacheDirectory}/${sheetIndex}.jpg`;
+	}
+}

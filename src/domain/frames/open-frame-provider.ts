@@ -1,0 +1,62 @@
+import type { MediaItem } from "~/models/media-item";
+import type { AppContext } from "../app-context";
+import { isOnDevice } from "../library/availability";
+import type { LoadedVideo } from "../playback/session-state";
+import { getItemCacheDirectory } from "../sources/source-directories";
+import { requestFromSource } from "../sources/source-requests";
+import { FrameProvider, type FrameSource } from "./frame-provider";
+
+const FRAME_SIZE_PX = 480;
+const DEFAULT_ASPECT_RATIO = 16 / 9;
+
+export interface FrameRequest extends Pick<LoadedVideo, "entry" | "stream"> {
+	durationSec: number;
+}
+
+/** Returns null for a server video without time thumbnails, and for an HLS link. */
+export async function openFrameProvider(context: AppContext, request: FrameRequest): Promise<FrameProvider | null> {
+	const source = (await findServerFrames(context, request)) ?? findExtractedFrames(context, request);
+	if (!source) {
+		return null;
+	}
+	const provider = new FrameProvider(context.fileStorage, source);
+	await provider.indexCache();
+	return provider;
+}
+
+async function findServerFrames(context: AppContext, { entry }: FrameRequest): Promise<FrameSource | null> {
+	if (isOnDevice(entry)) {
+		return null;
+	}
+	const { item } = entry;
+	const thumbs = await requestFromSource(context, item.sourceId, async (client) => client.getTimeThumbs?.(item));
+	if (!thumbs) {
+		return null;
+	}
+	// A server can generate its thumbnails again with another layout.
+	const layoutName = `${thumbs.intervalSec}s-${thumbs.columnCount}x${thumbs.rowCount}`;
+	return {
+		layout: thumbs,
+		aspectRatio: getAspectRatio(item),
+		cacheDirectory: `${getItemCacheDirectory(item)}/sheets-${layoutName}`,
+		writeSheet: async (sheetIndex, outputPath) => context.fileStorage.writeFile(outputPath, await thumbs.readSheet(sheetIndex)),
+	};
+}
+
+/** Extracted frames are indexed by second, so every preview and map interval shares one cache. */
+function findExtractedFrames(context: AppContext, { entry, stream, durationSec }: FrameRequest): FrameSource | null {
+	if (stream.session || stream.contentType === "hls") {
+		return null;
+	}
+	return {
+		layout: { intervalSec: 1, frameCount: Math.max(1, Math.floor(durationSec)), columnCount: 1, rowCount: 1 },
+		aspectRatio: getAspectRatio(entry.item),
+		cacheDirectory: `${getItemCacheDirectory(entry.item)}/frames`,
+		writeSheet: (timeSec, outputPath) =>
+			context.thumbnailGenerator.generateThumbnail({ stream, timeSec, maxSizePx: FRAME_SIZE_PX, outputPath }),
+	};
+}
+
+function getAspectRatio({ formats: [format] }: MediaItem): number {
+	return format?.width && format.height ? format.width / format.height : DEFAULT_ASPECT_RATIO;
+}

@@ -1,0 +1,30 @@
+import { AppError } from "~/models/app-error";
+import { DELIVERIES, type Delivery, type MediaStream } from "~/services/media-stream";
+import type { AppContext } from "../app-context";
+import { isOnDevice } from "../library/availability";
+import { requestFromSource } from "../sources/source-requests";
+import type { LoadedVideo } from "./session-state";
+
+/** Returns the next more compatible delivery, if a server delivers `stream` and has one. */
+export function getFallbackDelivery({ session }: MediaStream): Delivery | undefined {
+	return session && DELIVERIES[DELIVERIES.indexOf(session.delivery) + 1];
+}
+
+/**
+ * Rejects if the source explains an engine failure: a lost connection, sign-in or folder grant.
+ * Engines report no cause, so this takes a separate request.
+ */
+export async function checkSourceAccess(context: AppContext, { entry }: LoadedVideo): Promise<void> {
+	if (entry.downloadState !== "done") {
+		await requestFromSource(context, entry.source.id, (client) => client.testConnection());
+	}
+}
+
+/** Returns the cause of an engine failure that `checkSourceAccess` did not explain. */
+export function createEngineError({ entry, engine, engineKind }: LoadedVideo): AppError {
+	const wasStreaming = engine.getSnapshot().hasFirstFrame && !isOnDevice(entry);
+	return new AppError(
+		wasStreaming ? "playback_interrupted" : "unsupported_format",
+		`engineKind=${engineKind} reported status=failed for mediaId=${entry.item.id}`,
+	);
+}

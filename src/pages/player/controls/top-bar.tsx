@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useEngineState } from "~/components/playback/use-engine-state";
+import type { LoadedVideo } from "~/domain/playback/session-state";
+import { findChapterIndex } from "~/domain/playback/timeline";
+import { IconButton } from "~/primitives/icon-button";
+import { FillScreenIcon } from "~/primitives/icons";
+import { Text } from "~/primitives/text";
+import { joinCaptionParts } from "~/translations/format-text";
+import type { ContentFitProps } from "../player-props";
+import { formatChapterName, formatEntryTitle } from "../player-text";
+import { useTimeline } from "../use-timeline";
+import { CastButton, PictureInPictureButton } from "./output-buttons";
+
+export function TopBar({ video, contentFit, onContentFitChange }: ContentFitProps & { video: LoadedVideo }): ReactNode {
+	const { t } = useTranslation();
+	const { entry, engine } = video;
+	const { chapters } = useTimeline(video);
+	const chapterIndex = useEngineState(engine, ({ positionSec }) => findChapterIndex(chapters, positionSec));
+	const caption = joinCaptionParts(entry.seriesTitle, formatChapterName(chapters, chapterIndex) ?? entry.item.year);
+	const otherFit = contentFit === "contain" ? "cover" : "contain";
+
+	return (
+		<>
+			<TitleBar title={formatEntryTitle(entry)} caption={caption}>
+				<CastButton video={video} />
+				<PictureInPictureButton video={video} />
+				<IconButton
+					icon={FillScreenIcon}
+					iconVariant={contentFit === "cover" ? "bold" : "linear"}
+					label={t(`player.fit.${otherFit}`)}
+					onPress={() => onContentFitChange(otherFit)}
+				/>
+			</TitleBar>
+			<PlaybackMethod video={video} />
+		</>
+	);
+}
+
+/** Names the compatibility player or a server's delivery. Renders nothing for a plain file in the system player. */
+function PlaybackMethod({ video: { engineKind, stream } }: { video: LoadedVideo }): ReactNode {
+	const { t } = useTranslation();
+	const label = engineKind === "compat" ? t("player.engine.compat.label") : stream.session && t(`player.delivery.${stream.session.delivery}`);
+	return (
+		label && (
+			<View style={styles.method}>
+				<Text variant="badge">{label}</Text>
+			</View>
+		)
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	method: {
+		alignSelf: "flex-start",
+		marginLeft: theme.space(7),
+		marginTop: theme.space(0.25),
+		paddingHorizontal: theme.space(1),
+		paddingVertical: theme.space(0.5),
+		borderRadius: theme.radius.pill,
+		backgroundColor: theme.colors.divider,
+	},
+}));

@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useEngineState } from "~/components/playback/use-engine-state";
+import { Icon } from "~/primitives/icon";
+import { CastIcon } from "~/primitives/icons";
+import { Spinner } from "~/primitives/spinner";
+import { Text } from "~/primitives/text";
+import { TitleBar } from "./controls/title-bar";
+import { OverlayBadge, OverlayLayer } from "./overlay-layer";
+import type { PlayerProps } from "./player-props";
+import { useSessionState } from "./use-playback-session";
+
+/** Shown until the first stream has been resolved. */
+export function PlayerLoading({ title }: { title: string }): ReactNode {
+	return (
+		<>
+			<View style={styles.centre}>
+				<Spinner size="large" />
+			</View>
+			<OverlayLayer>
+				<TitleBar title={title} />
+			</OverlayLayer>
+		</>
+	);
+}
+
+/** Says why the picture is not moving on this screen. */
+export function PlaybackStatus({ session, video: { engine } }: PlayerProps): ReactNode {
+	const { t } = useTranslation();
+	const { isResolving } = useSessionState(session);
+	const isWaiting = useEngineState(engine, ({ status }) => status === "loading" || status === "buffering");
+	const isPlayingExternally = useEngineState(engine, (snapshot) => snapshot.isPlayingExternally);
+	return (
+		<View style={styles.centre}>
+			{(isResolving || isWaiting) && <Spinner size="large" />}
+			{isPlayingExternally && (
+				<OverlayBadge>
+					<Icon icon={CastIcon} />
+					<Text variant="item">{t("player.casting.active")}</Text>
+				</OverlayBadge>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	centre: { ...StyleSheet.absoluteFillObject, alignItems: "center", justifyContent: "center", pointerEvents: "none" },
+});
