@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 import type { VLCPlayerCallbackProps } from "react-native-vlc-media-player";
 import { createEngineStore } from "~/services/engine-store";
 import { createObservableStore } from "~/services/observable-store";
 import type { LoadRequest, PlaybackEngine, VideoSurfaceProps } from "~/services/playback-engine";
+import { folderAccessModule } from "./folder-access-module";
 import { VlcSurface, type VlcViewState } from "./vlc-surface";
 import { convertVideoInfo } from "./vlc-video-info";
 
@@ -18,6 +19,7 @@ export class VlcEngine implements PlaybackEngine {
 	private readonly store = createEngineStore();
 	private readonly viewStore = createObservableStore<VlcViewState>({ ...CLOSED_VIEW, viewKey: 0 });
 	private streamUrl = "";
+	private descriptor: number | null = null;
 	private loadTimer: ReturnType<typeof setTimeout> | undefined;
 	private isReleased = false;
 
@@ -117,12 +119,33 @@ export class VlcEngine implements PlaybackEngine {
 		}
 		this.closeView();
 		this.loadTimer = setTimeout(() => this.handleFailure(), LOAD_TIMEOUT_MS);
-		this.viewStore.update({ uri: this.streamUrl });
+		this.resolveViewUri().catch(() => this.handleFailure());
+	}
+
+	/** On Android the library passes `file://` and `content://` URIs to libVLC as paths, which fails. */
+	private async resolveViewUri(): Promise<void> {
+		if (Platform.OS !== "android") {
+			this.viewStore.update({ uri: this.streamUrl });
+			return;
+		}
+		const { viewKey } = this.viewStore.getSnapshot();
+		const descriptor = await folderAccessModule.openDescriptor(this.streamUrl);
+		if (viewKey === this.viewStore.getSnapshot().viewKey) {
+			this.descriptor = descriptor;
+			this.viewStore.update({ uri: `fd://${descriptor}` });
+		} else {
+			void folderAccessModule.closeDescriptor(descriptor);
+		}
 	}
 
 	private closeView(): void {
 		clearTimeout(this.loadTimer);
 		this.viewStore.update({ ...CLOSED_VIEW, viewKey: this.viewStore.getSnapshot().viewKey + 1 });
+		if (this.descriptor !== null) {
+			// libVLC reads from its own duplicate of the descriptor.
+			void folderAccessModule.closeDescriptor(this.descriptor);
+			this.descriptor = null;
+		}
 	}
 
 	/** The library has no start position: loading plays muted, seeks, and ends at the target. */
