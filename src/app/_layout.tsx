@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { FailureScreen } from "~/components/app-root/failure-screen";
 import { ScreenStack } from "~/components/navigation/screen-stack";
+import { useDefaultOrientation } from "~/components/screen/use-orientation";
 import { SheetHost } from "~/components/sheet/sheet-host";
 import { ToastHost } from "~/primitives/toast";
 
@@ -13,13 +14,18 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
 }
 
 export default function RootLayout(): ReactNode {
+	useDefaultOrientation();
 	return (
 		<SafeAreaProvider>
 			<ScreenStack>
 				<Stack.Screen name="(tabs)" />
 				<Stack.Screen
 					name="player/[mediaId]"
-					options={{ animation: "fade", autoHideHomeIndicator: true }}
+					options={{
+						animation: "fade",
+						autoHideHomeIndicator: true,
+						fullScreenGestureEnabled: false,
+					}}
 				/>
 			</ScreenStack>
 			<SheetHost />

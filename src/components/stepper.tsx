@@ -17,7 +17,14 @@ export interface StepperProps {
 }
 
 /** Chooses a number by steps or from presets. */
-export function Stepper({ label, value, range, presets, formatValue, onChange }: StepperProps): ReactNode {
+export function Stepper({
+	label,
+	value,
+	range,
+	presets,
+	formatValue,
+	onChange,
+}: StepperProps): ReactNode {
 	const { t } = useTranslation();
 
 	function addToValue(offset: number): void {
@@ -28,16 +35,32 @@ export function Stepper({ label, value, range, presets, formatValue, onChange }:
 	return (
 		<>
 			<View style={styles.valueRow}>
-				<IconButton icon={MinusIcon} label={t("player.stepper.decrease")} variant="tonal" isDisabled={value <= range.min} onPress={() => addToValue(-range.step)} />
+				<IconButton
+					icon={MinusIcon}
+					label={t("player.stepper.decrease")}
+					variant="tonal"
+					isDisabled={value <= range.min}
+					onPress={() => addToValue(-range.step)}
+				/>
 				<Text variant="title" align="center" isTabular aria-live="polite" style={styles.value}>
 					{formatValue(value)}
 				</Text>
-				<IconButton icon={AddIcon} label={t("player.stepper.increase")} variant="tonal" isDisabled={value >= range.max} onPress={() => addToValue(range.step)} />
+				<IconButton
+					icon={AddIcon}
+					label={t("player.stepper.increase")}
+					variant="tonal"
+					isDisabled={value >= range.max}
+					onPress={() => addToValue(range.step)}
+				/>
 			</View>
 			<View role="radiogroup" aria-label={label} style={styles.presets}>
 				{presets.map((preset) => (
 					<View key={preset} style={styles.preset}>
-						<Chip label={formatValue(preset)} isSelected={preset === value} onPress={() => onChange(preset)} />
+						<Chip
+							label={formatValue(preset)}
+							isSelected={preset === value}
+							onPress={() => onChange(preset)}
+						/>
 					</View>
 				))}
 			</View>

@@ -25,6 +25,7 @@ export type ErrorCode =
 	| "not_a_video"
 	| "not_enough_space"
 	| "not_found"
+	| "playback_interrupted"
 	| "not_smb"
 	| "not_smb_address"
 	| "not_strm"

@@ -35,3 +35,7 @@ export const PinIcon = createPathIcon("M8 3h8l-1 1v5.5l3 4.5H6l3-4.5V4zM12 14v7"
 export const StarIcon = createPathIcon(
 	"M12 2.75l3 5.6 6.25 1.15-4.4 4.6.85 6.3L12 17.6l-5.7 2.8.85-6.3-4.4-4.6L9 8.35z",
 );
+
+export const PictureInPictureIcon = createPathIcon(
+	"M7 4h10a5 5 0 0 1 5 5v6a5 5 0 0 1-5 5H7a5 5 0 0 1-5-5V9a5 5 0 0 1 5-5zM13 11.5h4a1.5 1.5 0 0 1 1.5 1.5v2a1.5 1.5 0 0 1-1.5 1.5h-4a1.5 1.5 0 0 1-1.5-1.5v-2a1.5 1.5 0 0 1 1.5-1.5z",
+);

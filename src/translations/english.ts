@@ -1,3 +1,4 @@
+import bookmarks from "./en/bookmarks.json";
 import common from "./en/common.json";
 import errors from "./en/errors.json";
 import home from "./en/home.json";
@@ -10,6 +11,7 @@ import sourceForm from "./en/source-form.json";
 import sources from "./en/sources.json";
 
 export const english = {
+	bookmarks,
 	common,
 	errors,
 	home,

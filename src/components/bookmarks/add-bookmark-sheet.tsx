@@ -6,7 +6,10 @@ import { showToast } from "~/primitives/toast";
 import { formatTimecode } from "~/translations/format-text";
 import { NameSheet } from "../sheet/name-sheet";
 
-export function AddBookmarkSheet({ mediaId, timeSec }: Pick<Bookmark, "mediaId" | "timeSec">): ReactNode {
+export function AddBookmarkSheet({
+	mediaId,
+	timeSec,
+}: Pick<Bookmark, "mediaId" | "timeSec">): ReactNode {
 	const { t } = useTranslation();
 	return (
 		<NameSheet

@@ -15,14 +15,29 @@ import { ConfirmationSheet } from "../sheet/confirmation-sheet";
 import { NameSheet } from "../sheet/name-sheet";
 import { SheetBody } from "../sheet/sheet-body";
 
-export function BookmarkRow({ bookmark, onPlay }: { bookmark: Bookmark; onPlay(): void }): ReactNode {
+export function BookmarkRow({
+	bookmark,
+	onPlay,
+}: {
+	bookmark: Bookmark;
+	onPlay(): void;
+}): ReactNode {
 	const { openSheet } = useSheet();
 	return (
 		<ListRow
 			title={bookmark.name}
 			leading={<Icon icon={BookmarkIcon} />}
-			trailing={<Text color="secondaryText" isTabular>{formatTimecode(bookmark.timeSec)}</Text>}
-			actions={<MoreButton name={bookmark.name} onPress={() => openSheet(<BookmarkActionSheet bookmark={bookmark} />)} />}
+			trailing={
+				<Text color="secondaryText" isTabular>
+					{formatTimecode(bookmark.timeSec)}
+				</Text>
+			}
+			actions={
+				<MoreButton
+					name={bookmark.name}
+					onPress={() => openSheet(<BookmarkActionSheet bookmark={bookmark} />)}
+				/>
+			}
 			onPress={onPlay}
 		/>
 	);
@@ -49,8 +64,17 @@ function BookmarkActionSheet({ bookmark }: { bookmark: Bookmark }): ReactNode {
 	);
 	return (
 		<SheetBody title={bookmark.name}>
-			<ActionRow icon={EditIcon} label={t("common.rename")} onPress={() => openSheet(renameSheet)} />
-			<ActionRow icon={DeleteIcon} label={t("common.delete")} isDestructive onPress={() => openSheet(deleteSheet)} />
+			<ActionRow
+				icon={EditIcon}
+				label={t("common.rename")}
+				onPress={() => openSheet(renameSheet)}
+			/>
+			<ActionRow
+				icon={DeleteIcon}
+				label={t("common.delete")}
+				isDestructive
+				onPress={() => openSheet(deleteSheet)}
+			/>
 		</SheetBody>
 	);
 }

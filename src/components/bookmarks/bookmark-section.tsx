@@ -15,7 +15,11 @@ export function BookmarkSection({ mediaId }: { mediaId: string }): ReactNode {
 	return (
 		<Section title={t("bookmarks.title")}>
 			{bookmarks.map((bookmark) => (
-				<BookmarkRow key={bookmark.id} bookmark={bookmark} onPlay={() => openPlayer({ mediaId, startPositionSec: bookmark.timeSec })} />
+				<BookmarkRow
+					key={bookmark.id}
+					bookmark={bookmark}
+					onPlay={() => openPlayer({ mediaId, startPositionSec: bookmark.timeSec })}
+				/>
 			))}
 		</Section>
 	);

@@ -10,5 +10,11 @@ import { BookmarksSheet } from "./bookmarks-sheet";
 export function BookmarksAction({ item }: { item: MediaItem }): ReactNode {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
-	return <ActionRow icon={BookmarkIcon} label={t("bookmarks.title")} onPress={() => openSheet(<BookmarksSheet mediaId={item.id} />)} />;
+	return (
+		<ActionRow
+			icon={BookmarkIcon}
+			label={t("bookmarks.title")}
+			onPress={() => openSheet(<BookmarksSheet mediaId={item.id} />)}
+		/>
+	);
 }

@@ -46,11 +46,17 @@ export function BookmarksSheet({ mediaId, engine }: BookmarksSheetProps): ReactN
 			)}
 			{bookmarks?.length === 0 && (
 				<SheetSection>
-					<Text color="secondaryText">{t(engine ? "bookmarks.empty" : "bookmarks.emptyOutsidePlayer")}</Text>
+					<Text color="secondaryText">
+						{t(engine ? "bookmarks.empty" : "bookmarks.emptyOutsidePlayer")}
+					</Text>
 				</SheetSection>
 			)}
 			{bookmarks?.map((bookmark) => (
-				<BookmarkRow key={bookmark.id} bookmark={bookmark} onPlay={() => playBookmark(bookmark.timeSec)} />
+				<BookmarkRow
+					key={bookmark.id}
+					bookmark={bookmark}
+					onPlay={() => playBookmark(bookmark.timeSec)}
+				/>
 			))}
 		</SheetBody>
 	);

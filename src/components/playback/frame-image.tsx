@@ -61,5 +61,10 @@ export function FrameImage({ provider, frameIndex }: FrameImageProps): ReactNode
 }
 
 const styles = StyleSheet.create((theme) => ({
-	cell: { flex: 1, overflow: "hidden", backgroundColor: theme.colors.divider, pointerEvents: "none" },
+	cell: {
+		flex: 1,
+		overflow: "hidden",
+		backgroundColor: theme.colors.divider,
+		pointerEvents: "none",
+	},
 }));

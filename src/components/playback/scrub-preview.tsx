@@ -1,9 +1,9 @@
-import { getPreviewTimeSec } from "~/domain/frames/preview-time";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { clamp } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 import type { FrameProvider } from "~/domain/frames/frame-provider";
+import { getPreviewTimeSec } from "~/domain/frames/preview-time";
 import { Text } from "~/primitives/text";
 import { useSettings } from "~/queries/settings";
 import { formatTimecode, joinCaptionParts } from "~/translations/format-text";
@@ -22,7 +22,13 @@ interface ScrubPreviewProps {
 }
 
 /** Follows the thumb above the seek bar without passing either end of the bar. */
-export function ScrubPreview({ provider, positionSec, durationSec, chapterTitle, barWidth }: ScrubPreviewProps): ReactNode {
+export function ScrubPreview({
+	provider,
+	positionSec,
+	durationSec,
+	chapterTitle,
+	barWidth,
+}: ScrubPreviewProps): ReactNode {
 	const thumbX = (positionSec / durationSec) * barWidth;
 	const left = clamp(thumbX - PREVIEW_WIDTH / 2, 0, barWidth - PREVIEW_WIDTH);
 	return (
@@ -37,7 +43,13 @@ export function ScrubPreview({ provider, positionSec, durationSec, chapterTitle,
 	);
 }
 
-function PreviewFrame({ provider, positionSec }: { provider: FrameProvider; positionSec: number }): ReactNode {
+function PreviewFrame({
+	provider,
+	positionSec,
+}: {
+	provider: FrameProvider;
+	positionSec: number;
+}): ReactNode {
 	const { thumbIntervalSec } = useSettings();
 	const timeSec = getPreviewTimeSec(provider.source.layout, positionSec, thumbIntervalSec);
 	const frameIndex = useFrameIndex({ provider, timeSec, allowsNearest: true });

@@ -26,7 +26,12 @@ interface SeekBarProps {
 }
 
 /** The progress bar, with chapter marks and a preview frame while it is dragged. */
-export function SeekBar({ engine, chapters, frameProvider, onScrubbingChange }: SeekBarProps): ReactNode {
+export function SeekBar({
+	engine,
+	chapters,
+	frameProvider,
+	onScrubbingChange,
+}: SeekBarProps): ReactNode {
 	const { t } = useTranslation();
 	const theme = useTheme();
 	const durationSec = useEngineState(engine, (snapshot) => snapshot.durationSec ?? 0);
@@ -117,11 +122,21 @@ function usePlayedFraction(engine: PlaybackEngine, isScrubbing: boolean): Shared
 	return playedFraction;
 }
 
-function ChapterMarks({ chapters, durationSec }: { chapters: Chapter[]; durationSec: number }): ReactNode {
+function ChapterMarks({
+	chapters,
+	durationSec,
+}: {
+	chapters: Chapter[];
+	durationSec: number;
+}): ReactNode {
 	return [...new Set(chapters.map((chapter) => chapter.startSec))]
 		.filter((startSec) => startSec > 0 && startSec < durationSec)
 		.map((startSec) => (
-			<View key={startSec} testID="chapter-mark" style={[styles.mark, { left: `${(startSec / durationSec) * 100}%` }]} />
+			<View
+				key={startSec}
+				testID="chapter-mark"
+				style={[styles.mark, { left: `${(startSec / durationSec) * 100}%` }]}
+			/>
 		));
 }
 
@@ -133,5 +148,11 @@ const styles = StyleSheet.create((theme) => ({
 		borderRadius: theme.radius.pill,
 		backgroundColor: theme.colors.onArtwork,
 	},
-	mark: { position: "absolute", width: MARK_WIDTH, height: "100%", marginLeft: -MARK_WIDTH / 2, backgroundColor: theme.colors.onFill },
+	mark: {
+		position: "absolute",
+		width: MARK_WIDTH,
+		height: "100%",
+		marginLeft: -MARK_WIDTH / 2,
+		backgroundColor: theme.colors.onFill,
+	},
 }));

@@ -18,6 +18,10 @@ export async function addBookmark(
 	});
 }
 
-export async function renameBookmark(context: AppContext, bookmarkId: string, name: string): Promise<void> {
+export async function renameBookmark(
+	context: AppContext,
+	bookmarkId: string,
+	name: string,
+): Promise<void> {
 	await updateBookmarkName(context.database, bookmarkId, bookmarkNameSchema.parse(name));
 }

@@ -24,7 +24,10 @@ export function listMapIntervals(durationSec: number, minIntervalSec: number): n
 }
 
 export function getInitialIntervalSec(durationSec: number, intervalsSec: number[]): number {
-	return intervalsSec.find((intervalSec) => durationSec / intervalSec <= MAX_INITIAL_FRAME_COUNT) ?? Math.max(...intervalsSec);
+	return (
+		intervalsSec.find((intervalSec) => durationSec / intervalSec <= MAX_INITIAL_FRAME_COUNT) ??
+		Math.max(...intervalsSec)
+	);
 }
 
 interface ContentMapLayout {
@@ -35,7 +38,12 @@ interface ContentMapLayout {
 }
 
 /** Arranges one frame per `intervalSec` in rows. Each chapter starts a new row. */
-export function createMapRows({ durationSec, intervalSec, columnCount, chapters }: ContentMapLayout): ContentMapRow[] {
+export function createMapRows({
+	durationSec,
+	intervalSec,
+	columnCount,
+	chapters,
+}: ContentMapLayout): ContentMapRow[] {
 	const rows: ContentMapRow[] = [];
 	let previousChapterIndex = -1;
 	for (let timeSec = 0; timeSec < durationSec; timeSec += intervalSec) {
@@ -47,7 +55,12 @@ export function createMapRows({ durationSec, intervalSec, columnCount, chapters 
 			row.frameTimesSec.push(timeSec);
 			row.endSec = endSec;
 		} else {
-			rows.push({ startSec: timeSec, endSec, frameTimesSec: [timeSec], chapterIndex: startsChapter ? chapterIndex : null });
+			rows.push({
+				startSec: timeSec,
+				endSec,
+				frameTimesSec: [timeSec],
+				chapterIndex: startsChapter ? chapterIndex : null,
+			});
 		}
 		previousChapterIndex = chapterIndex;
 	}
@@ -55,5 +68,8 @@ export function createMapRows({ durationSec, intervalSec, columnCount, chapters 
 }
 
 export function findRowIndex(rows: ContentMapRow[], timeSec: number): number {
-	return Math.max(0, rows.findLastIndex((row) => row.startSec <= timeSec));
+	return Math.max(
+		0,
+		rows.findLastIndex((row) => row.startSec <= timeSec),
+	);
 }

@@ -1,7 +1,9 @@
 import PQueue from "p-queue";
-import type { FileStorage, StoragePath } from "~/services/file-storage";
+import type { StoragePath } from "~/services/file-storage";
 import { createObservableStore } from "~/services/observable-store";
 import type { TimeThumbsLayout } from "~/services/time-thumbs";
+import type { AppContext } from "../app-context";
+import { getCachedFileUri } from "../thumbnails/cache";
 
 /** Where a video's frames come from. A frame that the device extracts is a sheet of one cell. */
 export interface FrameSource {
@@ -30,7 +32,7 @@ export class FrameProvider {
 	readonly subscribe = this.store.subscribe;
 
 	constructor(
-		private readonly fileStorage: FileStorage,
+		private readonly context: AppContext,
 		readonly source: FrameSource,
 	) {
 		this.framesPerSheet = source.layout.columnCount * source.layout.rowCount;
@@ -39,7 +41,8 @@ export class FrameProvider {
 	/** Registers the sheets that an earlier playback cached. */
 	async indexCache(): Promise<void> {
 		const { cacheDirectory } = this.source;
-		for (const { path } of await this.fileStorage.listFiles(cacheDirectory)) {
+		const files = await this.context.fileStorage.listFiles(cacheDirectory);
+		for (const { path } of files.filter((file) => file.sizeBytes > 0)) {
 			this.cachedSheetIndexes.add(Number.parseInt(path.slice(cacheDirectory.length + 1), 10));
 		}
 	}
@@ -59,8 +62,14 @@ export class FrameProvider {
 		let nearestIndex: number | null = null;
 		for (const sheetIndex of this.cachedSheetIndexes) {
 			const firstIndex = sheetIndex * this.framesPerSheet;
-			const candidateIndex = Math.min(Math.max(frameIndex, firstIndex), firstIndex + this.framesPerSheet - 1);
-			if (nearestIndex === null || Math.abs(candidateIndex - frameIndex) < Math.abs(nearestIndex - frameIndex)) {
+			const candidateIndex = Math.min(
+				Math.max(frameIndex, firstIndex),
+				firstIndex + this.framesPerSheet - 1,
+			);
+			if (
+				nearestIndex === null ||
+				Math.abs(candidateIndex - frameIndex) < Math.abs(nearestIndex - frameIndex)
+			) {
 				nearestIndex = candidateIndex;
 			}
 		}
@@ -71,7 +80,7 @@ export class FrameProvider {
 		const { columnCount } = this.source.layout;
 		const cellIndex = frameIndex % this.framesPerSheet;
 		return {
-			uri: this.fileStorage.getUri(this.getSheetPath(this.getSheetIndex(frameIndex))),
+			uri: this.context.fileStorage.getUri(this.getSheetPath(this.getSheetIndex(frameIndex))),
 			columnIndex: cellIndex % columnCount,
 			rowIndex: Math.floor(cellIndex / columnCount),
 		};
@@ -85,7 +94,8 @@ export class FrameProvider {
 				return;
 			}
 			const sheetIndex = this.getSheetIndex(frameIndex);
-			await this.source.writeSheet(sheetIndex, this.getSheetPath(sheetIndex));
+			const path = this.getSheetPath(sheetIndex);
+			await getCachedFileUri(this.context, path, () => this.source.writeSheet(sheetIndex, path));
 			this.cachedSheetIndexes.add(sheetIndex);
 			this.store.update({ cachedSheetCount: this.cachedSheetIndexes.size });
 		});

@@ -14,22 +14,31 @@ export interface FrameRequest extends Pick<LoadedVideo, "entry" | "stream"> {
 }
 
 /** Returns null for a server video without time thumbnails, and for an HLS link. */
-export async function openFrameProvider(context: AppContext, request: FrameRequest): Promise<FrameProvider | null> {
-	const source = (await findServerFrames(context, request)) ?? findExtractedFrames(context, request);
+export async function openFrameProvider(
+	context: AppContext,
+	request: FrameRequest,
+): Promise<FrameProvider | null> {
+	const source =
+		(await findServerFrames(context, request)) ?? findExtractedFrames(context, request);
 	if (!source) {
 		return null;
 	}
-	const provider = new FrameProvider(context.fileStorage, source);
+	const provider = new FrameProvider(context, source);
 	await provider.indexCache();
 	return provider;
 }
 
-async function findServerFrames(context: AppContext, { entry }: FrameRequest): Promise<FrameSource | null> {
+async function findServerFrames(
+	context: AppContext,
+	{ entry }: FrameRequest,
+): Promise<FrameSource | null> {
 	if (isOnDevice(entry)) {
 		return null;
 	}
 	const { item } = entry;
-	const thumbs = await requestFromSource(context, item.sourceId, async (client) => client.getTimeThumbs?.(item));
+	const thumbs = await requestFromSource(context, item.sourceId, async (client) =>
+		client.getTimeThumbs?.(item),
+	);
 	if (!thumbs) {
 		return null;
 	}
@@ -39,21 +48,35 @@ async function findServerFrames(context: AppContext, { entry }: FrameRequest): P
 		layout: thumbs,
 		aspectRatio: getAspectRatio(item),
 		cacheDirectory: `${getItemCacheDirectory(item)}/sheets-${layoutName}`,
-		writeSheet: async (sheetIndex, outputPath) => context.fileStorage.writeFile(outputPath, await thumbs.readSheet(sheetIndex)),
+		writeSheet: async (sheetIndex, outputPath) =>
+			context.fileStorage.writeFile(outputPath, await thumbs.readSheet(sheetIndex)),
 	};
 }
 
 /** Extracted frames are indexed by second, so every preview and map interval shares one cache. */
-function findExtractedFrames(context: AppContext, { entry, stream, durationSec }: FrameRequest): FrameSource | null {
+function findExtractedFrames(
+	context: AppContext,
+	{ entry, stream, durationSec }: FrameRequest,
+): FrameSource | null {
 	if (stream.session || stream.contentType === "hls") {
 		return null;
 	}
 	return {
-		layout: { intervalSec: 1, frameCount: Math.max(1, Math.floor(durationSec)), columnCount: 1, rowCount: 1 },
+		layout: {
+			intervalSec: 1,
+			frameCount: Math.max(1, Math.floor(durationSec)),
+			columnCount: 1,
+			rowCount: 1,
+		},
 		aspectRatio: getAspectRatio(entry.item),
 		cacheDirectory: `${getItemCacheDirectory(entry.item)}/frames`,
 		writeSheet: (timeSec, outputPath) =>
-			context.thumbnailGenerator.generateThumbnail({ stream, timeSec, maxSizePx: FRAME_SIZE_PX, outputPath }),
+			context.thumbnailGenerator.generateThumbnail({
+				stream,
+				timeSec,
+				maxSizePx: FRAME_SIZE_PX,
+				outputPath,
+			}),
 	};
 }
 

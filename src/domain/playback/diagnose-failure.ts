@@ -11,13 +11,28 @@ export function getFallbackDelivery({ session }: MediaStream): Delivery | undefi
 }
 
 /**
- * Rejects if the source explains an engine failure: a lost connection, sign-in or folder grant.
- * Engines report no cause, so this takes a separate request.
+ * Rejects if the source explains an engine failure: a lost connection, sign-in, folder grant or file.
+ * Engines report no cause, so this takes separate requests.
  */
-export async function checkSourceAccess(context: AppContext, { entry }: LoadedVideo): Promise<void> {
-	if (entry.downloadState !== "done") {
-		await requestFromSource(context, entry.source.id, (client) => client.testConnection());
+export async function checkSourceAccess(
+	context: AppContext,
+	{ entry, stream }: LoadedVideo,
+): Promise<void> {
+	if (entry.downloadState === "done") {
+		return;
 	}
+	await requestFromSource(context, entry.source.id, async (client) => {
+		await client.testConnection();
+		// A server's stream that fails leads to the next delivery, whatever its HTTP status.
+		if (!stream.session && /^https?:/.test(stream.url)) {
+			await context.httpClient.sendRequest({
+				url: stream.url,
+				headers: { ...stream.headers, Range: "bytes=0-0" },
+				maxBodyBytes: 1,
+				allowsTruncation: true,
+			});
+		}
+	});
 }
 
 /** Returns the cause of an engine failure that `checkSourceAccess` did not explain. */

@@ -73,7 +73,9 @@ export class PlaybackSession {
 	}
 
 	retry(): Promise<void> {
-		return this.getSnapshot().requestedEntry ? this.loader.reload({ bestDelivery: undefined }) : this.start();
+		return this.getSnapshot().requestedEntry
+			? this.loader.reload({ bestDelivery: undefined })
+			: this.start();
 	}
 
 	switchEngine(engineKind: EngineKind): Promise<void> {
@@ -90,7 +92,10 @@ export class PlaybackSession {
 		const { video } = this.getSnapshot();
 		this.chosenAudioTrack = track;
 		if (video?.stream.session) {
-			await this.loader.reload({ versionId: video.stream.session.versionId, audioTrackId: track.id });
+			await this.loader.reload({
+				versionId: video.stream.session.versionId,
+				audioTrackId: track.id,
+			});
 		} else {
 			video?.engine.selectAudioTrack(track.id);
 		}
@@ -117,7 +122,10 @@ export class PlaybackSession {
 	private createEngine(kind: EngineKind): PlaybackEngine {
 		return kind === "compat"
 			? this.context.createCompatEngine()
-			: this.context.createSystemEngine({ allowsPictureInPicture: true, playsInBackground: this.settings.backgroundAudio });
+			: this.context.createSystemEngine({
+					allowsPictureInPicture: true,
+					playsInBackground: this.settings.backgroundAudio,
+				});
 	}
 
 	private getAudioPreference(): TrackPreference | null {

@@ -19,14 +19,22 @@ export function storeQueue(context: AppContext, mediaIds: string[]): string {
 }
 
 /** Returns the entry of `mediaId`, or the next available entry of `queue` if that one cannot play now. */
-export async function findFirstEntry(context: AppContext, mediaId: string, queue: string[] = []): Promise<MediaEntry> {
+export async function findFirstEntry(
+	context: AppContext,
+	mediaId: string,
+	queue: string[] = [],
+): Promise<MediaEntry> {
 	const index = queue.indexOf(mediaId);
 	const entry = index === -1 ? null : await findAvailableEntry(context, queue.slice(index));
 	return entry ?? getMediaEntry(context.database, mediaId);
 }
 
 /** Finds the available entries before and after `item`. `queue` defaults to the item's series. */
-export async function findAdjacentEntries(context: AppContext, item: MediaItem, queue?: string[]): Promise<Record<"previousEntry" | "nextEntry", MediaEntry | null>> {
+export async function findAdjacentEntries(
+	context: AppContext,
+	item: MediaItem,
+	queue?: string[],
+): Promise<Record<"previousEntry" | "nextEntry", MediaEntry | null>> {
 	const mediaIds = queue ?? (await listSeriesQueue(context, item));
 	const index = mediaIds.indexOf(item.id);
 	if (index === -1) {
@@ -39,10 +47,15 @@ export async function findAdjacentEntries(context: AppContext, item: MediaItem, 
 }
 
 /** Specials form their own queue, so that a finale does not continue into them. */
-async function listSeriesQueue(context: AppContext, { seriesId, season }: MediaItem): Promise<string[]> {
+async function listSeriesQueue(
+	context: AppContext,
+	{ seriesId, season }: MediaItem,
+): Promise<string[]> {
 	const episodes = seriesId ? await listSeriesEpisodes(context.database, seriesId) : [];
 	const isSpecial = season === SPECIALS_SEASON;
-	return episodes.filter(({ item }) => (item.season === SPECIALS_SEASON) === isSpecial).map(({ item }) => item.id);
+	return episodes
+		.filter(({ item }) => (item.season === SPECIALS_SEASON) === isSpecial)
+		.map(({ item }) => item.id);
 }
 
 /** Returns the first entry of `mediaIds` that can play now, or null if none can. */

@@ -10,7 +10,9 @@ export function recordPlayback(
 	{ entry: { item }, stream: { session }, engine }: Omit<LoadedVideo, "engineKind">,
 	onSaveError: (error: unknown) => void,
 ): ProgressTracker {
-	const tracker = trackProgress(engine, (position) => saveProgress(context, item, position).catch(onSaveError));
+	const tracker = trackProgress(engine, (position) =>
+		saveProgress(context, item, position).catch(onSaveError),
+	);
 	const stopReporting = session && reportPlayback(context, { item, session, engine });
 	return {
 		flush: tracker.flush,

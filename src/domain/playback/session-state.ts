@@ -39,5 +39,7 @@ export const INITIAL_SESSION_STATE: SessionState = {
 
 /** Returns the entry that starts when the current video ends, or null if playback stops there. */
 export function getAutoplayEntry(state: SessionState): MediaEntry | null {
-	return state.isAutoplayEnabled && state.sleepTimer?.duration !== "endOfVideo" ? state.nextEntry : null;
+	return state.isAutoplayEnabled && state.sleepTimer?.duration !== "endOfVideo"
+		? state.nextEntry
+		: null;
 }

@@ -9,12 +9,20 @@ export const EMPTY_TIMELINE: Timeline = { chapters: [], skipRanges: [] };
 const SKIP_KINDS = ["intro", "outro"] as const;
 /** Each matches a whole title, so that "Opening the vault" is not an intro. */
 const CHAPTER_TITLE_PATTERNS: Record<SkipRange["kind"], RegExp> = {
-	intro: /^[\d\s.:-]*(intro|op|opening( (credits|titles?|theme|song))?|main titles?|title sequence)[\d\s]*$/i,
-	outro: /^[\d\s.:-]*(outro|ed|credits|ending( (theme|song))?|(end|ending|closing) (credits|titles))[\d\s]*$/i,
+	intro:
+		/^[\d\s.:-]*(intro|op|opening( (credits|titles?|theme|song))?|main titles?|title sequence)[\d\s]*$/i,
+	outro:
+		/^[\d\s.:-]*(outro|ed|credits|ending( (theme|song))?|(end|ending|closing) (credits|titles))[\d\s]*$/i,
 };
 
-export async function loadTimeline(context: AppContext, item: MediaItem, signal?: AbortSignal): Promise<Timeline> {
-	const timeline = await requestFromSource(context, item.sourceId, async (client) => client.getTimeline?.(item, signal));
+export async function loadTimeline(
+	context: AppContext,
+	item: MediaItem,
+	signal?: AbortSignal,
+): Promise<Timeline> {
+	const timeline = await requestFromSource(context, item.sourceId, async (client) =>
+		client.getTimeline?.(item, signal),
+	);
 	return timeline ?? EMPTY_TIMELINE;
 }
 
@@ -42,13 +50,21 @@ export function getSkipRanges(input: SkipRangeInput): SkipRange[] {
 	});
 }
 
-function getChapterRanges({ timeline: { chapters }, durationSec }: SkipRangeInput, kind: SkipRange["kind"]): SkipRange[] {
+function getChapterRanges(
+	{ timeline: { chapters }, durationSec }: SkipRangeInput,
+	kind: SkipRange["kind"],
+): SkipRange[] {
 	return chapters.flatMap(({ title, startSec }, index) =>
-		CHAPTER_TITLE_PATTERNS[kind].test(title) ? { kind, startSec, endSec: chapters[index + 1]?.startSec ?? durationSec } : [],
+		CHAPTER_TITLE_PATTERNS[kind].test(title)
+			? { kind, startSec, endSec: chapters[index + 1]?.startSec ?? durationSec }
+			: [],
 	);
 }
 
-function getSettingsRanges({ item, durationSec, settings }: SkipRangeInput, kind: SkipRange["kind"]): SkipRange[] {
+function getSettingsRanges(
+	{ item, durationSec, settings }: SkipRangeInput,
+	kind: SkipRange["kind"],
+): SkipRange[] {
 	const lengthSec = kind === "intro" ? settings.introSec : settings.outroSec;
 	if (item.kind !== "episode" || lengthSec === 0 || lengthSec >= durationSec) {
 		return [];

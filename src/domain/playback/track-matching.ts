@@ -23,7 +23,10 @@ export function findMatchingTrack<Track extends TrackPreference>(
 }
 
 /** Selects the preferred track once `engine` lists its tracks. Returns the function that cancels this. */
-export function applyAudioPreference(engine: PlaybackEngine, preference: TrackPreference | null): () => void {
+export function applyAudioPreference(
+	engine: PlaybackEngine,
+	preference: TrackPreference | null,
+): () => void {
 	const unsubscribe = engine.subscribe(({ audioTracks }) => {
 		if (audioTracks.length > 1) {
 			unsubscribe();

@@ -39,7 +39,11 @@ export function estimatePositionSec(snapshot: PlaybackSnapshot): number {
 }
 
 /** Returns the seconds until the video ends, or null if more than 10 s or half of the video remain. */
-export function getCountdownSec({ positionSec, durationSec, rate }: PlaybackSnapshot): number | null {
+export function getCountdownSec({
+	positionSec,
+	durationSec,
+	rate,
+}: PlaybackSnapshot): number | null {
 	if (durationSec === null || positionSec < durationSec / 2) {
 		return null;
 	}

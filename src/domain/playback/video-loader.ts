@@ -55,7 +55,10 @@ export class VideoLoader {
 	/** Loads the current entry again with `changes`, at the same position and pause state. */
 	async reload(changes: Partial<LoadTarget>): Promise<void> {
 		const snapshot = this.tracker && this.store.getSnapshot().video?.engine.getSnapshot();
-		const resumeState = snapshot && { startPositionSec: estimatePositionSec(snapshot), isPaused: snapshot.isPaused };
+		const resumeState = snapshot && {
+			startPositionSec: estimatePositionSec(snapshot),
+			isPaused: snapshot.isPaused,
+		};
 		if (this.target) {
 			await this.load({ ...this.target, ...resumeState, ...changes });
 		}
@@ -81,7 +84,11 @@ export class VideoLoader {
 		}
 		const track = findMatchingTrack(session.audioTracks, this.delegate.getAudioPreference());
 		return track && track.id !== session.audioTrackId
-			? resolvePlayback(this.context, { ...request, versionId: session.versionId, audioTrackId: track.id })
+			? resolvePlayback(this.context, {
+					...request,
+					versionId: session.versionId,
+					audioTrackId: track.id,
+				})
 			: playback;
 	}
 

@@ -13,7 +13,12 @@ export function OverlayLayer(props: Omit<ViewProps, "style">): ReactNode {
 /** Fades in when it mounts and out when it unmounts. */
 export function FadingView(props: ViewProps): ReactNode {
 	return (
-		<Animated.View entering={FadeIn.duration(FADE_DURATION_MS)} exiting={FadeOut.duration(FADE_DURATION_MS)} pointerEvents="box-none" {...props} />
+		<Animated.View
+			entering={FadeIn.duration(FADE_DURATION_MS)}
+			exiting={FadeOut.duration(FADE_DURATION_MS)}
+			pointerEvents="box-none"
+			{...props}
+		/>
 	);
 }
 
@@ -27,7 +32,13 @@ export function OverlayBadge({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-	layer: ({ top, bottom, left, right }: EdgeInsets) => ({ position: "absolute", top, bottom, left, right }),
+	layer: ({ top, bottom, left, right }: EdgeInsets) => ({
+		position: "absolute",
+		top,
+		bottom,
+		left,
+		right,
+	}),
 	badge: {
 		alignSelf: "center",
 		flexDirection: "row",

@@ -18,7 +18,8 @@ import { useSessionState } from "./use-playback-session";
 
 export function PlaybackFailure({ session }: { session: PlaybackSession }): ReactNode {
 	const { error, video, requestedEntry, nextEntry } = useSessionState(session);
-	const unsupportedVideo = getErrorCode(error) === "unsupported_format" && video?.entry === requestedEntry ? video : null;
+	const unsupportedVideo =
+		getErrorCode(error) === "unsupported_format" && video?.entry === requestedEntry ? video : null;
 	const { title, hint } = getErrorText(error);
 
 	return (
@@ -35,7 +36,13 @@ export function PlaybackFailure({ session }: { session: PlaybackSession }): Reac
 						) : (
 							<Button label={t("common.retry")} onPress={() => session.retry()} />
 						)}
-						{nextEntry && <Button variant="tonal" label={t("player.next")} onPress={() => session.playEntry(nextEntry)} />}
+						{nextEntry && (
+							<Button
+								variant="tonal"
+								label={t("player.next")}
+								onPress={() => session.playEntry(nextEntry)}
+							/>
+						)}
 					</EmptyState>
 				</ScreenScrollView>
 			</Screen>
@@ -56,7 +63,9 @@ function getFormatHint({ entry, stream, engineKind }: LoadedVideo): string | nul
 	if (engineKind === "compat") {
 		return t("player.failure.compatHint");
 	}
-	const format = entry.item.formats.find(({ versionId }) => versionId === stream.session?.versionId);
+	const format = entry.item.formats.find(
+		({ versionId }) => versionId === stream.session?.versionId,
+	);
 	if (!format?.videoCodec) {
 		return null;
 	}

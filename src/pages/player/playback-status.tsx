@@ -30,7 +30,10 @@ export function PlayerLoading({ title }: { title: string }): ReactNode {
 export function PlaybackStatus({ session, video: { engine } }: PlayerProps): ReactNode {
 	const { t } = useTranslation();
 	const { isResolving } = useSessionState(session);
-	const isWaiting = useEngineState(engine, ({ status }) => status === "loading" || status === "buffering");
+	const isWaiting = useEngineState(
+		engine,
+		({ status }) => status === "loading" || status === "buffering",
+	);
 	const isPlayingExternally = useEngineState(engine, (snapshot) => snapshot.isPlayingExternally);
 	return (
 		<View style={styles.centre}>
@@ -46,5 +49,10 @@ export function PlaybackStatus({ session, video: { engine } }: PlayerProps): Rea
 }
 
 const styles = StyleSheet.create({
-	centre: { ...StyleSheet.absoluteFillObject, alignItems: "center", justifyContent: "center", pointerEvents: "none" },
+	centre: {
+		...StyleSheet.absoluteFillObject,
+		alignItems: "center",
+		justifyContent: "center",
+		pointerEvents: "none",
+	},
 });

@@ -13,7 +13,11 @@ import { PlaybackStatus } from "./playback-status";
 import type { ContentFitProps, PlayerProps } from "./player-props";
 
 /** Everything above a loaded video: its controls and gestures, the touch lock or the Content Map. */
-export function PlayerOverlay({ session, video, ...contentFitProps }: PlayerProps & ContentFitProps): ReactNode {
+export function PlayerOverlay({
+	session,
+	video,
+	...contentFitProps
+}: PlayerProps & ContentFitProps): ReactNode {
 	const { haptics } = useAppContext();
 	const [mode, setMode] = useState<"controls" | "locked" | "contentMap">("controls");
 	const visibility = useControlsVisibility(video.engine);
@@ -28,7 +32,13 @@ export function PlayerOverlay({ session, video, ...contentFitProps }: PlayerProp
 	}
 
 	if (mode === "contentMap") {
-		return <ContentMap video={video} providerQuery={frameProviderQuery} onClose={() => setMode("controls")} />;
+		return (
+			<ContentMap
+				video={video}
+				providerQuery={frameProviderQuery}
+				onClose={() => setMode("controls")}
+			/>
+		);
 	}
 	return (
 		<>
@@ -38,7 +48,12 @@ export function PlayerOverlay({ session, video, ...contentFitProps }: PlayerProp
 				<TouchLock onUnlock={() => setLocked(false)} />
 			) : (
 				<>
-					<GestureLayer engine={video.engine} visibility={visibility} brightness={brightness} onContentFitChange={contentFitProps.onContentFitChange} />
+					<GestureLayer
+						engine={video.engine}
+						visibility={visibility}
+						brightness={brightness}
+						onContentFitChange={contentFitProps.onContentFitChange}
+					/>
 					<PlayerControls
 						{...contentFitProps}
 						session={session}
@@ -57,6 +72,5 @@ export function PlayerOverlay({ session, video, ...contentFitProps }: PlayerProp
 /** Closes the open sheet when `mediaId` changes or the Player closes, because it describes the earlier video. */
 function useSheetDismissal(mediaId: string): void {
 	const closeSheet = useEffectEvent(useSheet().closeSheet);
-	// biome-ignore lint/correctness/useExhaustiveDependencies: a change of `mediaId` triggers the cleanup.
 	useEffect(() => () => closeSheet(), [mediaId]);
 }

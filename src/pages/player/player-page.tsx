@@ -41,7 +41,14 @@ function Player({ session }: { session: PlaybackSession }): ReactNode {
 		if (!video || !hasSurface) {
 			return <PlayerLoading title={requestedEntry?.item.title ?? ""} />;
 		}
-		return <PlayerOverlay session={session} video={video} contentFit={contentFit} onContentFitChange={setContentFit} />;
+		return (
+			<PlayerOverlay
+				session={session}
+				video={video}
+				contentFit={contentFit}
+				onContentFitChange={setContentFit}
+			/>
+		);
 	}
 
 	return (

@@ -22,7 +22,10 @@ export function formatChapterName(chapters: Chapter[], chapterIndex: number): st
 	if (title === undefined) {
 		return null;
 	}
-	return joinCaptionParts(t("player.chapters.numbered", { number: chapterIndex + 1 }), !GENERATED_CHAPTER_TITLE.test(title) && title);
+	return joinCaptionParts(
+		t("player.chapters.numbered", { number: chapterIndex + 1 }),
+		!GENERATED_CHAPTER_TITLE.test(title) && title,
+	);
 }
 
 /** Formats an episode as `S2 E4 • Title`, and any other entry as its title. */

@@ -7,7 +7,12 @@ import { showErrorToast } from "~/primitives/toast";
 import { useAppContext } from "~/state/app-context";
 
 /** Plays `request` until the caller unmounts. Returns null on the first render. */
-export function usePlaybackSession({ mediaId, startPositionSec, versionId, queueId }: PlaybackRequest): PlaybackSession | null {
+export function usePlaybackSession({
+	mediaId,
+	startPositionSec,
+	versionId,
+	queueId,
+}: PlaybackRequest): PlaybackSession | null {
 	const context = useAppContext();
 	const [session, setSession] = useState<PlaybackSession | null>(null);
 

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScrollView } from "~/components/screen/screen-scroll";
 import { AppearanceSection } from "./sections/appearance-section";
+import { PlaybackSection } from "./sections/playback-section";
 
 export function SettingsPage(): ReactNode {
 	const { t } = useTranslation();
@@ -10,6 +11,7 @@ export function SettingsPage(): ReactNode {
 		<Screen title={t("settings.title")} isTabRoot>
 			<ScreenScrollView>
 				<AppearanceSection />
+				<PlaybackSection />
 			</ScreenScrollView>
 		</Screen>
 	);

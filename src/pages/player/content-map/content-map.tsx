@@ -55,14 +55,20 @@ function MapContent({ video, providerQuery, onClose }: ContentMapProps): ReactNo
 		return error ? (
 			<ErrorState error={error} onRetry={refetch} />
 		) : (
-			<EmptyState icon={ContentMapIcon} title={t("player.contentMap.unavailable")} message={t("player.contentMap.unavailableHint")}>
+			<EmptyState
+				icon={ContentMapIcon}
+				title={t("player.contentMap.unavailable")}
+				message={t("player.contentMap.unavailableHint")}
+			>
 				<Button label={t("player.contentMap.close")} onPress={onClose} />
 			</EmptyState>
 		);
 	}
 
 	if (provider && durationSec !== null && decodingQuery.isSuccess) {
-		return <FrameBrowser video={video} provider={provider} durationSec={durationSec} onClose={onClose} />;
+		return (
+			<FrameBrowser video={video} provider={provider} durationSec={durationSec} onClose={onClose} />
+		);
 	}
 	return (
 		<>
@@ -73,7 +79,10 @@ function MapContent({ video, providerQuery, onClose }: ContentMapProps): ReactNo
 }
 
 /** Loads the first frame, which fails for a format that only the compatibility player decodes. */
-function useDecodingCheck(video: LoadedVideo, provider: FrameProvider | null | undefined): UseQueryResult<boolean> {
+function useDecodingCheck(
+	video: LoadedVideo,
+	provider: FrameProvider | null | undefined,
+): UseQueryResult<boolean> {
 	return useQuery({
 		queryKey: ["decodingCheck", video.entry.item.id],
 		queryFn: provider ? () => provider.loadFrame(0).then(() => true) : skipToken,

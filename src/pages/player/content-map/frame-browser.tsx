@@ -27,7 +27,12 @@ interface FrameBrowserProps {
 	onClose(): void;
 }
 
-export function FrameBrowser({ video, provider, durationSec, onClose }: FrameBrowserProps): ReactNode {
+export function FrameBrowser({
+	video,
+	provider,
+	durationSec,
+	onClose,
+}: FrameBrowserProps): ReactNode {
 	const isLandscape = useIsLandscape();
 	const { chapters } = useTimeline(video);
 	const { data: bookmarks = [] } = useBookmarks(video.entry.item.id);
@@ -46,7 +51,10 @@ export function FrameBrowser({ video, provider, durationSec, onClose }: FrameBro
 				{isLandscape && <ZoomButtons viewport={viewport} />}
 			</MapHeader>
 			<OverviewStrip provider={provider} durationSec={durationSec} viewport={viewport} />
-			<FrameGrid viewport={viewport} content={{ provider, durationSec, positionSec, chapters, bookmarks, onSelect: playFrame }} />
+			<FrameGrid
+				viewport={viewport}
+				content={{ provider, durationSec, positionSec, chapters, bookmarks, onSelect: playFrame }}
+			/>
 			{!isLandscape && (
 				<View style={styles.footer}>
 					<ZoomButtons viewport={viewport} />
@@ -64,10 +72,19 @@ function IntervalButton({ viewport }: { viewport: MapViewport }): ReactNode {
 			title={t("player.contentMap.interval")}
 			options={getIntervalOptions(viewport.intervalsSec)}
 			value={viewport.intervalSec}
-			onChange={(intervalSec) => intervalSec !== viewport.intervalSec && viewport.selectInterval(intervalSec)}
+			onChange={(intervalSec) =>
+				intervalSec !== viewport.intervalSec && viewport.selectInterval(intervalSec)
+			}
 		/>
 	);
-	return <Button size="small" variant="tonal" label={formatInterval(viewport.intervalSec)} onPress={() => openSheet(sheet)} />;
+	return (
+		<Button
+			size="small"
+			variant="tonal"
+			label={formatInterval(viewport.intervalSec)}
+			onPress={() => openSheet(sheet)}
+		/>
+	);
 }
 
 function ZoomButtons({ viewport }: { viewport: MapViewport }): ReactNode {
@@ -85,5 +102,10 @@ function ZoomButtons({ viewport }: { viewport: MapViewport }): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-	footer: { flexDirection: "row", justifyContent: "center", gap: theme.space(1.5), paddingVertical: theme.space(1) },
+	footer: {
+		flexDirection: "row",
+		justifyContent: "center",
+		gap: theme.space(1.5),
+		paddingVertical: theme.space(1),
+	},
 }));

@@ -27,11 +27,24 @@ interface Size {
 
 export function FrameGrid({ content, viewport }: FrameGridProps): ReactNode {
 	const [size, setSize] = useState<Size>({ width: 0, height: 0 });
-	const pinch = usePinchSteps(PINCH_STEP_SCALE, (direction, focalY) => viewport.zoomByStep(direction, clamp(focalY / size.height, 0, 1)));
+	const pinch = usePinchSteps(PINCH_STEP_SCALE, (direction, focalY) =>
+		viewport.zoomByStep(direction, clamp(focalY / size.height, 0, 1)),
+	);
 	return (
 		<GestureDetector gesture={pinch}>
-			<View testID="frame-grid" style={styles.grid} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-				{size.width > 0 && <FrameList key={`${viewport.intervalSec}/${size.width}`} content={content} viewport={viewport} size={size} />}
+			<View
+				testID="frame-grid"
+				style={styles.grid}
+				onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+			>
+				{size.width > 0 && (
+					<FrameList
+						key={`${viewport.intervalSec}/${size.width}`}
+						content={content}
+						viewport={viewport}
+						size={size}
+					/>
+				)}
 			</View>
 		</GestureDetector>
 	);
@@ -47,13 +60,24 @@ function FrameList({ content, viewport, size }: FrameGridProps & { size: Size })
 	const columnCount = Math.max(MIN_COLUMN_COUNT, Math.round(size.width / targetTileWidth));
 	const tileWidth = size.width / columnCount;
 	const tileHeight = Math.round((tileWidth - 2 * TILE_PADDING) / aspectRatio + 2 * TILE_PADDING);
-	const rows = layOutRows(createMapRows({ durationSec, intervalSec, columnCount, chapters }), tileHeight, CHAPTER_HEADING_HEIGHT);
+	const rows = layOutRows(
+		createMapRows({ durationSec, intervalSec, columnCount, chapters }),
+		tileHeight,
+		CHAPTER_HEADING_HEIGHT,
+	);
 	const maxOffset = Math.max(0, getOffsetAtTime(rows, durationSec) - size.height);
-	const anchorOffset = clamp(getOffsetAtTime(rows, anchor.timeSec) - anchor.viewFraction * size.height, 0, maxOffset);
+	const anchorOffset = clamp(
+		getOffsetAtTime(rows, anchor.timeSec) - anchor.viewFraction * size.height,
+		0,
+		maxOffset,
+	);
 	const [initialRowIndex] = useState(() => findRowIndex(rows, getTimeAtOffset(rows, anchorOffset)));
 
 	function reportOffset(offset: number): void {
-		setVisibleRange({ startSec: getTimeAtOffset(rows, offset), endSec: getTimeAtOffset(rows, offset + size.height) });
+		setVisibleRange({
+			startSec: getTimeAtOffset(rows, offset),
+			endSec: getTimeAtOffset(rows, offset + size.height),
+		});
 	}
 
 	function scrollToAnchor(): void {
@@ -62,7 +86,6 @@ function FrameList({ content, viewport, size }: FrameGridProps & { size: Size })
 	}
 
 	const handleAnchorChange = useEffectEvent(scrollToAnchor);
-	// biome-ignore lint/correctness/useExhaustiveDependencies: each new `anchor` object is one scroll request.
 	useEffect(() => handleAnchorChange(), [anchor]);
 
 	return (
@@ -70,7 +93,11 @@ function FrameList({ content, viewport, size }: FrameGridProps & { size: Size })
 			ref={listRef}
 			data={rows}
 			keyExtractor={(row) => String(row.startSec)}
-			getItemLayout={(_, index) => ({ index, offset: rows[index]?.offset ?? 0, length: rows[index]?.height ?? 0 })}
+			getItemLayout={(_, index) => ({
+				index,
+				offset: rows[index]?.offset ?? 0,
+				length: rows[index]?.height ?? 0,
+			})}
 			initialScrollIndex={initialRowIndex}
 			initialNumToRender={Math.ceil(size.height / tileHeight) + 1}
 			// Each mounted tile requests a frame, so few rows are kept outside the screen.
@@ -81,7 +108,15 @@ function FrameList({ content, viewport, size }: FrameGridProps & { size: Size })
 			onContentSizeChange={scrollToAnchor}
 			onScroll={({ nativeEvent }) => reportOffset(nativeEvent.contentOffset.y)}
 			scrollEventThrottle={32}
-			renderItem={({ item }) => <FrameRow row={item} content={content} intervalSec={intervalSec} tileWidth={tileWidth} tileHeight={tileHeight} />}
+			renderItem={({ item }) => (
+				<FrameRow
+					row={item}
+					content={content}
+					intervalSec={intervalSec}
+					tileWidth={tileWidth}
+					tileHeight={tileHeight}
+				/>
+			)}
 		/>
 	);
 }

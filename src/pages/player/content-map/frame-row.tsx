@@ -33,7 +33,10 @@ interface TileLayoutProps {
 	tileHeight: number;
 }
 
-export function FrameRow({ row, ...tileProps }: TileLayoutProps & { row: ContentMapRow }): ReactNode {
+export function FrameRow({
+	row,
+	...tileProps
+}: TileLayoutProps & { row: ContentMapRow }): ReactNode {
 	return (
 		<>
 			{row.chapterIndex !== null && (
@@ -52,11 +55,18 @@ export function FrameRow({ row, ...tileProps }: TileLayoutProps & { row: Content
 	);
 }
 
-function FrameTile({ content, intervalSec, tileWidth, tileHeight, timeSec }: TileLayoutProps & { timeSec: number }): ReactNode {
+function FrameTile({
+	content,
+	intervalSec,
+	tileWidth,
+	tileHeight,
+	timeSec,
+}: TileLayoutProps & { timeSec: number }): ReactNode {
 	const { t } = useTranslation();
 	const { provider, positionSec, bookmarks, onSelect } = content;
 	const frameIndex = useFrameIndex({ provider, timeSec });
-	const containsTime = (otherSec: number): boolean => otherSec >= timeSec && otherSec < timeSec + intervalSec;
+	const containsTime = (otherSec: number): boolean =>
+		otherSec >= timeSec && otherSec < timeSec + intervalSec;
 	const bookmark = bookmarks.find((candidate) => containsTime(candidate.timeSec));
 	const time = formatTimecode(timeSec);
 
@@ -70,7 +80,9 @@ function FrameTile({ content, intervalSec, tileWidth, tileHeight, timeSec }: Til
 				<FrameImage provider={provider} frameIndex={frameIndex} />
 				{containsTime(positionSec) && <View style={styles.currentOutline} />}
 				<View style={[styles.badge, styles.timeBadge]}>
-					<Text variant="badge" color="onArtwork" isTabular>{time}</Text>
+					<Text variant="badge" color="onArtwork" isTabular>
+						{time}
+					</Text>
 				</View>
 				{bookmark && (
 					<View style={[styles.badge, styles.bookmarkBadge]}>
@@ -83,11 +95,21 @@ function FrameTile({ content, intervalSec, tileWidth, tileHeight, timeSec }: Til
 }
 
 const styles = StyleSheet.create((theme) => ({
-	heading: { height: CHAPTER_HEADING_HEIGHT, justifyContent: "flex-end", padding: TILE_PADDING, paddingBottom: theme.space(0.75) },
+	heading: {
+		height: CHAPTER_HEADING_HEIGHT,
+		justifyContent: "flex-end",
+		padding: TILE_PADDING,
+		paddingBottom: theme.space(0.75),
+	},
 	row: { flexDirection: "row" },
 	tile: (width: number, height: number) => ({ width, height, padding: TILE_PADDING }),
 	frame: { flex: 1, overflow: "hidden", borderRadius: theme.radius.control },
-	currentOutline: { ...StyleSheet.absoluteFillObject, borderWidth: 2, borderColor: theme.colors.onArtwork, borderRadius: theme.radius.control },
+	currentOutline: {
+		...StyleSheet.absoluteFillObject,
+		borderWidth: 2,
+		borderColor: theme.colors.onArtwork,
+		borderRadius: theme.radius.control,
+	},
 	badge: { position: "absolute", borderRadius: 6, backgroundColor: theme.colors.overlay },
 	timeBadge: { left: 5, bottom: 5, paddingHorizontal: 6, paddingVertical: 2 },
 	bookmarkBadge: { right: 5, top: 5, padding: 3 },

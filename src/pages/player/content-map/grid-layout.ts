@@ -5,7 +5,11 @@ export interface GridRow extends ContentMapRow {
 	height: number;
 }
 
-export function layOutRows(rows: ContentMapRow[], tileHeight: number, headingHeight: number): GridRow[] {
+export function layOutRows(
+	rows: ContentMapRow[],
+	tileHeight: number,
+	headingHeight: number,
+): GridRow[] {
 	let endOffset = 0;
 	return rows.map((row) => {
 		const height = row.chapterIndex === null ? tileHeight : tileHeight + headingHeight;
@@ -17,11 +21,15 @@ export function layOutRows(rows: ContentMapRow[], tileHeight: number, headingHei
 /** Spreads each row's time range over its height. */
 export function getOffsetAtTime(rows: GridRow[], timeSec: number): number {
 	const row = rows[findRowIndex(rows, timeSec)];
-	return row ? row.offset + (row.height * (timeSec - row.startSec)) / (row.endSec - row.startSec) : 0;
+	return row
+		? row.offset + (row.height * (timeSec - row.startSec)) / (row.endSec - row.startSec)
+		: 0;
 }
 
 /** The inverse of `getOffsetAtTime`, limited to the video's duration. */
 export function getTimeAtOffset(rows: GridRow[], offset: number): number {
 	const row = rows.findLast((candidate) => candidate.offset <= offset);
-	return row ? row.startSec + (row.endSec - row.startSec) * Math.min(1, (offset - row.offset) / row.height) : 0;
+	return row
+		? row.startSec + (row.endSec - row.startSec) * Math.min(1, (offset - row.offset) / row.height)
+		: 0;
 }

@@ -7,7 +7,10 @@ import { IconButton } from "~/primitives/icon-button";
 import { BackIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
 
-export function MapHeader({ onClose, children }: PropsWithChildren<{ onClose(): void }>): ReactNode {
+export function MapHeader({
+	onClose,
+	children,
+}: PropsWithChildren<{ onClose(): void }>): ReactNode {
 	const { t } = useTranslation();
 	return (
 		<View style={styles.bar}>

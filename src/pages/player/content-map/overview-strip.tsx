@@ -20,11 +20,18 @@ interface OverviewStripProps {
 }
 
 /** The whole video, with the grid's range outlined. A touch or drag scrolls the grid. */
-export function OverviewStrip({ provider, durationSec, viewport: { visibleRange, scrollToTime } }: OverviewStripProps): ReactNode {
+export function OverviewStrip({
+	provider,
+	durationSec,
+	viewport: { visibleRange, scrollToTime },
+}: OverviewStripProps): ReactNode {
 	const { t } = useTranslation();
 	const [stripWidth, setStripWidth] = useState(0);
 	const { startSec, endSec } = visibleRange;
-	const timesSec = Array.from({ length: FRAME_COUNT }, (_, index) => ((index + 0.5) / FRAME_COUNT) * durationSec);
+	const timesSec = Array.from(
+		{ length: FRAME_COUNT },
+		(_, index) => ((index + 0.5) / FRAME_COUNT) * durationSec,
+	);
 	const drag = usePanGesture({
 		disableReanimated: true,
 		minDistance: 0,
@@ -44,7 +51,9 @@ export function OverviewStrip({ provider, durationSec, viewport: { visibleRange,
 					aria-valuenow={Math.floor(startSec)}
 					aria-valuetext={`${formatTimecode(startSec)}–${formatTimecode(endSec)}`}
 					accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
-					onAccessibilityAction={({ nativeEvent }) => scrollToTime(nativeEvent.actionName === "increment" ? endSec : startSec)}
+					onAccessibilityAction={({ nativeEvent }) =>
+						scrollToTime(nativeEvent.actionName === "increment" ? endSec : startSec)
+					}
 					onLayout={({ nativeEvent }) => setStripWidth(nativeEvent.layout.width)}
 					style={styles.strip}
 				>
@@ -59,19 +68,39 @@ export function OverviewStrip({ provider, durationSec, viewport: { visibleRange,
 				</View>
 			</GestureDetector>
 			<View style={styles.labels}>
-				{[formatTimecode(0), t("player.contentMap.pinchHint"), formatTimecode(Math.ceil(durationSec))].map((label) => (
-					<Text key={label} variant="caption" color="secondaryText" isTabular>{label}</Text>
+				{[
+					formatTimecode(0),
+					t("player.contentMap.pinchHint"),
+					formatTimecode(Math.ceil(durationSec)),
+				].map((label) => (
+					<Text key={label} variant="caption" color="secondaryText" isTabular>
+						{label}
+					</Text>
 				))}
 			</View>
 		</View>
 	);
 }
 
-function StripFrame({ provider, timeSec }: { provider: FrameProvider; timeSec: number }): ReactNode {
+function StripFrame({
+	provider,
+	timeSec,
+}: {
+	provider: FrameProvider;
+	timeSec: number;
+}): ReactNode {
 	const frameIndex = useFrameIndex({ provider, timeSec });
 	return (
 		<View style={styles.cell}>
-			<View style={[styles.frame, { width: MIN_TOUCH_SIZE * provider.source.aspectRatio, aspectRatio: provider.source.aspectRatio }]}>
+			<View
+				style={[
+					styles.frame,
+					{
+						width: MIN_TOUCH_SIZE * provider.source.aspectRatio,
+						aspectRatio: provider.source.aspectRatio,
+					},
+				]}
+			>
 				<FrameImage provider={provider} frameIndex={frameIndex} />
 			</View>
 		</View>
@@ -79,12 +108,26 @@ function StripFrame({ provider, timeSec }: { provider: FrameProvider; timeSec: n
 }
 
 const styles = StyleSheet.create((theme) => ({
-	overview: { gap: theme.space(0.5), marginHorizontal: theme.screenMargin, marginBottom: theme.space(1) },
-	strip: { height: MIN_TOUCH_SIZE, flexDirection: "row", overflow: "hidden", borderRadius: theme.radius.control },
+	overview: {
+		gap: theme.space(0.5),
+		marginHorizontal: theme.screenMargin,
+		marginBottom: theme.space(1),
+	},
+	strip: {
+		height: MIN_TOUCH_SIZE,
+		flexDirection: "row",
+		overflow: "hidden",
+		borderRadius: theme.radius.control,
+	},
 	cell: { flex: 1, alignItems: "center", justifyContent: "center", overflow: "hidden" },
 	frame: { minWidth: "100%" },
 	rangeLayer: { ...StyleSheet.absoluteFillObject, flexDirection: "row" },
 	outsideRange: { backgroundColor: "rgba(0, 0, 0, 0.55)" },
-	range: { minWidth: MIN_WINDOW_WIDTH, borderWidth: 2, borderColor: theme.colors.onArtwork, borderRadius: theme.radius.control },
+	range: {
+		minWidth: MIN_WINDOW_WIDTH,
+		borderWidth: 2,
+		borderColor: theme.colors.onArtwork,
+		borderRadius: theme.radius.control,
+	},
 	labels: { flexDirection: "row", justifyContent: "space-between" },
 }));

@@ -29,7 +29,11 @@ export interface MapViewport {
 const CENTRE_FRACTION = 0.5;
 
 /** The interval of the Content Map and the range that it shows. */
-export function useMapViewport(durationSec: number, minIntervalSec: number, positionSec: number): MapViewport {
+export function useMapViewport(
+	durationSec: number,
+	minIntervalSec: number,
+	positionSec: number,
+): MapViewport {
 	const intervalsSec = listMapIntervals(durationSec, minIntervalSec);
 	const [intervalSec, setIntervalSec] = useState(getInitialIntervalSec(durationSec, intervalsSec));
 	const [anchor, setAnchor] = useState({ timeSec: positionSec, viewFraction: CENTRE_FRACTION });

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { LoadedVideo } from "~/domain/playback/session-state";
+import { PictureInPictureIcon } from "~/primitives/custom-icons";
 import type { IconComponent } from "~/primitives/icon";
-import { CastIcon, PictureInPictureIcon } from "~/primitives/icons";
+import { CastIcon } from "~/primitives/icons";
 import { showToast } from "~/primitives/toast";
 import type { EngineCapabilities } from "~/services/playback-engine";
 import { useAppContext } from "~/state/app-context";
@@ -15,17 +16,30 @@ export function CastButton({ video }: { video: LoadedVideo }): ReactNode {
 	const theme = useTheme();
 	const { castPicker } = useAppContext();
 	if ("open" in castPicker) {
-		return <OutputButton video={video} capability="casting" icon={CastIcon} onStart={castPicker.open} />;
+		return (
+			<OutputButton video={video} capability="casting" icon={CastIcon} onStart={castPicker.open} />
+		);
 	}
 	return video.engine.capabilities.casting ? (
-		<castPicker.Button label={t("player.casting.title")} color={theme.colors.onArtwork} size={MIN_TOUCH_SIZE} />
+		<castPicker.Button
+			label={t("player.casting.title")}
+			color={theme.colors.onArtwork}
+			size={MIN_TOUCH_SIZE}
+		/>
 	) : (
 		<OutputButton video={video} capability="casting" icon={CastIcon} />
 	);
 }
 
 export function PictureInPictureButton({ video }: { video: LoadedVideo }): ReactNode {
-	return <OutputButton video={video} capability="pictureInPicture" icon={PictureInPictureIcon} onStart={() => video.engine.startPictureInPicture()} />;
+	return (
+		<OutputButton
+			video={video}
+			capability="pictureInPicture"
+			icon={PictureInPictureIcon}
+			onStart={() => video.engine.startPictureInPicture()}
+		/>
+	);
 }
 
 interface OutputButtonProps {
@@ -38,7 +52,8 @@ interface OutputButtonProps {
 function OutputButton({ video, capability, icon, onStart }: OutputButtonProps): ReactNode {
 	const { t } = useTranslation();
 	const unavailableText = t(`player.${capability}.unavailable`);
-	const disabledHint = video.engineKind === "compat" ? t(`player.${capability}.needsSystemPlayer`) : unavailableText;
+	const disabledHint =
+		video.engineKind === "compat" ? t(`player.${capability}.needsSystemPlayer`) : unavailableText;
 	return (
 		<ToolButton
 			icon={icon}

@@ -24,13 +24,21 @@ interface PlayerControlsProps extends ToolbarProps, ContentFitProps {
 	frameProvider: FrameProvider | null | undefined;
 }
 
-export function PlayerControls({ visibility, frameProvider, contentFit, onContentFitChange, ...toolbarProps }: PlayerControlsProps): ReactNode {
+export function PlayerControls({
+	visibility,
+	frameProvider,
+	contentFit,
+	onContentFitChange,
+	...toolbarProps
+}: PlayerControlsProps): ReactNode {
 	const { session, video } = toolbarProps;
 	const { isVisible, isScrubbing } = visibility;
 	const isLandscape = useIsLandscape();
 	const { chapters } = useTimeline(video);
 	const keepVisible = (): void => visibility.setIsShown(true);
-	const transportButtons = <TransportButtons session={session} video={video} isHidden={isScrubbing} />;
+	const transportButtons = (
+		<TransportButtons session={session} video={video} isHidden={isScrubbing} />
+	);
 
 	return (
 		<>
@@ -40,7 +48,9 @@ export function PlayerControls({ visibility, frameProvider, contentFit, onConten
 				</FadingView>
 			)}
 			{isVisible && isLandscape && (
-				<FadingView style={CENTRED_LAYER} onTouchStart={keepVisible}>{transportButtons}</FadingView>
+				<FadingView style={CENTRED_LAYER} onTouchStart={keepVisible}>
+					{transportButtons}
+				</FadingView>
 			)}
 			<OverlayLayer>
 				{isVisible && (
@@ -55,7 +65,12 @@ export function PlayerControls({ visibility, frameProvider, contentFit, onConten
 					<FadingView onTouchStart={keepVisible}>
 						{!isLandscape && transportButtons}
 						<View style={styles.progress}>
-							<SeekBar engine={video.engine} chapters={chapters} frameProvider={frameProvider} onScrubbingChange={visibility.setIsScrubbing} />
+							<SeekBar
+								engine={video.engine}
+								chapters={chapters}
+								frameProvider={frameProvider}
+								onScrubbingChange={visibility.setIsScrubbing}
+							/>
 							<TimeLabels engine={video.engine} hasEndTime={isLandscape} />
 						</View>
 						<Toolbar {...toolbarProps} />
@@ -68,6 +83,12 @@ export function PlayerControls({ visibility, frameProvider, contentFit, onConten
 
 const styles = StyleSheet.create((theme) => ({
 	scrim: { flex: 1 },
-	prompts: { flex: 1, alignItems: "flex-end", justifyContent: "flex-end", paddingHorizontal: theme.screenMargin, paddingBottom: theme.space(1) },
+	prompts: {
+		flex: 1,
+		alignItems: "flex-end",
+		justifyContent: "flex-end",
+		paddingHorizontal: theme.screenMargin,
+		paddingBottom: theme.space(1),
+	},
 	progress: { marginHorizontal: theme.screenMargin },
 }));

@@ -8,7 +8,13 @@ import type { PlaybackEngine } from "~/services/playback-engine";
 import { formatTimecode, joinCaptionParts } from "~/translations/format-text";
 import { formatClockTime } from "../player-text";
 
-export function TimeLabels({ engine, hasEndTime }: { engine: PlaybackEngine; hasEndTime: boolean }): ReactNode {
+export function TimeLabels({
+	engine,
+	hasEndTime,
+}: {
+	engine: PlaybackEngine;
+	hasEndTime: boolean;
+}): ReactNode {
 	const { t } = useTranslation();
 	const positionSec = useEngineState(engine, (snapshot) => Math.floor(snapshot.positionSec));
 	const durationSec = useEngineState(engine, (snapshot) => snapshot.durationSec);
@@ -21,17 +27,29 @@ export function TimeLabels({ engine, hasEndTime }: { engine: PlaybackEngine; has
 		}
 		const remainingSec = durationSec - positionSec;
 		const endTimeMs = Date.now() + (remainingSec / rate) * 1000;
-		return joinCaptionParts(`−${formatTimecode(remainingSec)}`, hasEndTime && t("player.endsAt", { time: formatClockTime(endTimeMs) }));
+		return joinCaptionParts(
+			`−${formatTimecode(remainingSec)}`,
+			hasEndTime && t("player.endsAt", { time: formatClockTime(endTimeMs) }),
+		);
 	}
 
 	return (
 		<View style={styles.row}>
-			<Text variant="caption" isTabular>{formatTimecode(positionSec)}</Text>
-			<Text variant="caption" color="secondaryText" isTabular>{formatRemainingTime()}</Text>
+			<Text variant="caption" isTabular>
+				{formatTimecode(positionSec)}
+			</Text>
+			<Text variant="caption" color="secondaryText" isTabular>
+				{formatRemainingTime()}
+			</Text>
 		</View>
 	);
 }
 
 const styles = StyleSheet.create((theme) => ({
-	row: { flexDirection: "row", justifyContent: "space-between", marginTop: -theme.space(1.25), pointerEvents: "none" },
+	row: {
+		flexDirection: "row",
+		justifyContent: "space-between",
+		marginTop: -theme.space(1.25),
+		pointerEvents: "none",
+	},
 }));

@@ -16,8 +16,14 @@ export function TitleBar({ title, caption, children }: TitleBarProps): ReactNode
 		<View style={styles.bar}>
 			<BackButton />
 			<View style={styles.lines}>
-				<Text role="heading" variant="item" numberOfLines={1}>{title}</Text>
-				{caption ? <Text variant="caption" color="secondaryText" numberOfLines={1}>{caption}</Text> : null}
+				<Text role="heading" variant="item" numberOfLines={1}>
+					{title}
+				</Text>
+				{caption ? (
+					<Text variant="caption" color="secondaryText" numberOfLines={1}>
+						{caption}
+					</Text>
+				) : null}
 			</View>
 			{children}
 		</View>
@@ -25,6 +31,11 @@ export function TitleBar({ title, caption, children }: TitleBarProps): ReactNode
 }
 
 const styles = StyleSheet.create((theme) => ({
-	bar: { flexDirection: "row", alignItems: "center", paddingHorizontal: theme.space(0.5), paddingTop: theme.space(1.25) },
+	bar: {
+		flexDirection: "row",
+		alignItems: "center",
+		paddingHorizontal: theme.space(0.5),
+		paddingTop: theme.space(1.25),
+	},
 	lines: { flex: 1, marginHorizontal: theme.space(1) },
 }));

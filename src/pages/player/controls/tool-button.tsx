@@ -22,15 +22,33 @@ export interface ToolButtonProps {
 	onPress(): void;
 }
 
-export function ToolButton({ icon, iconVariant, label, value, isCompact, disabledHint, onPress }: ToolButtonProps): ReactNode {
+export function ToolButton({
+	icon,
+	iconVariant,
+	label,
+	value,
+	isCompact,
+	disabledHint,
+	onPress,
+}: ToolButtonProps): ReactNode {
 	return (
 		<Pressable
 			aria-label={label}
 			accessibilityHint={disabledHint}
 			onPress={() => (disabledHint ? showToast(disabledHint) : onPress())}
-			style={[styles.button, !isCompact && styles.captioned, disabledHint !== undefined && styles.dimmed]}
+			style={[
+				styles.button,
+				!isCompact && styles.captioned,
+				disabledHint !== undefined && styles.dimmed,
+			]}
 		>
-			{isCompact && value ? <Text variant="item" isTabular>{value}</Text> : <Icon icon={icon} variant={iconVariant} />}
+			{isCompact && value ? (
+				<Text variant="item" isTabular>
+					{value}
+				</Text>
+			) : (
+				<Icon icon={icon} variant={iconVariant} />
+			)}
 			{!isCompact && (
 				<Text variant="badge" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
 					{value ?? label}
@@ -41,7 +59,12 @@ export function ToolButton({ icon, iconVariant, label, value, isCompact, disable
 }
 
 const styles = StyleSheet.create((theme) => ({
-	button: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, alignItems: "center", justifyContent: "center" },
+	button: {
+		minWidth: MIN_TOUCH_SIZE,
+		minHeight: MIN_TOUCH_SIZE,
+		alignItems: "center",
+		justifyContent: "center",
+	},
 	captioned: { flex: 1, gap: theme.space(0.5), paddingVertical: theme.space(1) },
 	dimmed: { opacity: 0.5 },
 }));

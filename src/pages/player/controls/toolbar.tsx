@@ -7,7 +7,15 @@ import { useEngineState } from "~/components/playback/use-engine-state";
 import { requestOrientation } from "~/components/screen/use-orientation";
 import { isOnDevice } from "~/domain/library/availability";
 import {
-	AddBookmarkIcon, ChaptersIcon, ContentMapIcon, LockIcon, OptionsIcon, RotateIcon, SpeedIcon, SwitchIcon, VolumeIcon,
+	AddBookmarkIcon,
+	ChaptersIcon,
+	ContentMapIcon,
+	LockIcon,
+	OptionsIcon,
+	RotateIcon,
+	SpeedIcon,
+	SwitchIcon,
+	VolumeIcon,
 } from "~/primitives/icons";
 import { useAppContext } from "~/state/app-context";
 import { useSheet } from "~/state/sheet";
@@ -56,8 +64,16 @@ function usePlaybackTools({ session, video, onLock }: ToolbarProps): ToolButtonP
 			value: formatRate(rate),
 			onPress: () => openSheet(<SpeedSheet engine={video.engine} />),
 		},
-		{ icon: VolumeIcon, label: t("player.audio.title"), onPress: () => openSheet(<AudioSheet session={session} video={video} />) },
-		{ icon: RotateIcon, label: t("player.rotate"), onPress: () => requestOrientation(display, isLandscape ? "portrait" : "landscape") },
+		{
+			icon: VolumeIcon,
+			label: t("player.audio.title"),
+			onPress: () => openSheet(<AudioSheet session={session} video={video} />),
+		},
+		{
+			icon: RotateIcon,
+			label: t("player.rotate"),
+			onPress: () => requestOrientation(display, isLandscape ? "portrait" : "landscape"),
+		},
 		{ icon: LockIcon, label: t("player.lock.title"), onPress: onLock },
 	];
 }
@@ -68,21 +84,38 @@ function useNavigationTools({ session, video, onOpenContentMap }: ToolbarProps):
 	const { entry, engine } = video;
 	return [
 		{ icon: ContentMapIcon, label: t("player.contentMap.button"), onPress: onOpenContentMap },
-		{ icon: ChaptersIcon, label: t("player.chapters.title"), onPress: () => openSheet(<ChaptersSheet video={video} />) },
-		{ icon: AddBookmarkIcon, label: t("player.bookmark"), onPress: () => openSheet(<BookmarksSheet mediaId={entry.item.id} engine={engine} />) },
+		{
+			icon: ChaptersIcon,
+			label: t("player.chapters.title"),
+			onPress: () => openSheet(<ChaptersSheet video={video} />),
+		},
+		{
+			icon: AddBookmarkIcon,
+			label: t("player.bookmark"),
+			onPress: () => openSheet(<BookmarksSheet mediaId={entry.item.id} engine={engine} />),
+		},
 		{
 			icon: SwitchIcon,
 			label: t("player.engine.title"),
 			disabledHint: isOnDevice(entry) ? undefined : t("player.engine.localOnly"),
 			onPress: () => openSheet(<EngineSheet session={session} video={video} />),
 		},
-		{ icon: OptionsIcon, label: t("player.more"), onPress: () => openSheet(<MoreSheet session={session} video={video} />) },
+		{
+			icon: OptionsIcon,
+			label: t("player.more"),
+			onPress: () => openSheet(<MoreSheet session={session} video={video} />),
+		},
 	];
 }
 
 const styles = StyleSheet.create((theme) => ({
 	toolbar: { padding: theme.space(1) },
-	singleRow: { flexDirection: "row", justifyContent: "space-between", paddingVertical: 0, paddingHorizontal: theme.space(0.5) },
+	singleRow: {
+		flexDirection: "row",
+		justifyContent: "space-between",
+		paddingVertical: 0,
+		paddingHorizontal: theme.space(0.5),
+	},
 	group: { flexDirection: "row" },
 	compactGroup: { gap: theme.space(0.5) },
 }));

@@ -13,13 +13,23 @@ import type { ContentFitProps } from "../player-props";
 import { formatChapterName, formatEntryTitle } from "../player-text";
 import { useTimeline } from "../use-timeline";
 import { CastButton, PictureInPictureButton } from "./output-buttons";
+import { TitleBar } from "./title-bar";
 
-export function TopBar({ video, contentFit, onContentFitChange }: ContentFitProps & { video: LoadedVideo }): ReactNode {
+export function TopBar({
+	video,
+	contentFit,
+	onContentFitChange,
+}: ContentFitProps & { video: LoadedVideo }): ReactNode {
 	const { t } = useTranslation();
 	const { entry, engine } = video;
 	const { chapters } = useTimeline(video);
-	const chapterIndex = useEngineState(engine, ({ positionSec }) => findChapterIndex(chapters, positionSec));
-	const caption = joinCaptionParts(entry.seriesTitle, formatChapterName(chapters, chapterIndex) ?? entry.item.year);
+	const chapterIndex = useEngineState(engine, ({ positionSec }) =>
+		findChapterIndex(chapters, positionSec),
+	);
+	const caption = joinCaptionParts(
+		entry.seriesTitle,
+		formatChapterName(chapters, chapterIndex) ?? entry.item.year,
+	);
 	const otherFit = contentFit === "contain" ? "cover" : "contain";
 
 	return (
@@ -42,7 +52,10 @@ export function TopBar({ video, contentFit, onContentFitChange }: ContentFitProp
 /** Names the compatibility player or a server's delivery. Renders nothing for a plain file in the system player. */
 function PlaybackMethod({ video: { engineKind, stream } }: { video: LoadedVideo }): ReactNode {
 	const { t } = useTranslation();
-	const label = engineKind === "compat" ? t("player.engine.compat.label") : stream.session && t(`player.delivery.${stream.session.delivery}`);
+	const label =
+		engineKind === "compat"
+			? t("player.engine.compat.label")
+			: stream.session && t(`player.delivery.${stream.session.delivery}`);
 	return (
 		label && (
 			<View style={styles.method}>

@@ -1,4 +1,3 @@
-import { MIN_TOUCH_SIZE } from "~/theme/themes";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,8 +7,16 @@ import type { PlaybackSession } from "~/domain/playback/playback-session";
 import { SEEK_STEP_SEC, seekByOffset, togglePlayback } from "~/domain/playback/transport";
 import { PlayIcon } from "~/primitives/custom-icons";
 import { IconButton } from "~/primitives/icon-button";
-import { NextIcon, PauseIcon, PreviousIcon, RestartIcon, SeekBackwardIcon, SeekForwardIcon } from "~/primitives/icons";
+import {
+	NextIcon,
+	PauseIcon,
+	PreviousIcon,
+	RestartIcon,
+	SeekBackwardIcon,
+	SeekForwardIcon,
+} from "~/primitives/icons";
 import type { PlaybackSnapshot } from "~/services/playback-engine";
+import { MIN_TOUCH_SIZE } from "~/theme/themes";
 import type { PlayerProps } from "../player-props";
 import { useIsLandscape } from "../use-is-landscape";
 import { useSessionState } from "../use-playback-session";
@@ -32,7 +39,11 @@ interface TransportButtonsProps extends PlayerProps {
 	isHidden: boolean;
 }
 
-export function TransportButtons({ session, video: { engine }, isHidden }: TransportButtonsProps): ReactNode {
+export function TransportButtons({
+	session,
+	video: { engine },
+	isHidden,
+}: TransportButtonsProps): ReactNode {
 	const { t } = useTranslation();
 	const mainAction = useEngineState(engine, getMainAction);
 	// In landscape the buttons lie over the middle of the picture, where the scrim is clear.
@@ -40,15 +51,39 @@ export function TransportButtons({ session, video: { engine }, isHidden }: Trans
 	return (
 		<View pointerEvents="box-none" style={[styles.row, isHidden && styles.hidden]}>
 			<QueueButton session={session} direction="previous" />
-			<IconButton icon={SeekBackwardIcon} label={t("player.seekBackward")} variant={variant} size={52} onPress={() => seekByOffset(engine, -SEEK_STEP_SEC)} />
-			<IconButton {...MAIN_BUTTON_ICONS[mainAction]} label={t(`player.${mainAction}`)} variant={variant} size={68} onPress={() => togglePlayback(engine)} />
-			<IconButton icon={SeekForwardIcon} label={t("player.seekForward")} variant={variant} size={52} onPress={() => seekByOffset(engine, SEEK_STEP_SEC)} />
+			<IconButton
+				icon={SeekBackwardIcon}
+				label={t("player.seekBackward")}
+				variant={variant}
+				size={52}
+				onPress={() => seekByOffset(engine, -SEEK_STEP_SEC)}
+			/>
+			<IconButton
+				{...MAIN_BUTTON_ICONS[mainAction]}
+				label={t(`player.${mainAction}`)}
+				variant={variant}
+				size={68}
+				onPress={() => togglePlayback(engine)}
+			/>
+			<IconButton
+				icon={SeekForwardIcon}
+				label={t("player.seekForward")}
+				variant={variant}
+				size={52}
+				onPress={() => seekByOffset(engine, SEEK_STEP_SEC)}
+			/>
 			<QueueButton session={session} direction="next" />
 		</View>
 	);
 }
 
-function QueueButton({ session, direction }: { session: PlaybackSession; direction: "previous" | "next" }): ReactNode {
+function QueueButton({
+	session,
+	direction,
+}: {
+	session: PlaybackSession;
+	direction: "previous" | "next";
+}): ReactNode {
 	const { t } = useTranslation();
 	const { previousEntry, nextEntry } = useSessionState(session);
 	const entry = direction === "next" ? nextEntry : previousEntry;

@@ -45,7 +45,11 @@ function FeedbackContent({ feedback }: { feedback: Feedback }): ReactNode {
 	switch (feedback.kind) {
 		case "seek": {
 			const seconds = `${feedback.offsetSec < 0 ? "−" : "+"}${Math.abs(feedback.offsetSec)}`;
-			return <Text variant="item" isTabular>{t("common.units.seconds", { seconds })}</Text>;
+			return (
+				<Text variant="item" isTabular>
+					{t("common.units.seconds", { seconds })}
+				</Text>
+			);
 		}
 		case "rate":
 			return (
@@ -62,7 +66,11 @@ function FeedbackContent({ feedback }: { feedback: Feedback }): ReactNode {
 				<>
 					<Icon icon={feedback.kind === "brightness" ? BrightnessIcon : volumeIcon} />
 					<View style={styles.level}>
-						<ProgressBar variant="overlay" fraction={feedback.level} label={t(`player.levels.${feedback.kind}.title`)} />
+						<ProgressBar
+							variant="overlay"
+							fraction={feedback.level}
+							label={t(`player.levels.${feedback.kind}.title`)}
+						/>
 					</View>
 				</>
 			);

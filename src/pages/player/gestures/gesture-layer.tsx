@@ -1,7 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { GestureDetector, useCompetingGestures, useExclusiveGestures, useTapGesture } from "react-native-gesture-handler";
+import {
+	GestureDetector,
+	useCompetingGestures,
+	useExclusiveGestures,
+	useTapGesture,
+} from "react-native-gesture-handler";
 import { clamp } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 import type { PlaybackEngine } from "~/services/playback-engine";
@@ -33,7 +38,12 @@ interface GestureLayerProps extends Pick<ContentFitProps, "onContentFitChange"> 
 }
 
 /** The gestures on the picture. Their callbacks run in JavaScript, where the engine is. */
-export function GestureLayer({ engine, visibility, brightness, onContentFitChange }: GestureLayerProps): ReactNode {
+export function GestureLayer({
+	engine,
+	visibility,
+	brightness,
+	onContentFitChange,
+}: GestureLayerProps): ReactNode {
 	const { t } = useTranslation();
 	const [feedback, showFeedback] = useTransientValue<Feedback>(FEEDBACK_DURATION_MS);
 	const volume: LevelControl = {
@@ -61,10 +71,18 @@ export function GestureLayer({ engine, visibility, brightness, onContentFitChang
 		}
 	}
 
-	const tap = useTapGesture({ disableReanimated: true, maxDistance: MAX_TAP_DISTANCE, onActivate: () => toggleControls() });
+	const tap = useTapGesture({
+		disableReanimated: true,
+		maxDistance: MAX_TAP_DISTANCE,
+		onActivate: () => toggleControls(),
+	});
 	const doubleTap = useDoubleTapSeek(engine, (offsetSec) => {
-		const isRepeated = feedback?.kind === "seek" && Math.sign(feedback.offsetSec) === Math.sign(offsetSec);
-		showFeedback({ kind: "seek", offsetSec: isRepeated ? feedback.offsetSec + offsetSec : offsetSec });
+		const isRepeated =
+			feedback?.kind === "seek" && Math.sign(feedback.offsetSec) === Math.sign(offsetSec);
+		showFeedback({
+			kind: "seek",
+			offsetSec: isRepeated ? feedback.offsetSec + offsetSec : offsetSec,
+		});
 	});
 	const hold = useHoldRate(engine);
 	const swipe = useLevelSwipe(changeLevel);
@@ -73,7 +91,12 @@ export function GestureLayer({ engine, visibility, brightness, onContentFitChang
 		onContentFitChange(contentFit);
 		showFeedback({ kind: "fit", contentFit });
 	});
-	const gesture = useCompetingGestures(pinch, swipe, hold.gesture, useExclusiveGestures(doubleTap, tap));
+	const gesture = useCompetingGestures(
+		pinch,
+		swipe,
+		hold.gesture,
+		useExclusiveGestures(doubleTap, tap),
+	);
 	const shownFeedback = hold.feedback ?? feedback;
 
 	return (
@@ -83,8 +106,13 @@ export function GestureLayer({ engine, visibility, brightness, onContentFitChang
 					accessible
 					role="button"
 					aria-label={t(visibility.isVisible ? "player.hideControls" : "player.showControls")}
-					accessibilityActions={[{ name: "activate" }, ...LEVEL_ACTIONS.map(({ name }) => ({ name, label: t(`player.levels.${name}`) }))]}
-					onAccessibilityAction={({ nativeEvent }) => handleAccessibilityAction(nativeEvent.actionName)}
+					accessibilityActions={[
+						{ name: "activate" },
+						...LEVEL_ACTIONS.map(({ name }) => ({ name, label: t(`player.levels.${name}`) })),
+					]}
+					onAccessibilityAction={({ nativeEvent }) =>
+						handleAccessibilityAction(nativeEvent.actionName)
+					}
 					style={StyleSheet.absoluteFillObject}
 				/>
 			</GestureDetector>

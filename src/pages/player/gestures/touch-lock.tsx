@@ -34,7 +34,9 @@ export function TouchLock({ onUnlock }: { onUnlock(): void }): ReactNode {
 					<FadingView>
 						<OverlayBadge>
 							<Icon icon={LockIcon} variant="bold" size={18} />
-							<Text variant="label" style={styles.hint}>{t("player.lock.hint")}</Text>
+							<Text variant="label" style={styles.hint}>
+								{t("player.lock.hint")}
+							</Text>
 						</OverlayBadge>
 					</FadingView>
 				)}

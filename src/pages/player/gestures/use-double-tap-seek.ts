@@ -8,7 +8,10 @@ const MAX_TAP_DELAY_MS = 250;
 const MAX_TAP_DISTANCE = 40;
 
 /** A double tap seeks in the outer thirds of the screen, and pauses or plays in the middle third. */
-export function useDoubleTapSeek(engine: PlaybackEngine, onSeek: (offsetSec: number) => void): TapGesture {
+export function useDoubleTapSeek(
+	engine: PlaybackEngine,
+	onSeek: (offsetSec: number) => void,
+): TapGesture {
 	const { width } = useWindowDimensions();
 	return useTapGesture({
 		disableReanimated: true,

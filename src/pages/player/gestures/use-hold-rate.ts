@@ -7,7 +7,10 @@ import type { Feedback } from "./gesture-feedback";
 const HOLD_RATE = 2;
 
 /** Plays at 2× while a finger rests on a playing video. */
-export function useHoldRate(engine: PlaybackEngine): { gesture: LongPressGesture; feedback: Feedback | null } {
+export function useHoldRate(engine: PlaybackEngine): {
+	gesture: LongPressGesture;
+	feedback: Feedback | null;
+} {
 	const { haptics } = useAppContext();
 	const [isHeld, setIsHeld] = useState(false);
 

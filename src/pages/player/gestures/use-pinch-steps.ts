@@ -4,7 +4,10 @@ import { type PinchGesture, usePinchGesture } from "react-native-gesture-handler
 export type ZoomDirection = "in" | "out";
 
 /** Calls `onStep` each time the distance between the fingers has changed by the factor `stepScale`. */
-export function usePinchSteps(stepScale: number, onStep: (direction: ZoomDirection, focalY: number) => void): PinchGesture {
+export function usePinchSteps(
+	stepScale: number,
+	onStep: (direction: ZoomDirection, focalY: number) => void,
+): PinchGesture {
 	const scaleAtLastStep = useRef(1);
 	return usePinchGesture({
 		disableReanimated: true,

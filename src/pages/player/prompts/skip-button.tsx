@@ -19,14 +19,25 @@ export function SkipButton({ video }: { video: LoadedVideo }): ReactNode {
 	const timeline = useTimeline(video);
 	const settings = useSettings();
 	const durationSec = useEngineState(engine, (snapshot) => snapshot.durationSec);
-	const ranges = durationSec === null ? [] : getSkipRanges({ timeline, item: entry.item, durationSec, settings });
+	const ranges =
+		durationSec === null
+			? []
+			: getSkipRanges({ timeline, item: entry.item, durationSec, settings });
 	const range = useEngineState(engine, ({ positionSec }) =>
-		ranges.find(({ startSec, endSec }) => positionSec >= startSec && positionSec < endSec - END_MARGIN_SEC),
+		ranges.find(
+			({ startSec, endSec }) => positionSec >= startSec && positionSec < endSec - END_MARGIN_SEC,
+		),
 	);
 
 	return (
 		range && (
-			<Button label={t(`player.skip.${range.kind}`)} icon={NextIcon} iconVariant="bold" iconPosition="end" onPress={() => playFrom(engine, range.endSec)} />
+			<Button
+				label={t(`player.skip.${range.kind}`)}
+				icon={NextIcon}
+				iconVariant="bold"
+				iconPosition="end"
+				onPress={() => playFrom(engine, range.endSec)}
+			/>
 		)
 	);
 }

@@ -30,16 +30,29 @@ export function UpNextCard({ session, video, fallback }: UpNextCardProps): React
 			<View style={styles.row}>
 				<Artwork item={entry.item} shape="landscape" width={88} />
 				<View style={styles.column}>
-					<Text variant="caption" color="secondaryText" isTabular>{t("player.upNext.countdown", { seconds })}</Text>
-					<Text variant="item" numberOfLines={2}>{formatEntryTitle(entry)}</Text>
+					<Text variant="caption" color="secondaryText" isTabular>
+						{t("player.upNext.countdown", { seconds })}
+					</Text>
+					<Text variant="item" numberOfLines={2}>
+						{formatEntryTitle(entry)}
+					</Text>
 				</View>
 			</View>
 			<View style={styles.row}>
 				<View style={styles.column}>
-					<Button size="small" variant="tonal" label={t("common.cancel")} onPress={() => session.cancelAutoplay()} />
+					<Button
+						size="small"
+						variant="tonal"
+						label={t("common.cancel")}
+						onPress={() => session.cancelAutoplay()}
+					/>
 				</View>
 				<View style={styles.column}>
-					<Button size="small" label={t("player.upNext.playNow")} onPress={() => session.playEntry(entry)} />
+					<Button
+						size="small"
+						label={t("player.upNext.playNow")}
+						onPress={() => session.playEntry(entry)}
+					/>
 				</View>
 			</View>
 		</View>

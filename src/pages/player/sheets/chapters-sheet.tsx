@@ -11,7 +11,9 @@ import { MessageSheet } from "./message-sheet";
 export function ChaptersSheet({ video }: { video: LoadedVideo }): ReactNode {
 	const { t } = useTranslation();
 	const { chapters } = useTimeline(video);
-	const currentIndex = useEngineState(video.engine, ({ positionSec }) => findChapterIndex(chapters, positionSec));
+	const currentIndex = useEngineState(video.engine, ({ positionSec }) =>
+		findChapterIndex(chapters, positionSec),
+	);
 
 	if (chapters.length === 0) {
 		return <MessageSheet title={t("player.chapters.title")} message={t("player.chapters.none")} />;

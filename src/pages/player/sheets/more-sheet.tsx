@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ListRow } from "~/components/list-row";
 import { OptionRow } from "~/components/option-row";
 import { SheetBody } from "~/components/sheet/sheet-body";
 import type { PlaybackSession } from "~/domain/playback/playback-session";
 import type { SleepDuration } from "~/domain/playback/sleep-timer";
 import { playFrom } from "~/domain/playback/transport";
+import { useSheet } from "~/state/sheet";
 import { formatResolution } from "~/translations/format-media";
 import { joinCaptionParts } from "~/translations/format-text";
-import { ListRow } from "~/components/list-row";
-import { useSheet } from "~/state/sheet";
 import type { PlayerProps } from "../player-props";
 import { formatClockTime } from "../player-text";
 import { useSessionState } from "../use-playback-session";
@@ -47,7 +47,11 @@ function SleepTimerRow({ session }: { session: PlaybackSession }): ReactNode {
 	return (
 		<OptionRow<SleepDuration | null>
 			title={t("player.sleepTimer.title")}
-			options={[{ value: null, label: t("common.off") }, ...minuteOptions, { value: "endOfVideo", label: t("player.sleepTimer.endOfVideo") }]}
+			options={[
+				{ value: null, label: t("common.off") },
+				...minuteOptions,
+				{ value: "endOfVideo", label: t("player.sleepTimer.endOfVideo") },
+			]}
 			value={sleepTimer?.duration ?? null}
 			onChange={(duration) => session.setSleepTimer(duration)}
 		/>
@@ -59,10 +63,23 @@ function VersionRow({ session, video: { entry, stream } }: PlayerProps): ReactNo
 	const { t } = useTranslation();
 	const options = entry.item.formats.flatMap((format) => {
 		const summary = joinCaptionParts(formatResolution(format), format.container.toUpperCase());
-		return format.versionId ? { value: format.versionId, label: format.versionName ?? summary, caption: format.versionName && summary } : [];
+		return format.versionId
+			? {
+					value: format.versionId,
+					label: format.versionName ?? summary,
+					caption: format.versionName && summary,
+				}
+			: [];
 	});
 	if (!stream.session || options.length < 2) {
 		return null;
 	}
-	return <OptionRow title={t("player.version")} options={options} value={stream.session.versionId} onChange={(versionId) => session.selectVersion(versionId)} />;
+	return (
+		<OptionRow
+			title={t("player.version")}
+			options={options}
+			value={stream.session.versionId}
+			onChange={(versionId) => session.selectVersion(versionId)}
+		/>
+	);
 }

@@ -15,7 +15,14 @@ export function SpeedSheet({ engine }: { engine: PlaybackEngine }): ReactNode {
 	return (
 		<SheetBody title={t("player.speed.title")}>
 			<SheetSection>
-				<Stepper label={t("player.speed.title")} value={rate} range={RATE_RANGE} presets={RATE_PRESETS} formatValue={formatRate} onChange={(value) => engine.setRate(value)} />
+				<Stepper
+					label={t("player.speed.title")}
+					value={rate}
+					range={RATE_RANGE}
+					presets={RATE_PRESETS}
+					formatValue={formatRate}
+					onChange={(value) => engine.setRate(value)}
+				/>
 			</SheetSection>
 		</SheetBody>
 	);

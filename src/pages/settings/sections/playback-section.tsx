@@ -17,7 +17,12 @@ export function PlaybackSection(): ReactNode {
 	const updateSettings = useSettingsUpdate();
 	return (
 		<Section title={t("player.settings.title")}>
-			<OptionRow title={t("player.settings.defaultPlayer")} options={getEngineOptions()} value={settings.defaultPlayer} onChange={(defaultPlayer) => updateSettings({ defaultPlayer })} />
+			<OptionRow
+				title={t("player.settings.defaultPlayer")}
+				options={getEngineOptions()}
+				value={settings.defaultPlayer}
+				onChange={(defaultPlayer) => updateSettings({ defaultPlayer })}
+			/>
 			<SkipLengthRow kind="intro" lengthSec={settings.introSec} />
 			<SkipLengthRow kind="outro" lengthSec={settings.outroSec} />
 			<LanguageRow
@@ -32,7 +37,11 @@ export function PlaybackSection(): ReactNode {
 				value={settings.thumbIntervalSec}
 				onChange={(thumbIntervalSec) => updateSettings({ thumbIntervalSec })}
 			/>
-			<SwitchRow title={t("player.settings.autoplay")} isOn={settings.autoplayNextEpisode} onChange={(autoplayNextEpisode) => updateSettings({ autoplayNextEpisode })} />
+			<SwitchRow
+				title={t("player.settings.autoplay")}
+				isOn={settings.autoplayNextEpisode}
+				onChange={(autoplayNextEpisode) => updateSettings({ autoplayNextEpisode })}
+			/>
 			<SwitchRow
 				title={t("player.backgroundAudio.title")}
 				caption={t("player.backgroundAudio.caption")}

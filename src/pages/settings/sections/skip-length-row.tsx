@@ -24,7 +24,13 @@ function formatLength(seconds: number): string {
 
 export function SkipLengthRow(props: SkipLengthProps): ReactNode {
 	const { openSheet } = useSheet();
-	return <ValueRow title={t(`player.skip.${props.kind}`)} value={formatLength(props.lengthSec)} onPress={() => openSheet(<SkipLengthSheet {...props} />)} />;
+	return (
+		<ValueRow
+			title={t(`player.skip.${props.kind}`)}
+			value={formatLength(props.lengthSec)}
+			onPress={() => openSheet(<SkipLengthSheet {...props} />)}
+		/>
+	);
 }
 
 function SkipLengthSheet({ kind, lengthSec }: SkipLengthProps): ReactNode {
@@ -42,7 +48,13 @@ function SkipLengthSheet({ kind, lengthSec }: SkipLengthProps): ReactNode {
 		<SheetBody title={title}>
 			<SheetSection>
 				<Text color="secondaryText">{t("player.settings.skipHint")}</Text>
-				<Stepper {...SKIP_LENGTHS[kind]} label={title} value={chosenSec} formatValue={formatLength} onChange={saveLength} />
+				<Stepper
+					{...SKIP_LENGTHS[kind]}
+					label={title}
+					value={chosenSec}
+					formatValue={formatLength}
+					onChange={saveLength}
+				/>
 			</SheetSection>
 		</SheetBody>
 	);
