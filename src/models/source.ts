@@ -15,8 +15,6 @@ export interface Source {
 	folderBookmark: string | null;
 	status: SourceStatus;
 	lastSyncAt: Date | null;
-	/** Opaque to everything but the source's client; see `ListingRequest`. */
-	syncCursor: string | null;
 }
 
 export function isRemoteSource({ type }: Pick<Source, "type">): boolean {

@@ -24,8 +24,6 @@ export type SourceItem = Pick<ListedFields, "kind" | "title" | "addedAt"> &
 
 export interface ListingRequest {
 	signal?: AbortSignal;
-	/** The `syncCursor` of the last complete listing. Null requests every item. */
-	syncCursor: string | null;
 	/** Stands for the name of the root directory, which a file path lacks. */
 	sourceName?: string;
 	/** The user's overrides by folder path. */
@@ -42,8 +40,6 @@ export interface SourcePage {
 	unreadableKeyPrefixes?: string[];
 	/** The source's own progress for videos on this or an earlier page. Null means unplayed. */
 	progressByKey?: Map<string, PlaybackProgress | null>;
-	/** Stored once the listing has completed. */
-	syncCursor?: string;
 }
 
 /** Everything that the app asks of a source. Failures are `AppError`s. */

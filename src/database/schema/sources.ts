@@ -14,7 +14,6 @@ export const sources = sqliteTable("sources", {
 	folderBookmark: text(),
 	status: text().$type<SourceStatus>().notNull().default("ok"),
 	lastSyncAt: integer({ mode: "timestamp_ms" }),
-	syncCursor: text(),
 });
 
 /** Keyed by path, because the root has no item. */

@@ -20,8 +20,7 @@ export async function saveSource(
 ): Promise<Source> {
 	const id = source?.id ?? context.createUuid();
 	const keychainKey = source?.keychainKey ?? `source.${id}`;
-	// Another address or account can see other items, so the next listing must be complete.
-	const changes = { ...fields, keychainKey, status: "ok", syncCursor: null } as const;
+	const changes = { ...fields, keychainKey, status: "ok" } as const;
 
 	cancelSync(context, id);
 	await context.secureStore.setSecret(keychainKey, secret);

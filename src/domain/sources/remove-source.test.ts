@@ -1,7 +1,9 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { getMediaEntry } from "~/database/media-entry-repository";
 import { createTestContext } from "~test/factories/context";
 import { importVideo } from "~test/factories/imports";
+import { createFolderContext } from "~test/factories/local-folders";
+import { addFakeSource } from "~test/factories/sources";
 import { getPreviewUri } from "../thumbnails/preview";
 import { removeSource } from "./remove-source";
 
@@ -15,6 +17,27 @@ describe("removeSource", () => {
 		await expect(getMediaEntry(context.database, item.id)).rejects.toMatchObject({
 			code: "not_found",
 		});
+	});
+
+	it("releases a folder's grant", async () => {
+		const { context, source } = await createFolderContext([]);
+
+		await removeSource(context, source.id);
+
+		expect(context.folderAccess.grantedBookmarks.size).toBe(0);
+	});
+
+	it("deletes the keychain entry although the server never answers", async () => {
+		const context = await createTestContext();
+		const { source, client } = await addFakeSource(context, [], { keychainKey: "key" });
+		await context.secureStore.setSecret("key", "token");
+		client.revokeAccess = () => Promise.withResolvers().promise;
+		vi.useFakeTimers();
+		onTestFinished(() => vi.useRealTimers());
+
+		await Promise.all([removeSource(context, source.id), vi.runAllTimersAsync()]);
+
+		expect(await context.secureStore.getSecret("key")).toBeNull();
 	});
 
 	it("deletes the source's documents and cache", async () => {

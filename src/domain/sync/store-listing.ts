@@ -30,13 +30,12 @@ export async function storeListing(
 	await writer.loadStoredItems();
 	const pages = client.listItems({
 		signal,
-		syncCursor: source.syncCursor,
 		sourceName: source.name,
 		contentTypes: await getFolderContentTypes(database, sourceId),
 		getStoredRevision: (key) => writer.getStoredRevision(key),
 	});
 
-	let { status, syncCursor } = source;
+	let { status } = source;
 	let reportedAtMs = 0;
 	for await (const page of pages) {
 		await writer.writePage(page);
@@ -51,9 +50,8 @@ export async function storeListing(
 			reportedAtMs = Date.now();
 			onProgress(writer.videoCount);
 		}
-		syncCursor = page.syncCursor ?? syncCursor;
 	}
 
 	await writer.deleteUnlistedItems();
-	await updateSource(database, sourceId, { status: "ok", lastSyncAt: new Date(), syncCursor });
+	await updateSource(database, sourceId, { status: "ok", lastSyncAt: new Date() });
 }

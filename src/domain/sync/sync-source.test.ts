@@ -1,9 +1,11 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
+import { setItemsDeletedAt } from "~/database/listing-repository";
 import { getMediaEntry } from "~/database/media-entry-repository";
+import { AppError } from "~/models/app-error";
 import { createTestContext } from "~test/factories/context";
 import { addFakeSource, createSourceItem } from "~test/factories/sources";
 import { listStoredTitles, listStoredVideos } from "~test/factories/stored-items";
-import { syncSource } from "./sync-source";
+import { cancelSync, syncSource } from "./sync-source";
 
 describe("syncSource", () => {
 	it("links an episode to its series", async () => {
@@ -26,6 +28,74 @@ describe("syncSource", () => {
 			createSourceItem("B"),
 		]);
 		client.items.pop();
+
+		await syncSource(context, source.id);
+
+		expect(await listStoredTitles(context)).toEqual(["A"]);
+	});
+
+	it("deletes nothing when the listing fails after its first page", async () => {
+		const context = await createTestContext();
+		const { source, client } = await addFakeSource(context, [createSourceItem("A")]);
+		client.listItems = async function* () {
+			yield { items: [createSourceItem("B")] };
+			throw new AppError("timeout", "The second page timed out");
+		};
+
+		await Promise.allSettled([syncSource(context, source.id)]);
+
+		expect(await listStoredTitles(context)).toEqual(["A", "B"]);
+	});
+
+	it("stores nothing after it is cancelled", async () => {
+		const context = await createTestContext();
+		const { source, client } = await addFakeSource(context, [createSourceItem("A")]);
+		client.listItems = async function* () {
+			yield { items: [createSourceItem("B")] };
+			cancelSync(context, source.id);
+			yield { items: [createSourceItem("C")] };
+		};
+
+		await syncSource(context, source.id);
+
+		expect(await listStoredTitles(context)).toEqual(["A", "B"]);
+	});
+
+	it("joins a running sync", async () => {
+		const context = await createTestContext();
+		const { source, client } = await addFakeSource(context, []);
+		const listItems = vi.spyOn(client, "listItems");
+
+		await Promise.all([syncSource(context, source.id), syncSource(context, source.id)]);
+
+		expect(listItems).toHaveBeenCalledOnce();
+	});
+
+	it("publishes the number of videos found", async () => {
+		const context = await createTestContext();
+		const { source } = await addFakeSource(context, [
+			createSourceItem("Folder", { kind: "folder" }),
+			createSourceItem("A"),
+		]);
+		const onStateChange = vi.fn();
+		context.syncs.states.subscribe((states) => onStateChange(states[source.id]));
+
+		await syncSource(context, source.id);
+
+		expect(onStateChange).toHaveBeenCalledWith({
+			isScanning: true,
+			foundCount: 1,
+			errorCode: null,
+		});
+	});
+
+	it("restores a soft-deleted item that is listed as unchanged", async () => {
+		const context = await createTestContext();
+		const { source, client, itemsByKey } = await addFakeSource(context, [createSourceItem("A")]);
+		await setItemsDeletedAt(context.database, [itemsByKey.A.id], new Date());
+		client.listItems = async function* () {
+			yield { items: [], unchangedKeys: ["A"] };
+		};
 
 		await syncSource(context, source.id);
 

@@ -23,6 +23,16 @@ describe("getPreviewUri", () => {
 		expect(context.thumbnailGenerator.requests).toHaveLength(1);
 	});
 
+	it("generates a new frame after the file has changed", async () => {
+		const context = await createTestContext();
+		const item = await importVideo(context);
+		await getPreviewUri(context, item);
+
+		await getPreviewUri(context, { ...item, addedAt: new Date(0) });
+
+		expect(context.thumbnailGenerator.requests).toHaveLength(2);
+	});
+
 	it("generates nothing for an aborted request", async () => {
 		const context = await createTestContext();
 		const item = await importVideo(context);

@@ -1,6 +1,7 @@
 import { splitIntoBatches } from "~/formats/batches";
 import { isVideoFileName, splitFileName } from "~/formats/file-names/file-name";
 import type { FileTreeEntry } from "~/services/file-tree";
+import { isStrmPath } from "./tree-path";
 
 /** Hidden entries, and the system directories of Synology, QNAP and Windows. */
 const IGNORED_NAME =
@@ -57,7 +58,7 @@ function addEntry(directory: Directory, entry: FileTreeEntry): void {
 	const { stem, extension } = splitFileName(entry.name);
 	if (entry.isDirectory) {
 		directory.subdirectories.push(entry);
-	} else if (isVideoFileName(entry.name)) {
+	} else if (isVideoFileName(entry.name) || isStrmPath(entry.name)) {
 		directory.videos.push(entry);
 	} else if (IMAGE_EXTENSIONS.has(extension)) {
 		directory.imagesByStem.set(createStemKey(stem), entry);

@@ -1,11 +1,13 @@
+import { readStrm } from "~/formats/strm/read-strm";
 import { AppError } from "~/models/app-error";
 import type { MediaItem } from "~/models/media-item";
 import type { FileTree } from "~/services/file-tree";
 import { type RangeReader, readAndClose } from "~/services/range-reader";
 import type { SourceClient } from "~/services/source-client";
-import { probeFile, readTimeline } from "./probe-file";
+import { probeFile, readChapters } from "./probe-file";
 import { scanFileTree } from "./scan-file-tree";
 import { getReferencedPath } from "./sidecars";
+import { isStrmPath } from "./tree-path";
 
 const MAX_IMAGE_BYTES = 32 * 1024 * 1024;
 
@@ -22,9 +24,19 @@ export function createFileSourceClient(fileTree: FileTree): SourceClient {
 		prioritizeFolder(folderPath) {
 			priorityPath = folderPath;
 		},
-		getStreamUrl: (item) => fileTree.getStreamUrl(getFilePath(item)),
-		getTimeline: (item, signal) =>
-			readAndClose(fileTree.openReader(getFilePath(item), signal), readTimeline),
+		getStreamUrl(item) {
+			const path = getFilePath(item);
+			return isStrmPath(path)
+				? readAndClose(fileTree.openReader(path), readStrm)
+				: fileTree.getStreamUrl(path);
+		},
+		async getTimeline(item, signal) {
+			const path = getFilePath(item);
+			const chapters = isStrmPath(path)
+				? []
+				: await readAndClose(fileTree.openReader(path, signal), readChapters);
+			return { chapters, skipRanges: [] };
+		},
 		probeItem(item, signal) {
 			const path = getFilePath(item);
 			return readAndClose(fileTree.openReader(path, signal), (reader) => probeFile(reader, path));

@@ -1,15 +1,12 @@
 import { readContainer } from "~/formats/containers/read-container";
 import { splitFileName } from "~/formats/file-names/file-name";
-import type { Timeline } from "~/models/timeline";
+import type { Chapter } from "~/models/timeline";
 import type { RangeReader } from "~/services/range-reader";
 import type { MediaMetadata } from "~/services/source-client";
 
-export async function readTimeline(reader: RangeReader): Promise<Timeline> {
+export async function readChapters(reader: RangeReader): Promise<Chapter[]> {
 	const chapters = (await readContainer(reader))?.chapters ?? [];
-	return {
-		chapters: chapters.map(({ startMs, title }) => ({ startSec: startMs / 1000, title })),
-		skipRanges: [],
-	};
+	return chapters.map(({ startMs, title }) => ({ startSec: startMs / 1000, title }));
 }
 
 /** Reads a video file's metadata. The fields of an unknown or corrupt container are null. */

@@ -13,7 +13,7 @@ import {
 	NO_SIDECARS,
 	type Sidecars,
 } from "./sidecars";
-import { joinTreePath } from "./tree-path";
+import { isStrmPath, joinTreePath } from "./tree-path";
 
 /** Part of every revision. Increment it when the naming rules change, so that stored items follow. */
 const NAMING_VERSION = 1;
@@ -51,7 +51,8 @@ export function createVideoItems(
 	options: NamingOptions,
 ): ScannedItem[] {
 	const path = joinTreePath(directory.path, file.name);
-	const name = parseVideoPath(path, options);
+	const isStrm = isStrmPath(path);
+	const name = parseVideoPath(isStrm ? splitFileName(path).stem : path, options);
 	const series = name.kind === "episode" ? locateSeries(directory, name) : null;
 	const video = attachSidecars(findVideoSidecars(directory, file.name, name), {
 		key: path,
@@ -64,6 +65,8 @@ export function createVideoItems(
 		year: series ? null : name.year,
 		season: name.season,
 		episode: name.episode,
+		// An item with formats is not probed.
+		formats: isStrm ? [] : undefined,
 		addedAt: new Date(file.modifiedAtMs),
 	});
 	video.isKindForced = options.forcedKind !== undefined;

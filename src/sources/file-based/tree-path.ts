@@ -3,6 +3,11 @@ export function joinTreePath(directoryPath: string, name: string): string {
 	return directoryPath === "" ? name : `${directoryPath}/${name}`;
 }
 
+/** True for a text file that holds the address of a video. */
+export function isStrmPath(path: string): boolean {
+	return /\.strm$/i.test(path);
+}
+
 export function splitTreePath(path: string): { directoryPath: string; name: string } {
 	const slashIndex = path.lastIndexOf("/");
 	return {

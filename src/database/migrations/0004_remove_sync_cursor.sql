@@ -1,0 +1,1 @@
+ALTER TABLE `sources` DROP COLUMN `sync_cursor`;
