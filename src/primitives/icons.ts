@@ -33,6 +33,7 @@ export { default as OptionsIcon } from "iconsax-react-nativejs/dist/esm/More";
 export { default as NextIcon } from "iconsax-react-nativejs/dist/esm/Next";
 export { default as PauseIcon } from "iconsax-react-nativejs/dist/esm/Pause";
 export { default as PreviousIcon } from "iconsax-react-nativejs/dist/esm/Previous";
+export { default as SyncIcon } from "iconsax-react-nativejs/dist/esm/Refresh";
 export { default as RotateIcon } from "iconsax-react-nativejs/dist/esm/RotateLeft";
 export { default as SearchIcon } from "iconsax-react-nativejs/dist/esm/SearchNormal1";
 export { default as ZoomInIcon } from "iconsax-react-nativejs/dist/esm/SearchZoomIn1";

@@ -1,17 +1,28 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import Animated, { type CSSAnimationProperties, useReducedMotion } from "react-native-reanimated";
 import { StyleSheet, type UnistylesVariants } from "react-native-unistyles";
 
+const SEGMENT_STYLE = { width: "30%", height: "100%" } as const;
+const SEGMENT_ANIMATION: CSSAnimationProperties = {
+	animationName: { from: { left: "-30%" }, to: { left: "100%" } },
+	animationDuration: "1.4s",
+	animationIterationCount: "infinite",
+	animationTimingFunction: "ease-in-out",
+};
+
 type ProgressBarProps = UnistylesVariants<typeof styles> & {
-	/** From 0 to 1. */
-	fraction: number;
+	/** From 0 to 1. Null if the total is unknown. */
+	fraction: number | null;
 	/** Read by screen readers. Without it the bar is decorative. */
 	label?: string;
 };
 
 export function ProgressBar({ fraction, label, variant = "themed" }: ProgressBarProps): ReactNode {
 	styles.useVariants({ variant });
-	const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+	const isMotionReduced = useReducedMotion();
+	const percent =
+		fraction === null ? undefined : Math.round(Math.min(1, Math.max(0, fraction)) * 100);
 	return (
 		<View
 			role="progressbar"
@@ -23,7 +34,13 @@ export function ProgressBar({ fraction, label, variant = "themed" }: ProgressBar
 			aria-valuenow={percent}
 			style={styles.track}
 		>
-			<View style={[styles.fill, { width: `${percent}%` }]} />
+			{percent === undefined ? (
+				<Animated.View style={[SEGMENT_STYLE, !isMotionReduced && SEGMENT_ANIMATION]}>
+					<View style={styles.fill} />
+				</Animated.View>
+			) : (
+				<View style={[styles.fill, { width: `${percent}%` }]} />
+			)}
 		</View>
 	);
 }

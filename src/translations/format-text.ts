@@ -1,6 +1,6 @@
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { format } from "date-fns/format";
-import { formatDistanceToNowStrict } from "date-fns/formatDistanceToNowStrict";
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { isThisYear } from "date-fns/isThisYear";
 import { t } from "i18next";
 
@@ -37,11 +37,11 @@ export function formatShortDate(date: Date): string {
 	return format(date, isThisYear(date) ? "d MMM" : "d MMM yyyy");
 }
 
-export function formatTimeAgo(date: Date): string {
-	if (differenceInMinutes(Date.now(), date) < 1) {
+export function formatTimeAgo(date: Date, nowMs = Date.now()): string {
+	if (differenceInMinutes(nowMs, date) < 1) {
 		return t("sources.justNow");
 	}
-	return formatDistanceToNowStrict(date, { addSuffix: true });
+	return formatDistanceStrict(date, nowMs, { addSuffix: true });
 }
 
 /** Joins the non-empty `parts` of a caption with bullets. */

@@ -7,6 +7,7 @@ import { openSourceForm } from "~/components/source-navigation";
 import { ImportIcon } from "~/primitives/icons";
 import { ChoiceGroup, ChoiceRow } from "./choice-group";
 import { useFileImport } from "./use-file-import";
+import { useFolderPicker } from "./use-folder-picker";
 
 const NETWORK_CHOICES = [
 	{ choice: "mediaServer", type: "server_a" },
@@ -17,11 +18,13 @@ const NETWORK_CHOICES = [
 
 export function AddSourcePage(): ReactNode {
 	const { t } = useTranslation();
+	const pickFolder = useFolderPicker();
 	const startImport = useFileImport();
 	return (
 		<Screen title={t("sources.addSource")}>
 			<ScreenScrollView>
 				<ChoiceGroup title={t("sourceForm.choices.onThisPhone")}>
+					<ChoiceRow choice="localFolder" icon={SOURCE_ICONS.local_folder} onPress={pickFolder} />
 					<ChoiceRow choice="importFiles" icon={ImportIcon} onPress={startImport} />
 				</ChoiceGroup>
 				<ChoiceGroup title={t("sourceForm.choices.onYourNetwork")}>

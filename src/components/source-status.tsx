@@ -1,0 +1,40 @@
+import { t } from "i18next";
+import type { ReactNode } from "react";
+import { regrantLocalFolder } from "~/domain/sources/local-folders";
+import { isRemoteSource, type Source } from "~/models/source";
+import { Button } from "~/primitives/button";
+import { useWorkflow } from "~/queries/use-workflow";
+import { openSourceForm } from "./source-navigation";
+
+/** Returns null if the source's status is `ok`. */
+export function getSourceProblemText(source: Pick<Source, "type" | "status">): string | null {
+	switch (source.status) {
+		case "ok":
+			return null;
+		case "unreachable":
+			return t("sources.unreachable");
+		case "auth_failed":
+			return t(isRemoteSource(source) ? "errors.auth_failed.title" : "errors.access_lost.title");
+	}
+}
+
+/** Offers Sign in or Re-add to a source whose status is `auth_failed`. */
+export function SourceRecoveryButton({ source }: { source: Source }): ReactNode {
+	const regrant = useWorkflow(regrantLocalFolder);
+	if (source.status !== "auth_failed") {
+		return null;
+	}
+	if (isRemoteSource(source)) {
+		return (
+			<Button size="small" label={t("sources.signIn")} onPress={() => openSourceForm(source)} />
+		);
+	}
+	return (
+		<Button
+			size="small"
+			label={t("sources.reAdd")}
+			isBusy={regrant.isPending}
+			onPress={() => regrant.mutate(source)}
+		/>
+	);
+}

@@ -1,0 +1,44 @@
+import { t } from "i18next";
+import { type ReactNode, useEffect, useState } from "react";
+import { getSourceProblemText } from "~/components/source-status";
+import type { SyncState } from "~/domain/sync/sync-state";
+import type { Source } from "~/models/source";
+import { Text } from "~/primitives/text";
+import { formatTimeAgo } from "~/translations/format-text";
+
+const CLOCK_INTERVAL_MS = 30_000;
+
+interface SourceStatusLineProps {
+	source: Source;
+	errorCode: SyncState["errorCode"];
+}
+
+export function SourceStatusLine({ source, errorCode }: SourceStatusLineProps): ReactNode {
+	const nowMs = useCurrentTimeMs();
+	const problem = getSourceProblemText(source) ?? (errorCode && t(`errors.${errorCode}.title`));
+	const needsAction = source.status === "auth_failed";
+	return (
+		<Text variant="caption" color={needsAction ? "error" : "secondaryText"}>
+			{needsAction ? problem : describeLastSync(source.lastSyncAt, problem, nowMs)}
+		</Text>
+	);
+}
+
+function describeLastSync(lastSyncAt: Date | null, problem: string | null, nowMs: number): string {
+	if (!lastSyncAt) {
+		return problem ?? t("sources.neverSynced");
+	}
+	const timeAgo = formatTimeAgo(lastSyncAt, nowMs);
+	return problem
+		? t("sources.problemSyncedAgo", { problem, timeAgo })
+		: t("sources.syncedAgo", { timeAgo });
+}
+
+function useCurrentTimeMs(): number {
+	const [nowMs, setNowMs] = useState(Date.now);
+	useEffect(() => {
+		const intervalId = setInterval(() => setNowMs(Date.now()), CLOCK_INTERVAL_MS);
+		return () => clearInterval(intervalId);
+	}, []);
+	return nowMs;
+}
