@@ -1,6 +1,7 @@
 import type { CDPSession, Locator } from "@playwright/test";
 
 const DRAG_STEP_COUNT = 12;
+const PINCH_RADIUS = 70;
 
 export interface Point {
 	x: number;
@@ -56,6 +57,29 @@ export class TouchInput {
 
 	async dragBetween(start: Point, end: Point): Promise<void> {
 		await this.dragAndHold(start, end);
+		await this.releaseAll();
+	}
+
+	/** Sends both taps without awaiting the page, so that a slow page cannot separate them. */
+	async doubleTapAt(point: Point): Promise<void> {
+		await Promise.all([
+			this.pressAt(point),
+			this.releaseAll(),
+			this.pressAt(point),
+			this.releaseAll(),
+		]);
+	}
+
+	/** Moves two fingers horizontally until their distance has changed by the factor `scale`. */
+	async pinchAt({ x, y }: Point, scale: number): Promise<void> {
+		const getFingers = (radius: number): Point[] => [
+			{ x: x - radius, y },
+			{ x: x + radius, y },
+		];
+		await this.pressAt(...getFingers(PINCH_RADIUS));
+		for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
+			await this.moveTo(...getFingers(PINCH_RADIUS * scale ** (step / DRAG_STEP_COUNT)));
+		}
 		await this.releaseAll();
 	}
 
