@@ -71,17 +71,15 @@ function createFiles(
 	}));
 }
 
-function listMovieFiles(): SampleFile[] {
-	return SAMPLE_MOVIES.filter(({ title }) => MOVIE_TITLES.includes(title)).flatMap(
-		(movie, index) => {
-			const name = `${movie.title} (${movie.year})`;
-			return createFiles(
-				`Films/${name}`,
-				[[`${name}.mp4`, getLongVideoPath(movie.video)], ...listTitleFiles(movie, "movie")],
-				NEWEST_FILE_MS - index * 23 * DAY_MS,
-			);
-		},
-	);
+export function listMovieFiles(titles: string[]): SampleFile[] {
+	return SAMPLE_MOVIES.filter(({ title }) => titles.includes(title)).flatMap((movie, index) => {
+		const name = `${movie.title} (${movie.year})`;
+		return createFiles(
+			`Films/${name}`,
+			[[`${name}.mp4`, getLongVideoPath(movie.video)], ...listTitleFiles(movie, "movie")],
+			NEWEST_FILE_MS - index * 23 * DAY_MS,
+		);
+	});
 }
 
 function listSeriesFiles(): SampleFile[] {
@@ -114,5 +112,5 @@ function listHomeVideoFiles(): SampleFile[] {
 }
 
 export function listSampleFolderFiles(): SampleFile[] {
-	return [...listMovieFiles(), ...listHomeVideoFiles(), ...listSeriesFiles()];
+	return [...listMovieFiles(MOVIE_TITLES), ...listHomeVideoFiles(), ...listSeriesFiles()];
 }

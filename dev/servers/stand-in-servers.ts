@@ -1,6 +1,7 @@
 import type { Hono } from "hono";
 import type { Login } from "./host-state";
 import { createLinkServer } from "./link-server";
+import { createWebDavServer } from "./webdav-server";
 
 /** A server may have further members, through which tests arrange and inspect it. */
 export interface StandInServer {
@@ -14,6 +15,7 @@ export interface StandInServer {
 /** Returns every server in its initial state. The order decides the ports of `npm run dev`. */
 export function createStandInServers() {
 	return {
+		webdav: createWebDavServer(),
 		links: createLinkServer(),
 	} satisfies Record<string, StandInServer>;
 }

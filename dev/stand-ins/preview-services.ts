@@ -1,3 +1,4 @@
+import { getStringAsync } from "expo-clipboard";
 import { randomUUID } from "expo-crypto";
 import { asyncPreferenceStore } from "~/adapters/async-preference-store";
 import { expoFilePicker } from "~/adapters/expo-file-picker";
@@ -43,6 +44,7 @@ export async function createPreviewServices(
 		networkMonitor,
 		openSqlExecutor: () => openExpoSqlExecutor(`${storageName}.db`),
 		preferenceStore: asyncPreferenceStore,
+		readClipboardText: getStringAsync,
 		secureStore: await openBrowserSecureStore(storageName),
 		thumbnailGenerator: createCanvasThumbnailGenerator(fileStorage),
 	};

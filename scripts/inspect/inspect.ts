@@ -2,6 +2,7 @@
 import { inspectContainer } from "./container";
 import { inspectEpisodeName, inspectMovieName, inspectName } from "./names";
 import { inspectNfo } from "./nfo";
+import { inspectStrm } from "./strm";
 import { inspectSubtitles } from "./subtitles";
 
 const USAGE_EXIT_CODE = 2;
@@ -12,6 +13,7 @@ const INSPECTORS = new Map<string, (argument: string) => unknown>([
 	["movie-name", inspectMovieName],
 	["container", inspectContainer],
 	["nfo", inspectNfo],
+	["strm", inspectStrm],
 	["subtitles", inspectSubtitles],
 ]);
 

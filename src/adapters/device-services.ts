@@ -1,4 +1,5 @@
 import { fetch } from "expo/fetch";
+import { getStringAsync } from "expo-clipboard";
 import { randomUUID } from "expo-crypto";
 import type { AppServices } from "~/services/app-services";
 import { createHttpClient } from "~/services/http/http-client";
@@ -33,6 +34,7 @@ export function createDeviceServices(): AppServices {
 		haptics: expoHaptics,
 		openSqlExecutor: () => openExpoSqlExecutor("spoolight.db"),
 		preferenceStore: asyncPreferenceStore,
+		readClipboardText: getStringAsync,
 		secureStore: expoSecureStore,
 		thumbnailGenerator: expoThumbnailGenerator,
 	};

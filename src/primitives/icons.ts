@@ -9,6 +9,7 @@ export { default as RestartIcon } from "iconsax-react-nativejs/dist/esm/ArrowRot
 export { default as SwitchIcon } from "iconsax-react-nativejs/dist/esm/ArrowSwapHorizontal";
 export { default as SeekBackwardIcon } from "iconsax-react-nativejs/dist/esm/Backward10Seconds";
 export { default as ContentMapIcon } from "iconsax-react-nativejs/dist/esm/Category";
+export { default as PasteIcon } from "iconsax-react-nativejs/dist/esm/ClipboardText";
 export { default as ClearIcon } from "iconsax-react-nativejs/dist/esm/CloseCircle";
 export { default as CloudIcon } from "iconsax-react-nativejs/dist/esm/Cloud";
 export { default as ErrorIcon } from "iconsax-react-nativejs/dist/esm/Danger";

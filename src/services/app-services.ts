@@ -29,6 +29,7 @@ export interface AppServices {
 	haptics: Haptics;
 	openSqlExecutor(): Promise<SqlExecutor>;
 	preferenceStore: PreferenceStore;
+	readClipboardText(): Promise<string>;
 	secureStore: SecureStore;
 	thumbnailGenerator: ThumbnailGenerator;
 }

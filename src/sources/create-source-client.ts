@@ -4,6 +4,7 @@ import type { AppServices } from "~/services/app-services";
 import type { SourceClient } from "~/services/source-client";
 import { createFileSourceClient } from "./file-based/file-source-client";
 import { createImportedFileTree } from "./imported/imported-file-tree";
+import { createLinkSourceClient } from "./link/link-source-client";
 import { createLocalFolderClient } from "./local-folder/local-folder-client";
 import { createWebDavSourceClient } from "./webdav/webdav-source-client";
 
@@ -18,6 +19,8 @@ export function createSourceClient(
 			return createLocalFolderClient(source, services.folderAccess, database);
 		case "imported":
 			return createFileSourceClient(createImportedFileTree(database, services.fileStorage));
+		case "link":
+			return createLinkSourceClient(services, database);
 		case "webdav":
 			return createWebDavSourceClient(source, services);
 		default:

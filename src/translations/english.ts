@@ -4,6 +4,7 @@ import errors from "./en/errors.json";
 import home from "./en/home.json";
 import imports from "./en/imports.json";
 import library from "./en/library.json";
+import links from "./en/links.json";
 import media from "./en/media.json";
 import player from "./en/player.json";
 import settings from "./en/settings.json";
@@ -17,6 +18,7 @@ export const english = {
 	home,
 	imports,
 	library,
+	links,
 	media,
 	player,
 	settings,

@@ -32,6 +32,7 @@ export function createFakeServices() {
 				preferences[key] = value;
 			},
 		},
+		readClipboardText: async (): Promise<string> => "",
 		thumbnailGenerator: {
 			requests: thumbnailRequests,
 			async generateThumbnail(request: ThumbnailRequest) {

@@ -39,3 +39,13 @@ export const importedFiles = sqliteTable("imported_files", {
 	sizeBytes: integer().notNull(),
 	importedAt: integer({ mode: "timestamp_ms" }).notNull(),
 });
+
+/** The listing of the `link` source. Each link's address is in the keychain. */
+export const links = sqliteTable("links", {
+	id: text().primaryKey(),
+	sourceId: text()
+		.notNull()
+		.references(() => sources.id, { onDelete: "cascade" }),
+	title: text().notNull(),
+	addedAt: integer({ mode: "timestamp_ms" }).notNull(),
+});

@@ -1,5 +1,4 @@
-import { parseHttpAddress } from "~/formats/addresses/http-address";
-import { decodePercentEncoding } from "~/formats/addresses/percent-encoding";
+import { getLastPathSegment, parseHttpAddress } from "~/formats/addresses/http-address";
 import type { Source } from "~/models/source";
 import { locateWebDavShare, testWebDavShare } from "~/sources/webdav/webdav-connection";
 import type { AppContext } from "../app-context";
@@ -45,7 +44,6 @@ export async function connectWebDav(
 }
 
 function getDefaultName(baseUrl: string): string {
-	const { hostname, pathname } = new URL(baseUrl);
-	const directoryName = decodePercentEncoding(pathname.slice(pathname.lastIndexOf("/") + 1));
-	return GENERIC_DIRECTORY_PATTERN.test(directoryName) ? hostname : directoryName;
+	const directoryName = getLastPathSegment(baseUrl);
+	return GENERIC_DIRECTORY_PATTERN.test(directoryName) ? new URL(baseUrl).hostname : directoryName;
 }

@@ -1,4 +1,5 @@
 import { AppError } from "~/models/app-error";
+import { isVideoFileName } from "../file-names/file-name";
 import { isLocalHost } from "./local-host";
 import { decodePercentEncoding, encodeIllegalCharacters } from "./percent-encoding";
 
@@ -31,7 +32,22 @@ export function parseHttpAddress(text: string): HttpAddress {
 
 /** Reads the address of one resource, keeping its path and query. */
 export function parseResourceAddress(text: string): HttpAddress {
-	return parseAddress(text, ({ pathname, search }) => `${pathname}${search}`);
+	return parseAddress(text, ({ pathname, search, hash }) => {
+		// In `/Season #1/Pilot.mkv`, the `#` starts no fragment.
+		const isHashInPath = search === "" && isVideoFileName(hash) && !isVideoFileName(pathname);
+		return `${pathname}${isHashInPath ? hash : search}`;
+	});
+}
+
+/** Returns the last path segment of `url`, or null unless that has a video's extension. */
+export function getVideoFileName(url: string): string | null {
+	const fileName = getLastPathSegment(url);
+	return isVideoFileName(fileName) ? fileName : null;
+}
+
+export function getLastPathSegment(url: string): string {
+	const { pathname } = new URL(url);
+	return decodePercentEncoding(pathname.slice(pathname.lastIndexOf("/") + 1));
 }
 
 export function hasHttpScheme(text: string): boolean {

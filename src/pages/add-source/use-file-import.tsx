@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import { useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
+import { ImportFailuresSheet } from "~/components/import-failures-sheet";
 import type { AppContext } from "~/domain/app-context";
 import { type ImportResult, importFiles } from "~/domain/imports/import-files";
 import { showToast } from "~/primitives/toast";
 import { useWorkflow } from "~/queries/use-workflow";
 import { useSheet } from "~/state/sheet";
-import { ImportFailuresSheet } from "./import-failures-sheet";
 import { ImportProgressSheet, importProgressAtom } from "./import-progress-sheet";
 
 /** Returns the function that opens the file picker, imports the selection and shows the outcome. */

@@ -5,6 +5,7 @@ import { ErrorState } from "~/components/error-state";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScrollView } from "~/components/screen/screen-scroll";
 import { useSource } from "~/queries/sources";
+import { LinkForm } from "./link/link-form";
 import type { SourceFormProps } from "./use-source-form";
 import { WebDavForm } from "./webdav/webdav-form";
 
@@ -30,6 +31,8 @@ function FormOfType({ type, source }: SourceFormProps & { type: string }): React
 	switch (type) {
 		case "webdav":
 			return <WebDavForm source={source} />;
+		case "link":
+			return <LinkForm />;
 		default:
 			return <Redirect href="/add-source" />;
 	}

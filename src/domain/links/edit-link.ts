@@ -1,0 +1,37 @@
+import { z } from "zod";
+import { deleteLink, updateLinkTitle } from "~/database/link-repository";
+import { deleteMediaItem } from "~/database/media-item-repository";
+import type { MediaEntry, MediaItem } from "~/models/media-item";
+import { deleteLinkStream } from "~/sources/link/link-secrets";
+import { getLinkId } from "~/sources/link/link-source-client";
+import type { AppContext } from "../app-context";
+import { getItemCacheDirectory } from "../sources/source-directories";
+import { restartSync } from "../sync/sync-source";
+
+export const MAX_LINK_TITLE_LENGTH = 255;
+
+export const linkTitleSchema = z.string().trim().min(1).max(MAX_LINK_TITLE_LENGTH);
+
+export function isLink({ source }: MediaEntry): boolean {
+	return source.type === "link";
+}
+
+export async function renameLink(
+	context: AppContext,
+	item: MediaItem,
+	title: string,
+): Promise<void> {
+	await updateLinkTitle(context.database, getLinkId(item), linkTitleSchema.parse(title));
+	await restartSync(context, item.sourceId);
+}
+
+/** Deletes the link with its address, history and cache. */
+export async function removeLink(context: AppContext, item: MediaItem): Promise<void> {
+	const linkId = getLinkId(item);
+	await deleteLinkStream(context.secureStore, linkId);
+	await context.fileStorage.deletePath(getItemCacheDirectory(item));
+	await context.database.runTransaction(async (transaction) => {
+		await deleteLink(transaction, linkId);
+		await deleteMediaItem(transaction, item.id);
+	});
+}

@@ -1,0 +1,70 @@
+import PQueue from "p-queue";
+import { MAX_STRM_BYTES, readStrm } from "~/formats/strm/read-strm";
+import { AppError } from "~/models/app-error";
+import type { Source } from "~/models/source";
+import type { PickedFile } from "~/services/file-picker";
+import { readAndClose } from "~/services/range-reader";
+import type { StreamLocation } from "~/services/stream-location";
+import { testLink } from "~/sources/link/link-connection";
+import type { AppContext } from "../app-context";
+import { connectWithPermission } from "../connections/local-network-access";
+import type { ImportRequest, ImportResult } from "../imports/import-files";
+import { saveLinks, type TestedLink } from "./save-links";
+
+const TEST_CONCURRENCY = 6;
+/** Notepad and TextEdit append `.txt`. */
+const STRM_EXTENSION_PATTERN = /\.strm(\.txt)?$/i;
+
+export interface StrmImportResult extends Omit<ImportResult, "sourceId"> {
+	/** Null if every file failed. */
+	source: Source | null;
+}
+
+/** Saves the link in each of `files`. A file that fails is reported and does not stop the others. */
+export async function importStrmFiles(
+	context: AppContext,
+	{ files, sourceName }: Pick<ImportRequest, "files" | "sourceName">,
+): Promise<StrmImportResult> {
+	const queue = new PQueue({ concurrency: TEST_CONCURRENCY });
+	const outcomes = await Promise.all(
+		files.map((file) =>
+			queue.add(() => testStrmFile(context, file)).catch((error: unknown) => ({ file, error })),
+		),
+	);
+	const links = outcomes.filter((outcome) => "stream" in outcome);
+	return {
+		source: links.length > 0 ? await saveLinks(context, links, sourceName) : null,
+		importedCount: links.length,
+		failures: outcomes.filter((outcome) => "error" in outcome),
+	};
+}
+
+async function testStrmFile(context: AppContext, file: PickedFile): Promise<TestedLink> {
+	if (!STRM_EXTENSION_PATTERN.test(file.name)) {
+		throw new AppError("not_strm", `File name=${file.name} has no .strm extension`);
+	}
+	if ((file.sizeBytes ?? 0) > MAX_STRM_BYTES) {
+		throw new AppError("too_large", `File name=${file.name} has sizeBytes=${file.sizeBytes}`);
+	}
+	const target = { ...(await readPickedStrm(context, file)), fallbackUrl: null };
+	return {
+		title: file.name.replace(STRM_EXTENSION_PATTERN, "") || file.name,
+		stream: await connectWithPermission(context, () => testLink(context.httpClient, target)),
+	};
+}
+
+/** Takes over the picker's copy in order to delete it, because the link can hold credentials. */
+async function readPickedStrm(
+	{ createUuid, fileStorage }: AppContext,
+	file: PickedFile,
+): Promise<Required<StreamLocation>> {
+	const path = `cache/picked/${createUuid()}.strm` as const;
+	try {
+		await fileStorage.importFile(file.uri, path).catch((cause: unknown) => {
+			throw new AppError("unreadable_file", `Copying name=${file.name} failed`, { cause });
+		});
+		return await readAndClose(fileStorage.openReader(path), readStrm);
+	} finally {
+		await fileStorage.deletePath(path);
+	}
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { addLink } from "~/domain/links/add-link";
+import { MAX_LINK_TITLE_LENGTH } from "~/domain/links/edit-link";
+import { IconButton } from "~/primitives/icon-button";
+import { PasteIcon } from "~/primitives/icons";
+import { useWorkflow } from "~/queries/use-workflow";
+import { addressSchema, optionalTextSchema } from "../field-schemas";
+import { FormField } from "../form-field";
+import { SourceForm } from "../source-form";
+import { useSourceForm } from "../use-source-form";
+import { StrmImportButton } from "./strm-import-button";
+
+const schema = z.object({ address: addressSchema, title: optionalTextSchema });
+
+export function LinkForm(): ReactNode {
+	const { t } = useTranslation();
+	const form = useSourceForm({
+		schema,
+		defaultValues: { address: "", title: "" },
+		errorFields: { default: "address" },
+		connect: (context, values, signal) =>
+			addLink(context, { ...values, sourceName: t("links.sourceName"), signal }),
+	});
+	const pasting = useWorkflow(async (context) => {
+		const address = (await context.readClipboardText()).trim() || form.getValues("address");
+		form.setValue("address", address, { shouldDirty: true, shouldValidate: true });
+	});
+
+	return (
+		<SourceForm
+			form={form}
+			title={t("sourceForm.choices.link.title")}
+			submitLabel={t("links.add")}
+			secondaryAction={<StrmImportButton isDisabled={form.isBusy} onImported={form.closeForm} />}
+			footnote={t("links.footnote")}
+		>
+			<FormField
+				form={form}
+				name="address"
+				label={t("links.address")}
+				placeholder={t("links.addressExample")}
+				inputMode="url"
+				trailing={
+					<IconButton
+						icon={PasteIcon}
+						label={t("links.paste")}
+						isDisabled={form.isBusy}
+						onPress={pasting.mutate}
+					/>
+				}
+			/>
+			<FormField
+				form={form}
+				name="title"
+				label={t("common.name.label")}
+				placeholder={t("sourceForm.optional")}
+				autoCapitalize="sentences"
+				maxLength={MAX_LINK_TITLE_LENGTH}
+			/>
+		</SourceForm>
+	);
+}

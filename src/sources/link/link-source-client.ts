@@ -1,0 +1,56 @@
+import type { Queryable } from "~/database/database";
+import { type Link, listLinks } from "~/database/link-repository";
+import { getVideoFileName } from "~/formats/addresses/http-address";
+import type { MediaItem } from "~/models/media-item";
+import type { AppServices } from "~/services/app-services";
+import { openHttpReader } from "~/services/http/http-reader";
+import { readAndClose } from "~/services/range-reader";
+import type { SourceClient, SourceItem } from "~/services/source-client";
+import { probeFile, readChapters } from "../file-based/probe-file";
+import { deleteLinkStream, loadLinkStream } from "./link-secrets";
+
+/** Presents every saved link as one source. */
+export function createLinkSourceClient(
+	{ httpClient, secureStore }: AppServices,
+	database: Queryable,
+): SourceClient {
+	return {
+		// Each link has its own host, so one that fails says nothing about the source.
+		testConnection: () => Promise.resolve(),
+		async *listItems() {
+			yield { items: (await listLinks(database)).map(createLinkItem) };
+		},
+		getStreamUrl: (item) => loadLinkStream(secureStore, getLinkId(item)),
+		async getTimeline(item, signal) {
+			const stream = await loadLinkStream(secureStore, getLinkId(item));
+			const chapters =
+				stream.contentType === "hls"
+					? []
+					: await readAndClose(openHttpReader(httpClient, stream, signal), readChapters);
+			return { chapters, skipRanges: [] };
+		},
+		async probeItem(item, signal) {
+			const stream = await loadLinkStream(secureStore, getLinkId(item));
+			return stream.contentType === "hls"
+				? { durationSec: null, formats: [] }
+				: readAndClose(openHttpReader(httpClient, stream, signal), (reader) =>
+						probeFile(reader, getVideoFileName(stream.url) ?? ""),
+					);
+		},
+		async revokeAccess() {
+			const links = await listLinks(database);
+			await Promise.all(links.map((link) => deleteLinkStream(secureStore, link.id)));
+		},
+	};
+}
+
+export function getLinkId({ id, remoteId }: MediaItem): string {
+	if (remoteId === null) {
+		throw new Error(`Media item id=${id} is not a link`);
+	}
+	return remoteId;
+}
+
+function createLinkItem({ id, title, addedAt }: Link): SourceItem {
+	return { key: id, remoteId: id, revision: title, kind: "home_video", title, addedAt };
+}
