@@ -17,6 +17,7 @@ import { createBrowserFetch, createPreviewNetworkMonitor } from "./browser-netwo
 import { openBrowserSecureStore } from "./browser-secure-store";
 import { BrowserSystemEngine } from "./browser-system-engine";
 import { createCanvasThumbnailGenerator } from "./canvas-thumbnail-generator";
+import { initializeCanvasKit } from "./canvaskit-loader";
 import { createBrowserFolderAccess } from "./folder-access/browser-folder-access";
 
 /** The real adapters where they work in a browser, else stand-ins. Each `storageName` has its own data. */
@@ -42,6 +43,7 @@ export async function createPreviewServices(
 		httpClient: createHttpClient(createBrowserFetch(networkMonitor)),
 		localNetworkPermission: systemLocalNetworkPermission,
 		networkMonitor,
+		initializeSkia: initializeCanvasKit,
 		openSqlExecutor: () => openExpoSqlExecutor(`${storageName}.db`),
 		preferenceStore: asyncPreferenceStore,
 		readClipboardText: getStringAsync,

@@ -14,6 +14,7 @@ import { expoSecureStore } from "./expo-secure-store";
 import { openExpoSqlExecutor } from "./expo-sql-executor";
 import { expoThumbnailGenerator } from "./expo-thumbnail-generator";
 import { ExpoVideoEngine } from "./expo-video-engine";
+import { initializeNativeSkia } from "./skia-system-fonts";
 import { systemCastPicker } from "./system-cast-picker";
 import { systemLocalNetworkPermission } from "./system-local-network-permission";
 import { VlcEngine } from "./vlc-engine";
@@ -32,6 +33,7 @@ export function createDeviceServices(): AppServices {
 		localNetworkPermission: systemLocalNetworkPermission,
 		networkMonitor: createExpoNetworkMonitor(),
 		haptics: expoHaptics,
+		initializeSkia: initializeNativeSkia,
 		openSqlExecutor: () => openExpoSqlExecutor("spoolight.db"),
 		preferenceStore: asyncPreferenceStore,
 		readClipboardText: getStringAsync,

@@ -11,6 +11,7 @@ import type { EngineOptions, PlaybackEngine } from "./playback-engine";
 import type { PreferenceStore } from "./preference-store";
 import type { SecureStore } from "./secure-store";
 import type { SqlExecutor } from "./sql-executor";
+import type { SystemFonts } from "./system-fonts";
 import type { ThumbnailGenerator } from "./thumbnail-generator";
 
 /** Everything that needs the device. An entry point passes these to `registerApp`. */
@@ -27,6 +28,8 @@ export interface AppServices {
 	localNetworkPermission: LocalNetworkPermission;
 	networkMonitor: NetworkMonitor;
 	haptics: Haptics;
+	/** Must resolve before a module that imports Skia is evaluated. */
+	initializeSkia(): Promise<SystemFonts>;
 	openSqlExecutor(): Promise<SqlExecutor>;
 	preferenceStore: PreferenceStore;
 	readClipboardText(): Promise<string>;

@@ -1,13 +1,15 @@
 import { readFileSync } from "node:fs";
 import { parseAssScript } from "~/formats/subtitles/ass/parse-script";
 import type { AssScript } from "~/formats/subtitles/ass/script";
-
-export function getRubikPath(variant: string): string {
-	return `node_modules/@expo-google-fonts/rubik/${variant}/Rubik_${variant}.ttf`;
-}
+import type { SystemFonts } from "~/services/system-fonts";
 
 export function readRubikFont(variant = "400Regular"): Uint8Array {
-	return new Uint8Array(readFileSync(getRubikPath(variant)));
+	const path = `node_modules/@expo-google-fonts/rubik/${variant}/Rubik_${variant}.ttf`;
+	return new Uint8Array(readFileSync(path));
+}
+
+export function createSystemFonts(): SystemFonts {
+	return { installedFamilies: [], defaultFamily: "Rubik", defaultFontFile: readRubikFont() };
 }
 
 /** A 1280x720 script. Each of `events` is a `Dialogue:` line, or markup that is shown from 0 to 4 s. */

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { AppServices } from "~/services/app-services";
 import type { PickedFile } from "~/services/file-picker";
 import type { ThumbnailRequest } from "~/services/thumbnail-generator";
+import { createSystemFonts } from "../factories/subtitles";
 import { FakeFolderAccess } from "./fake-folder-access";
 import { createFakeNetworkServices } from "./fake-network";
 import { createFakePlaybackServices } from "./fake-playback-services";
@@ -25,6 +26,7 @@ export function createFakeServices() {
 		filePicker: { selectedFiles, pickFiles: async () => selectedFiles.splice(0) },
 		fileStorage,
 		folderAccess: new FakeFolderAccess(),
+		initializeSkia: async () => createSystemFonts(),
 		openSqlExecutor: async () => sqlExecutor,
 		preferenceStore: {
 			loadEntries: async () => ({ ...preferences }),

@@ -2,7 +2,7 @@ import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { getErrorCode } from "~/models/app-error";
 import { readRubikFont } from "~test/factories/subtitles";
-import { MAX_FONT_SIZE_BYTES, moveFaceToFront, readFontFaces } from "./read-font-faces";
+import { copyWithFaceFirst, MAX_FONT_SIZE_BYTES, readFontFaces } from "./read-font-faces";
 
 function createCollection(fonts: Uint8Array[]): Uint8Array {
 	const header = Buffer.alloc(12 + fonts.length * 4);
@@ -53,8 +53,8 @@ describe("readFontFaces", () => {
 	});
 });
 
-describe("moveFaceToFront", () => {
+describe("copyWithFaceFirst", () => {
 	it("makes the selected face the first of the collection", () => {
-		expect(readFontFaces(moveFaceToFront(COLLECTION, 1))[0]?.weight).toBe(700);
+		expect(readFontFaces(copyWithFaceFirst(COLLECTION, 1))[0]?.weight).toBe(700);
 	});
 });

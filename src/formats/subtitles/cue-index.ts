@@ -1,5 +1,7 @@
 import { type CueTiming, compareStartTimes } from "./cue";
 
+const CUES_PER_BUCKET = 256;
+
 export interface CueIndex<Item extends CueTiming> {
 	/** Returns the cues that cover `timeMs`, in order of start time. */
 	findActiveCues(timeMs: number): Item[];
@@ -20,9 +22,15 @@ function findEnclosingIndexes(cues: CueTiming[]): Int32Array {
 	return enclosingIndexes;
 }
 
-function countStartedCues(startTimesMs: Float64Array, timeMs: number): number {
-	let low = 0;
-	let high = startTimesMs.length;
+/** Counts the sorted `startTimesMs` up to `timeMs`, given that the count is from `minCount` to `maxCount`. */
+function searchStartCount(
+	startTimesMs: Float64Array,
+	timeMs: number,
+	minCount: number,
+	maxCount: number,
+): number {
+	let low = minCount;
+	let high = maxCount;
 	while (low < high) {
 		const middle = (low + high) >>> 1;
 		if ((startTimesMs[middle] ?? Infinity) <= timeMs) {
@@ -34,15 +42,31 @@ function countStartedCues(startTimesMs: Float64Array, timeMs: number): number {
 	return low;
 }
 
+/** Divides the track into buckets of equal duration, so that a search covers one bucket only. */
+function createStartCounter(cues: CueTiming[]): (timeMs: number) => number {
+	const startTimesMs = Float64Array.from(cues, (cue) => cue.startMs);
+	const bucketCount = Math.ceil(cues.length / CUES_PER_BUCKET);
+	const bucketDurationMs = Math.ceil(((cues.at(-1)?.startMs ?? 0) + 1) / bucketCount);
+	const bucketStartCounts = Int32Array.from({ length: bucketCount }, (_, bucketIndex) =>
+		searchStartCount(startTimesMs, bucketIndex * bucketDurationMs, 0, cues.length),
+	);
+	return (timeMs) => {
+		const bucketIndex = Math.floor(timeMs / bucketDurationMs);
+		const minCount = bucketStartCounts[bucketIndex] ?? 0;
+		const maxCount = bucketStartCounts[bucketIndex + 1] ?? cues.length;
+		return searchStartCount(startTimesMs, timeMs, minCount, maxCount);
+	};
+}
+
 /** A lookup is a binary search, then a backward scan that skips over the cues that have ended. */
 export function createCueIndex<Item extends CueTiming>(items: readonly Item[]): CueIndex<Item> {
 	const cues = [...items].sort(compareStartTimes);
-	const startTimesMs = Float64Array.from(cues, (cue) => cue.startMs);
+	const countStartedCues = createStartCounter(cues);
 	const enclosingIndexes = findEnclosingIndexes(cues);
 
 	function findActiveCues(timeMs: number): Item[] {
 		const activeCues: Item[] = [];
-		let index = countStartedCues(startTimesMs, timeMs) - 1;
+		let index = countStartedCues(timeMs) - 1;
 		while (index >= 0) {
 			const cue = cues[index];
 			if (cue && cue.endMs > timeMs) {
@@ -56,7 +80,7 @@ export function createCueIndex<Item extends CueTiming>(items: readonly Item[]): 
 	}
 
 	function findNextChangeMs(timeMs: number): number {
-		const nextStartMs = startTimesMs[countStartedCues(startTimesMs, timeMs)] ?? Infinity;
+		const nextStartMs = cues[countStartedCues(timeMs)]?.startMs ?? Infinity;
 		return findActiveCues(timeMs).reduce((minMs, cue) => Math.min(minMs, cue.endMs), nextStartMs);
 	}
 

@@ -21,3 +21,7 @@ export interface Cue extends CueTiming {
 export function compareStartTimes(first: CueTiming, second: CueTiming): number {
 	return first.startMs - second.startMs;
 }
+
+export function coversTime({ startMs, endMs }: CueTiming, timeMs: number): boolean {
+	return startMs <= timeMs && timeMs < endMs;
+}

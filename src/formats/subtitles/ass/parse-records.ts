@@ -1,5 +1,6 @@
+import type { Size } from "../geometry";
 import { parseTimestampMs } from "../timestamp";
-import type { AssEvent, AssHeader, AssStyle, Color, Margins, Size, TextStyle } from "./script";
+import type { AssEvent, AssHeader, AssStyle, Color, Margins, TextStyle } from "./script";
 import {
 	convertSsaAlignment,
 	isAlignment,

@@ -1,9 +1,8 @@
 import type { CueTiming } from "../cue";
+import type { Size } from "../geometry";
 
-export interface Size {
-	width: number;
-	height: number;
-}
+/** Any other value wraps into lines of similar width. */
+export const WrapStyle = { greedy: 1, none: 2 } as const;
 
 /** Each channel is from 0 to 1; an `alpha` of 1 is opaque. */
 export interface Color {
@@ -89,4 +88,8 @@ export interface AssScript extends AssHeader {
 	defaultStyle: AssStyle;
 	events: AssEvent[];
 	embeddedFonts: EmbeddedFont[];
+}
+
+export function getEventStyle(script: AssScript, event: AssEvent): AssStyle {
+	return script.styles.get(event.styleName) ?? script.defaultStyle;
 }

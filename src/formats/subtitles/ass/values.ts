@@ -11,6 +11,10 @@ export function parseNumber(text: string | undefined, defaultValue = 0): number 
 	return Math.abs(value) <= MAX_MAGNITUDE ? value : defaultValue;
 }
 
+export function parseNumbers(texts: string[]): number[] {
+	return texts.map((text) => parseNumber(text));
+}
+
 /** Reads `&HAABBGGRR&`, with or without its delimiters. */
 export function parseHexadecimal(text: string): number {
 	return Number.parseInt(text.replace(/^[&H]+/i, ""), 16) >>> 0;

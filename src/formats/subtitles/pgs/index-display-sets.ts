@@ -5,7 +5,7 @@ import type { CueTiming } from "../cue";
 import { type Composition, parseComposition } from "./composition";
 import { parseSegmentHeader, SEGMENT_HEADER_SIZE_BYTES, SegmentType } from "./segments";
 
-const MAX_PGS_SIZE_BYTES = 256 * 1024 * 1024;
+export const MAX_PGS_SIZE_BYTES = 256 * 1024 * 1024;
 
 /** Lasts until the next display set; `endMs` of the last one is `Infinity`. */
 export interface DisplaySet extends CueTiming {

@@ -1,0 +1,126 @@
+import type { SkCanvas } from "@shopify/react-native-skia";
+import { type EventState, evaluateEvent } from "~/formats/subtitles/ass/evaluate-event";
+import { parseMarkup, type TaggedSegment } from "~/formats/subtitles/ass/parse-markup";
+import type { AssEvent, AssScript } from "~/formats/subtitles/ass/script";
+import { type CueTiming, coversTime } from "~/formats/subtitles/cue";
+import { createCueIndex } from "~/formats/subtitles/cue-index";
+import type { Rect, Size } from "~/formats/subtitles/geometry";
+import { findCollisionOffset, getReservedRects, type ReservedInsets } from "../collisions";
+import {
+	type DrawableEvent,
+	drawEvent,
+	type EventBitmap,
+	rasterizeEvent,
+} from "./drawing/draw-event";
+import type { FontLibrary } from "./fonts/font-library";
+import { createTextShaper } from "./fonts/text-shaper";
+import { layoutEvent } from "./layout/layout-event";
+import { createShapes } from "./layout/shapes";
+import { createViewport } from "./layout/viewport";
+
+const MAX_BOTTOM_ALIGNMENT = 3;
+
+/** Lengths are in pixels. */
+export interface AssRendererOptions extends ReservedInsets {
+	script: AssScript;
+	fonts: FontLibrary;
+	outputSize: Size;
+	videoSize: Size;
+}
+
+export interface AssRenderer {
+	/** Returns the next time at which the frame changes, which is `timeMs` during an animation. */
+	drawFrame(canvas: SkCanvas, timeMs: number): number;
+	dispose(): void;
+}
+
+/** What is kept for as long as an event is on screen. */
+interface ActiveEvent {
+	event: AssEvent;
+	segments: TaggedSegment[];
+	/** Set once, so that a line stays where it is when the line below it ends. */
+	placement?: { offsetY: number; box: Rect };
+	cache?: { validity: CueTiming; bitmap: EventBitmap | null };
+}
+
+function compareDrawOrder(first: AssEvent, second: AssEvent): number {
+	return first.layer - second.layer || first.readOrder - second.readOrder;
+}
+
+function clearCache(activeEvent: ActiveEvent): void {
+	activeEvent.cache?.bitmap?.image.dispose();
+	activeEvent.cache = undefined;
+}
+
+export function createAssRenderer(options: AssRendererOptions): AssRenderer {
+	const { script } = options;
+	const viewport = createViewport(script, options.outputSize, options.videoSize);
+	const shaper = createTextShaper(options.fonts, script.hasKerning);
+	const eventIndex = createCueIndex(script.events);
+	let activeEvents = new Map<AssEvent, ActiveEvent>();
+
+	function setActiveEvents(events: AssEvent[]): void {
+		const previousEvents = activeEvents;
+		activeEvents = new Map();
+		for (const event of events) {
+			activeEvents.set(
+				event,
+				previousEvents.get(event) ?? { event, segments: parseMarkup(event.markup) },
+			);
+			previousEvents.delete(event);
+		}
+		previousEvents.forEach(clearCache);
+	}
+
+	function findPlacement(layer: number, state: EventState, box: Rect): ActiveEvent["placement"] {
+		const occupiedBoxes = [...activeEvents.values()].flatMap(({ event, placement }) =>
+			placement && event.layer === layer ? placement.box : [],
+		);
+		const obstacles = [...getReservedRects(viewport, options), ...occupiedBoxes];
+		const direction = state.alignment <= MAX_BOTTOM_ALIGNMENT ? "up" : "down";
+		const offsetY = findCollisionOffset(box, obstacles, direction);
+		return { offsetY, box: { ...box, y: box.y + offsetY } };
+	}
+
+	function prepareEvent(activeEvent: ActiveEvent, timeMs: number): DrawableEvent {
+		const { event, segments } = activeEvent;
+		const state = evaluateEvent(script, event, segments, timeMs);
+		const layout = layoutEvent(state, viewport, shaper);
+		if (state.avoidsCollisions) {
+			activeEvent.placement ??= findPlacement(event.layer, state, layout.collisionBox);
+		}
+		const shapes = createShapes(layout, activeEvent.placement?.offsetY ?? 0, viewport);
+		return { state, shapes, viewport };
+	}
+
+	/** Draws a static event from its bitmap. Returns the next time at which the event changes. */
+	function drawActiveEvent(canvas: SkCanvas, activeEvent: ActiveEvent, timeMs: number): number {
+		if (!activeEvent.cache || !coversTime(activeEvent.cache.validity, timeMs)) {
+			clearCache(activeEvent);
+			const drawableEvent = prepareEvent(activeEvent, timeMs);
+			const { validity } = drawableEvent.state;
+			if (!coversTime(validity, timeMs)) {
+				drawEvent({ canvas, shaper }, drawableEvent);
+				return timeMs;
+			}
+			activeEvent.cache = { validity, bitmap: rasterizeEvent(shaper, drawableEvent) };
+		}
+		const { bitmap, validity } = activeEvent.cache;
+		if (bitmap) {
+			canvas.drawImage(bitmap.image, bitmap.x, bitmap.y);
+		}
+		return validity.endMs;
+	}
+
+	return {
+		drawFrame(canvas, timeMs) {
+			setActiveEvents(eventIndex.findActiveCues(timeMs).sort(compareDrawOrder));
+			let nextChangeMs = eventIndex.findNextChangeMs(timeMs);
+			for (const activeEvent of activeEvents.values()) {
+				nextChangeMs = Math.min(nextChangeMs, drawActiveEvent(canvas, activeEvent, timeMs));
+			}
+			return nextChangeMs;
+		},
+		dispose: () => setActiveEvents([]),
+	};
+}
