@@ -3,6 +3,7 @@ import type { AppContext } from "~/domain/app-context";
 import type { HostState } from "../servers/host-state";
 import { seedImports } from "./seed-imports";
 import { seedLargeFolder, seedSampleFolder } from "./seed-local-folders";
+import { seedMediaServer } from "./seed-media-server";
 import { seedLink, seedWebDavShare } from "./seed-web-sources";
 
 const scenarioSchema = z.enum(["demo", "empty", "large"]).catch("demo");
@@ -13,7 +14,7 @@ type Scenario = z.infer<typeof scenarioSchema>;
 type SeedStep = (context: AppContext, servers: HostState["servers"]) => Promise<void>;
 
 const SEED_STEPS: Record<Scenario, SeedStep[]> = {
-	demo: [seedImports, seedSampleFolder, seedWebDavShare, seedLink],
+	demo: [seedImports, seedSampleFolder, seedMediaServer, seedWebDavShare, seedLink],
 	empty: [],
 	large: [seedLargeFolder],
 };

@@ -1,6 +1,7 @@
 import type { Hono } from "hono";
 import type { Login } from "./host-state";
 import { createLinkServer } from "./link-server";
+import { createMediaServer } from "./media-server/media-server";
 import { createWebDavServer } from "./webdav-server";
 
 /** A server may have further members, through which tests arrange and inspect it. */
@@ -15,6 +16,8 @@ export interface StandInServer {
 /** Returns every server in its initial state. The order decides the ports of `npm run dev`. */
 export function createStandInServers() {
 	return {
+		jellyfin: createMediaServer("jellyfin"),
+		emby: createMediaServer("emby"),
 		webdav: createWebDavServer(),
 		links: createLinkServer(),
 	} satisfies Record<string, StandInServer>;

@@ -11,6 +11,7 @@ import { createHttpClient } from "~/services/http/http-client";
 import type { ObservableStore } from "~/services/observable-store";
 import type { DeviceState } from "../servers/host-state";
 import { BrowserCompatEngine } from "./browser-compat-engine";
+import { browserDeviceInfo } from "./browser-device-info";
 import { createBrowserDisplay } from "./browser-display";
 import { BrowserFileStorage, startStorageWorker } from "./browser-file-storage";
 import { createBrowserFetch, createPreviewNetworkMonitor } from "./browser-network";
@@ -35,6 +36,7 @@ export async function createPreviewServices(
 		createCompatEngine: () => new BrowserCompatEngine(),
 		createSystemEngine: (options) => new BrowserSystemEngine(options),
 		createUuid: randomUUID,
+		deviceInfo: browserDeviceInfo,
 		display: createBrowserDisplay(),
 		filePicker: expoFilePicker,
 		fileStorage,

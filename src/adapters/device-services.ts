@@ -4,6 +4,7 @@ import { randomUUID } from "expo-crypto";
 import type { AppServices } from "~/services/app-services";
 import { createHttpClient } from "~/services/http/http-client";
 import { asyncPreferenceStore } from "./async-preference-store";
+import { expoDeviceInfo } from "./expo-device-info";
 import { createExpoDisplay } from "./expo-display";
 import { expoFilePicker } from "./expo-file-picker";
 import { expoFileStorage } from "./expo-file-storage";
@@ -25,6 +26,7 @@ export function createDeviceServices(): AppServices {
 		createCompatEngine: () => new VlcEngine(),
 		createSystemEngine: (options) => new ExpoVideoEngine(options),
 		createUuid: randomUUID,
+		deviceInfo: expoDeviceInfo,
 		display: createExpoDisplay(),
 		filePicker: expoFilePicker,
 		fileStorage: expoFileStorage,

@@ -1,4 +1,5 @@
 import type { CastPicker } from "./cast-picker";
+import type { DeviceInfo } from "./device-info";
 import type { Display } from "./display";
 import type { FilePicker } from "./file-picker";
 import type { FileStorage } from "./file-storage";
@@ -20,6 +21,7 @@ export interface AppServices {
 	createCompatEngine(): PlaybackEngine;
 	createSystemEngine(options?: EngineOptions): PlaybackEngine;
 	createUuid(): string;
+	deviceInfo: DeviceInfo;
 	display: Display;
 	filePicker: FilePicker;
 	fileStorage: FileStorage;

@@ -6,6 +6,7 @@ import { createFileSourceClient } from "./file-based/file-source-client";
 import { createImportedFileTree } from "./imported/imported-file-tree";
 import { createLinkSourceClient } from "./link/link-source-client";
 import { createLocalFolderClient } from "./local-folder/local-folder-client";
+import { createMediaServerClient } from "./media-server/media-server-client";
 import { createWebDavSourceClient } from "./webdav/webdav-source-client";
 
 /** Chooses the client by `source.type`. Code above this layer does not branch on the type. */
@@ -21,6 +22,9 @@ export function createSourceClient(
 			return createFileSourceClient(createImportedFileTree(database, services.fileStorage));
 		case "link":
 			return createLinkSourceClient(services, database);
+		case "server_a":
+		case "server_b":
+			return createMediaServerClient(source, source.type, services);
 		case "webdav":
 			return createWebDavSourceClient(source, services);
 		default:

@@ -6,6 +6,7 @@ import imports from "./en/imports.json";
 import library from "./en/library.json";
 import links from "./en/links.json";
 import media from "./en/media.json";
+import mediaServer from "./en/media-server.json";
 import player from "./en/player.json";
 import settings from "./en/settings.json";
 import sourceForm from "./en/source-form.json";
@@ -20,6 +21,7 @@ export const english = {
 	library,
 	links,
 	media,
+	mediaServer,
 	player,
 	settings,
 	sourceForm,

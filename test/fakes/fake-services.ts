@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { AV_PLAYER_PROFILE } from "~/adapters/player-profiles";
 import type { AppServices } from "~/services/app-services";
 import type { PickedFile } from "~/services/file-picker";
 import type { ThumbnailRequest } from "~/services/thumbnail-generator";
@@ -23,6 +24,7 @@ export function createFakeServices() {
 		...createFakeNetworkServices(),
 		...createFakePlaybackServices(),
 		createUuid: (): string => randomUUID(),
+		deviceInfo: { appVersion: "1.0.0", modelName: "Test phone", playerProfile: AV_PLAYER_PROFILE },
 		filePicker: { selectedFiles, pickFiles: async () => selectedFiles.splice(0) },
 		fileStorage,
 		folderAccess: new FakeFolderAccess(),

@@ -7,6 +7,8 @@ import { cancelSync, startSync } from "../sync/sync-source";
 export interface SaveSourceRequest {
 	/** The source to change, which keeps its items and history. Absent for a new source. */
 	source?: Source;
+	/** The id for a new source, if its connection has already used one. */
+	id?: string;
 	fields: Pick<Source, "type" | "name" | "baseUrl" | "username"> &
 		Partial<Pick<Source, "serverUserId">>;
 	/** The password or token. It is stored only in the keychain. */
@@ -14,11 +16,9 @@ export interface SaveSourceRequest {
 }
 
 /** Stores a remote source whose connection has been tested, and starts its sync. */
-export async function saveSource(
-	context: AppContext,
-	{ source, fields, secret }: SaveSourceRequest,
-): Promise<Source> {
-	const id = source?.id ?? context.createUuid();
+export async function saveSource(context: AppContext, request: SaveSourceRequest): Promise<Source> {
+	const { source, fields, secret } = request;
+	const id = source?.id ?? request.id ?? context.createUuid();
 	const keychainKey = source?.keychainKey ?? `source.${id}`;
 	const changes = { ...fields, keychainKey, status: "ok" } as const;
 

@@ -1,7 +1,7 @@
 import { updateMediaItem } from "~/database/media-item-repository";
-import { upsertPlaybackState } from "~/database/playback-repository";
 import type { MediaItem } from "~/models/media-item";
 import type { AppContext } from "../app-context";
+import { recordProgress } from "../progress-sync/record-progress";
 import { isCompletedAt } from "./progress-rules";
 
 export interface PlaybackPosition {
@@ -11,16 +11,16 @@ export interface PlaybackPosition {
 
 /** Stores the position, and the engine's duration if the item's container stated none. */
 export async function saveProgress(
-	{ database }: AppContext,
+	context: AppContext,
 	item: MediaItem,
 	{ positionSec, durationSec }: PlaybackPosition,
 ): Promise<void> {
-	await upsertPlaybackState(database, item.id, {
+	await recordProgress(context, [item], {
 		positionSec,
 		completed: isCompletedAt(positionSec, durationSec),
 		lastPlayedAt: new Date(),
 	});
 	if (item.durationSec === null) {
-		await updateMediaItem(database, item.id, { durationSec: Math.ceil(durationSec) });
+		await updateMediaItem(context.database, item.id, { durationSec: Math.ceil(durationSec) });
 	}
 }

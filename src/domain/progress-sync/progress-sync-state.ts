@@ -1,8 +1,11 @@
 import { Mutex } from "async-mutex";
+import type { ServerSession } from "~/services/media-stream";
 
 export interface ProgressSyncState {
 	/** Items whose progress reaches their server through playback reports until playback stops. */
-	reportingMediaIds: Set<string>;
+	mediaIdBySession: Map<ServerSession, string>;
+	/** Sources with a background push that has yet to start, and so will include any newer progress. */
+	queuedSourceIds: Set<string>;
 	/** Runs the progress requests of one source in order, because a later one overwrites an earlier. */
 	runExclusive(sourceId: string, task: () => Promise<void>): Promise<void>;
 }
@@ -10,7 +13,8 @@ export interface ProgressSyncState {
 export function createProgressSyncState(): ProgressSyncState {
 	const mutexBySourceId = new Map<string, Mutex>();
 	return {
-		reportingMediaIds: new Set(),
+		mediaIdBySession: new Map(),
+		queuedSourceIds: new Set(),
 		runExclusive(sourceId, task) {
 			const mutex = mutexBySourceId.get(sourceId) ?? new Mutex();
 			mutexBySourceId.set(sourceId, mutex);

@@ -3,7 +3,7 @@ import type { MediaItem } from "~/models/media-item";
 import type { PlaybackProgress } from "~/models/playback-state";
 import type { AppContext } from "../app-context";
 import { getSourceClient } from "../sources/source-clients";
-import { pushPendingProgress } from "./push-progress";
+import { startProgressPush } from "./push-progress";
 
 /**
  * Stores `progress` for each of `items`, and pushes it in the background to the sources
@@ -27,5 +27,7 @@ export async function recordProgress(
 			await upsertPlaybackState(transaction, id, { ...progress, syncPending });
 		}
 	});
-	void Promise.allSettled(pendingSourceIds.map((id) => pushPendingProgress(context, id)));
+	for (const sourceId of pendingSourceIds) {
+		startProgressPush(context, sourceId);
+	}
 }

@@ -4,7 +4,7 @@ import type { MediaItem } from "~/models/media-item";
 import type { PlaybackReport, ServerSession } from "~/services/media-stream";
 import type { PlaybackEngine, PlaybackSnapshot } from "~/services/playback-engine";
 import type { AppContext } from "../app-context";
-import { getSourceClient } from "../sources/source-clients";
+import { requestFromSource } from "../sources/source-requests";
 
 const REPORT_INTERVAL_MS = 10_000;
 
@@ -22,7 +22,7 @@ export function reportPlayback(
 	context: AppContext,
 	{ item, session, engine }: ReportedPlayback,
 ): () => void {
-	const { reportingMediaIds, runExclusive } = context.progressSync;
+	const { mediaIdBySession, runExclusive } = context.progressSync;
 	let latestSnapshot: PlaybackSnapshot | null = null;
 	let reportedAtMs = 0;
 	let unsentCount = 0;
@@ -42,7 +42,7 @@ export function reportPlayback(
 		if (isDue || snapshot.isPaused !== latestSnapshot?.isPaused) {
 			const report = createReport(latestSnapshot ? "progress" : "start", snapshot);
 			reportedAtMs = Date.now();
-			reportingMediaIds.add(item.id);
+			mediaIdBySession.set(session, item.id);
 			void enqueueRequest(() => session.sendReport(report));
 		}
 		latestSnapshot = snapshot;
@@ -50,13 +50,12 @@ export function reportPlayback(
 
 	return () => {
 		unsubscribe();
-		reportingMediaIds.delete(item.id);
 		if (latestSnapshot) {
 			const report = createReport("stop", latestSnapshot);
 			latestSnapshot = null;
 			void enqueueRequest(async () => {
-				await session.sendReport(report);
-				await overwriteServerProgress(context, item);
+				mediaIdBySession.delete(session);
+				await session.sendReport(report).finally(() => overwriteServerProgress(context, item));
 			});
 		}
 	};
@@ -66,8 +65,9 @@ export function reportPlayback(
 async function overwriteServerProgress(context: AppContext, item: MediaItem): Promise<void> {
 	const { playbackState } = await getMediaEntry(context.database, item.id);
 	if (playbackState) {
-		const client = await getSourceClient(context, item.sourceId);
-		await client.pushProgress?.(item, playbackState);
+		await requestFromSource(context, item.sourceId, (client) =>
+			client.pushProgress?.(item, playbackState),
+		);
 		await acknowledgeProgress(context.database, playbackState);
 	}
 }

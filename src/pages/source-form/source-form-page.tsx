@@ -6,6 +6,7 @@ import { Screen } from "~/components/screen/screen";
 import { ScreenScrollView } from "~/components/screen/screen-scroll";
 import { useSource } from "~/queries/sources";
 import { LinkForm } from "./link/link-form";
+import { MediaServerForm } from "./media-server/media-server-form";
 import type { SourceFormProps } from "./use-source-form";
 import { WebDavForm } from "./webdav/webdav-form";
 
@@ -29,6 +30,9 @@ function StoredSourceForm({ sourceId }: { sourceId: string }): ReactNode {
 
 function FormOfType({ type, source }: SourceFormProps & { type: string }): ReactNode {
 	switch (type) {
+		case "server_a":
+		case "server_b":
+			return <MediaServerForm source={source} initialType={type} />;
 		case "webdav":
 			return <WebDavForm source={source} />;
 		case "link":

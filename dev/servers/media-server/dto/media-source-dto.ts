@@ -1,0 +1,30 @@
+import type { CatalogVersion } from "../catalog";
+
+export const FIRST_AUDIO_STREAM_INDEX = 1;
+
+export function createMediaSourceDto(version: CatalogVersion): object {
+	return {
+		Id: version.id,
+		Name: version.name,
+		Protocol: "File",
+		Container: version.container,
+		Size: version.sizeBytes,
+		DefaultAudioStreamIndex: FIRST_AUDIO_STREAM_INDEX,
+		MediaStreams: [
+			{
+				Index: 0,
+				Type: "Video",
+				Codec: version.videoCodec,
+				Width: version.width,
+				Height: version.height,
+			},
+			...version.audioTracks.map(({ codec, language, channelCount }, trackIndex) => ({
+				Index: FIRST_AUDIO_STREAM_INDEX + trackIndex,
+				Type: "Audio",
+				Codec: codec,
+				Language: language,
+				Channels: channelCount,
+			})),
+		],
+	};
+}

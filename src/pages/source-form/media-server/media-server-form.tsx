@@ -1,0 +1,87 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { connectMediaServer } from "~/domain/connections/connect-media-server";
+import { SERVER_TYPES, type ServerType } from "~/models/server-type";
+import { SegmentedControl } from "~/primitives/segmented-control";
+import { showToast } from "~/primitives/toast";
+import { FormField } from "../form-field";
+import { PasswordField } from "../password-field";
+import { SourceForm } from "../source-form";
+import { type SourceFormProps, useSourceForm } from "../use-source-form";
+import { mediaServerSchema } from "./media-server-schema";
+import { QuickConnectButton } from "./quick-connect-button";
+
+interface MediaServerFormProps extends SourceFormProps {
+	initialType: ServerType;
+}
+
+export function MediaServerForm({ source, initialType }: MediaServerFormProps): ReactNode {
+	const { t } = useTranslation();
+	const [serverType, setServerType] = useState(initialType);
+
+	function correctType(detectedType: ServerType): void {
+		if (detectedType !== serverType) {
+			setServerType(detectedType);
+			showToast(t(`mediaServer.detected.${detectedType}`));
+		}
+	}
+
+	const form = useSourceForm({
+		source,
+		schema: mediaServerSchema,
+		defaultValues: {
+			address: source?.baseUrl ?? "",
+			username: source?.username ?? "",
+			password: "",
+			name: source?.name ?? "",
+		},
+		errorFields: { default: "address", auth_failed: "password", sign_in_blocked: "username" },
+		connect: (context, values, signal) =>
+			connectMediaServer(context, { ...values, source, signal, onTypeDetected: correctType }),
+	});
+	const isSignedIn = source !== undefined && source.status !== "auth_failed";
+
+	return (
+		<SourceForm
+			form={form}
+			title={t("sourceForm.choices.mediaServer.title")}
+			submitLabel={t(isSignedIn ? "common.save" : "mediaServer.signIn")}
+			secondaryAction={
+				serverType === "server_a" && (
+					<QuickConnectButton form={form} source={source} onTypeDetected={correctType} />
+				)
+			}
+		>
+			<SegmentedControl<ServerType>
+				label={t("mediaServer.type")}
+				options={SERVER_TYPES.map((value) => ({ value, label: t(`sources.types.${value}`) }))}
+				value={serverType}
+				onChange={setServerType}
+			/>
+			<FormField
+				form={form}
+				name="address"
+				nextName="username"
+				label={t("mediaServer.address")}
+				placeholder={t("mediaServer.addressExample")}
+				inputMode="url"
+			/>
+			<FormField
+				form={form}
+				name="username"
+				nextName="password"
+				label={t("sourceForm.username")}
+				autoComplete="username"
+			/>
+			<PasswordField form={form} name="password" hasSavedSecret={isSignedIn} />
+			{source && (
+				<FormField
+					form={form}
+					name="name"
+					label={t("common.name.label")}
+					autoCapitalize="sentences"
+				/>
+			)}
+		</SourceForm>
+	);
+}

@@ -1,0 +1,63 @@
+import { AppError } from "~/models/app-error";
+import type { ServerType } from "~/models/server-type";
+import type { Source } from "~/models/source";
+import type { AppServices } from "~/services/app-services";
+import type { SourceClient } from "~/services/source-client";
+import { revokeToken, verifyToken } from "./auth/authenticate";
+import { listItems } from "./listing/list-items";
+import { openStream } from "./playback/open-stream";
+import { getProgress, pushProgress } from "./progress";
+import { ServerApi } from "./server-api";
+import { getBifThumbs } from "./time-thumbs/bif";
+import { getTrickplayThumbs } from "./time-thumbs/trickplay";
+import { getTimeline } from "./timeline";
+
+/** Creates the client for a Jellyfin or Emby source. The source's id is its `DeviceId`. */
+export function createMediaServerClient(
+	source: Source,
+	type: ServerType,
+	services: AppServices,
+): SourceClient {
+	let signedInApi: ServerApi | undefined;
+
+	async function getApi(): Promise<ServerApi> {
+		signedInApi ??= await createSignedInApi(source, type, services);
+		return signedInApi;
+	}
+
+	return {
+		testConnection: async (signal) => verifyToken(await getApi(), signal),
+		async *listItems(request) {
+			yield* listItems(await getApi(), request);
+		},
+		getStreamUrl: async (item, options) => openStream(await getApi(), item, options),
+		getProgress: async (item) => getProgress(await getApi(), item),
+		pushProgress: async (item, progress) => pushProgress(await getApi(), item, progress),
+		getTimeline: async (item, signal) => getTimeline(await getApi(), item, signal),
+		async getTimeThumbs(item, signal) {
+			const api = await getApi();
+			return api.dialect.timeThumbFormat === "bif"
+				? getBifThumbs(api, item)
+				: getTrickplayThumbs(api, item, signal);
+		},
+		async readArtwork(artworkPath, signal) {
+			const api = await getApi();
+			const response = await api.sendRequest({ route: artworkPath, signal });
+			return response.body;
+		},
+		revokeAccess: async () => revokeToken(await getApi()),
+	};
+}
+
+async function createSignedInApi(
+	{ id, baseUrl, serverUserId, keychainKey }: Source,
+	type: ServerType,
+	services: AppServices,
+): Promise<ServerApi> {
+	const accessToken = keychainKey && (await services.secureStore.getSecret(keychainKey));
+	if (!baseUrl || !serverUserId || !accessToken) {
+		throw new AppError("auth_failed", `No sign-in is stored for sourceId=${id}`);
+	}
+	const account = { userId: serverUserId, accessToken };
+	return new ServerApi(services, { type, baseUrl, deviceId: id, account });
+}
