@@ -4,6 +4,7 @@ import type { HostState } from "../servers/host-state";
 import { seedImports } from "./seed-imports";
 import { seedLargeFolder, seedSampleFolder } from "./seed-local-folders";
 import { seedMediaServer } from "./seed-media-server";
+import { seedSmbShare } from "./seed-smb-share";
 import { seedLink, seedWebDavShare } from "./seed-web-sources";
 
 const scenarioSchema = z.enum(["demo", "empty", "large"]).catch("demo");
@@ -14,7 +15,7 @@ type Scenario = z.infer<typeof scenarioSchema>;
 type SeedStep = (context: AppContext, servers: HostState["servers"]) => Promise<void>;
 
 const SEED_STEPS: Record<Scenario, SeedStep[]> = {
-	demo: [seedImports, seedSampleFolder, seedMediaServer, seedWebDavShare, seedLink],
+	demo: [seedImports, seedSampleFolder, seedMediaServer, seedWebDavShare, seedSmbShare, seedLink],
 	empty: [],
 	large: [seedLargeFolder],
 };

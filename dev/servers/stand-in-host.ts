@@ -47,9 +47,8 @@ export async function startStandInHost({
 	);
 	const listeners = [controlListener];
 
-	for (const [name, { app, title, login, addressPath = "" }] of Object.entries<StandInServer>(
-		servers,
-	)) {
+	for (const [name, standIn] of Object.entries<StandInServer>(servers)) {
+		const { app, title, login, addressScheme = "http", addressPath = "" } = standIn;
 		const gateway = createGateway(app, () => ({
 			faultMode: getServerState(store.getSnapshot(), name).faultMode,
 			latencyMs: store.getSnapshot().latencyMs,
@@ -61,7 +60,7 @@ export async function startStandInHost({
 		const server: ServerState = {
 			title,
 			login,
-			url: listener.origin + addressPath,
+			url: listener.origin.replace("http", addressScheme) + addressPath,
 			faultMode: "none",
 		};
 		listeners.push(listener);

@@ -2,6 +2,7 @@ import type { Hono } from "hono";
 import type { Login } from "./host-state";
 import { createLinkServer } from "./link-server";
 import { createMediaServer } from "./media-server/media-server";
+import { createSmbShareServer } from "./smb-share-server";
 import { createWebDavServer } from "./webdav-server";
 
 /** A server may have further members, through which tests arrange and inspect it. */
@@ -10,6 +11,8 @@ export interface StandInServer {
 	app: Pick<Hono, "fetch">;
 	/** Follows the origin in the address that a user types. */
 	addressPath?: string;
+	/** Replaces `http` in that address. */
+	addressScheme?: string;
 	login?: Login;
 }
 
@@ -20,5 +23,6 @@ export function createStandInServers() {
 		emby: createMediaServer("emby"),
 		webdav: createWebDavServer(),
 		links: createLinkServer(),
+		smb: createSmbShareServer(),
 	} satisfies Record<string, StandInServer>;
 }

@@ -12,11 +12,10 @@ import {
 import { PUBLIC_DIRECTORY, serveSample } from "./serve-sample";
 import type { StandInServer } from "./stand-in-servers";
 
-const ROOT_PATH = "/dav";
 const LOGIN = { username: "family", password: "crème-brûlée" };
 const CLIP_MODIFIED_AT_MS = Date.UTC(2026, 3, 4, 9);
 
-export interface WebDavServer extends Required<StandInServer> {
+export interface WebDavServer extends Required<Omit<StandInServer, "addressScheme">> {
 	/** A test may change these between requests. */
 	files: SampleFile[];
 	/** Directories that are listed in their parent but answer 403. */
@@ -24,9 +23,25 @@ export interface WebDavServer extends Required<StandInServer> {
 }
 
 /** A read-only share that is as strict as real ones: it rejects HEAD and `Depth: infinity`. */
-export function createWebDavServer(): WebDavServer {
+export function createWebDavServer(rootPath = "/dav", files = listDefaultFiles()): WebDavServer {
 	const forbiddenPaths: string[] = [];
-	const files: SampleFile[] = [
+	const app = new Hono()
+		.use(`${rootPath}/*`, basicAuth(LOGIN))
+		.on("PROPFIND", `${rootPath}/*`, (context) => {
+			const isForbidden =
+				forbiddenPaths.includes(getSharePath(context)) ||
+				!/^[01]$/.test(context.req.header("Depth") ?? "");
+			return isForbidden ? context.body(null, 403) : serveListing(context, rootPath, files);
+		})
+		.get(`${rootPath}/*`, (context) =>
+			context.req.raw.method === "HEAD" ? context.body(null, 405) : serveFile(context, files),
+		)
+		.all("*", (context) => context.body(null, 405));
+	return { title: "WebDAV", app, addressPath: rootPath, login: LOGIN, files, forbiddenPaths };
+}
+
+function listDefaultFiles(): SampleFile[] {
+	return [
 		...listMovieFiles(["Red Country", "Slow Water"]),
 		{
 			path: "Trips/京都の夜.mp4",
@@ -39,24 +54,12 @@ export function createWebDavServer(): WebDavServer {
 			modifiedAtMs: CLIP_MODIFIED_AT_MS,
 		},
 	];
-	const app = new Hono()
-		.use(`${ROOT_PATH}/*`, basicAuth(LOGIN))
-		.on("PROPFIND", `${ROOT_PATH}/*`, (context) => {
-			const isForbidden =
-				forbiddenPaths.includes(getSharePath(context)) ||
-				!/^[01]$/.test(context.req.header("Depth") ?? "");
-			return isForbidden ? context.body(null, 403) : serveListing(context, files);
-		})
-		.get(`${ROOT_PATH}/*`, (context) =>
-			context.req.raw.method === "HEAD" ? context.body(null, 405) : serveFile(context, files),
-		)
-		.all("*", (context) => context.body(null, 405));
-	return { title: "WebDAV", app, addressPath: ROOT_PATH, login: LOGIN, files, forbiddenPaths };
 }
 
+/** Returns the request path without its first segment, which is the share's root. */
 function getSharePath(context: Context): string {
 	const { pathname } = new URL(context.req.url);
-	return decodeURIComponent(pathname.slice(ROOT_PATH.length)).replace(/^\/|\/$/g, "");
+	return decodeURIComponent(pathname.replace(/^\/[^/]+/, "")).replace(/^\/|\/$/g, "");
 }
 
 async function serveFile(context: Context, files: SampleFile[]): Promise<Response> {
@@ -68,7 +71,7 @@ async function serveFile(context: Context, files: SampleFile[]): Promise<Respons
 	return text === null ? serveSample(context, file.contentUrl) : context.text(text);
 }
 
-function serveListing(context: Context, files: SampleFile[]): Response {
+function serveListing(context: Context, rootPath: string, files: SampleFile[]): Response {
 	const directoryPath = getSharePath(context);
 	const prefix = directoryPath === "" ? "" : `${directoryPath}/`;
 	const children = files
@@ -76,14 +79,14 @@ function serveListing(context: Context, files: SampleFile[]): Response {
 		.map((file) => {
 			const slashIndex = file.path.indexOf("/", prefix.length);
 			return slashIndex === -1
-				? formatFile(file)
-				: formatDirectory(file.path.slice(0, slashIndex + 1));
+				? formatFile(rootPath, file)
+				: formatDirectory(rootPath, file.path.slice(0, slashIndex + 1));
 		});
 	if (children.length === 0 && prefix !== "") {
 		return context.body(null, 404);
 	}
 	const responses = [
-		formatDirectory(prefix),
+		formatDirectory(rootPath, prefix),
 		...new Set(context.req.header("Depth") === "1" ? children : []),
 	];
 	return context.body(formatMultistatus(responses), 207, {
@@ -91,21 +94,24 @@ function serveListing(context: Context, files: SampleFile[]): Response {
 	});
 }
 
-function formatDirectory(path: string): string {
-	return formatDavResponse(getHref(path), DIRECTORY_PROPERTIES);
+function formatDirectory(rootPath: string, path: string): string {
+	return formatDavResponse(getHref(rootPath, path), DIRECTORY_PROPERTIES);
 }
 
-function formatFile(file: SampleFile): string {
+function formatFile(rootPath: string, file: SampleFile): string {
 	const text = getInlineText(file);
 	const sizeBytes =
 		text === null
 			? statSync(`${PUBLIC_DIRECTORY}${file.contentUrl}`).size
 			: Buffer.byteLength(text);
-	return formatDavResponse(getHref(file.path), formatFileProperties(sizeBytes, file.modifiedAtMs));
+	return formatDavResponse(
+		getHref(rootPath, file.path),
+		formatFileProperties(sizeBytes, file.modifiedAtMs),
+	);
 }
 
-function getHref(path: string): string {
-	return `${ROOT_PATH}/${path.split("/").map(encodeURIComponent).join("/")}`;
+function getHref(rootPath: string, path: string): string {
+	return `${rootPath}/${path.split("/").map(encodeURIComponent).join("/")}`;
 }
 
 function getInlineText({ contentUrl }: SampleFile): string | null {

@@ -16,6 +16,7 @@ import { createBrowserDisplay } from "./browser-display";
 import { BrowserFileStorage, startStorageWorker } from "./browser-file-storage";
 import { createBrowserFetch, createPreviewNetworkMonitor } from "./browser-network";
 import { openBrowserSecureStore } from "./browser-secure-store";
+import { createBrowserSmbOpener } from "./browser-smb-share";
 import { BrowserSystemEngine } from "./browser-system-engine";
 import { createCanvasThumbnailGenerator } from "./canvas-thumbnail-generator";
 import { initializeCanvasKit } from "./canvaskit-loader";
@@ -29,6 +30,7 @@ export async function createPreviewServices(
 	await startStorageWorker();
 	const fileStorage = new BrowserFileStorage(storageName, device);
 	const networkMonitor = createPreviewNetworkMonitor(device);
+	const httpClient = createHttpClient(createBrowserFetch(networkMonitor));
 	return {
 		castPicker: {
 			open: async () => showToast("On a phone, this opens the list of wireless displays"),
@@ -42,10 +44,11 @@ export async function createPreviewServices(
 		fileStorage,
 		folderAccess: createBrowserFolderAccess(() => device.getSnapshot().hasFolderGrant),
 		haptics: expoHaptics,
-		httpClient: createHttpClient(createBrowserFetch(networkMonitor)),
+		httpClient,
 		localNetworkPermission: systemLocalNetworkPermission,
 		networkMonitor,
 		initializeSkia: initializeCanvasKit,
+		openSmbShare: createBrowserSmbOpener(httpClient),
 		openSqlExecutor: () => openExpoSqlExecutor(`${storageName}.db`),
 		preferenceStore: asyncPreferenceStore,
 		readClipboardText: getStringAsync,

@@ -20,7 +20,7 @@ import { systemCastPicker } from "./system-cast-picker";
 import { systemLocalNetworkPermission } from "./system-local-network-permission";
 import { VlcEngine } from "./vlc-engine";
 
-export function createDeviceServices(): AppServices {
+export function createDeviceServices(): Omit<AppServices, "openSmbShare"> {
 	return {
 		castPicker: systemCastPicker,
 		createCompatEngine: () => new VlcEngine(),

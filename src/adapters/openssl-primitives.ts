@@ -8,29 +8,28 @@ interface Digest {
 	digest(): Uint8Array;
 }
 
-interface Cipher {
+interface CipherContext {
 	update(data: Uint8Array): Uint8Array;
 	final(): Uint8Array;
 	setAutoPadding(isEnabled: boolean): unknown;
 	setAAD(data: Uint8Array, options: { plaintextLength: number }): unknown;
-	getAuthTag(): Uint8Array;
-	setAuthTag(authTag: Uint8Array): unknown;
 }
 
-type CipherFactory = (
-	algorithm: string,
-	key: Uint8Array,
-	iv: Uint8Array,
-	options?: object,
-) => Cipher;
+interface Cipher extends CipherContext {
+	getAuthTag(): Uint8Array;
+}
+
+interface Decipher extends CipherContext {
+	setAuthTag(authTag: Uint8Array): unknown;
+}
 
 /** The part of the `node:crypto` API in use. react-native-quick-crypto implements it on a phone. */
 export interface OpenSslBinding {
 	randomBytes(lengthBytes: number): Uint8Array;
 	createHash(algorithm: string): Digest;
 	createHmac(algorithm: string, key: Uint8Array): Digest;
-	createCipheriv: CipherFactory;
-	createDecipheriv: CipherFactory;
+	createCipheriv(algorithm: string, key: Uint8Array, iv: Uint8Array, options?: object): Cipher;
+	createDecipheriv(algorithm: string, key: Uint8Array, iv: Uint8Array, options: object): Decipher;
 }
 
 export function createOpenSslPrimitives(binding: OpenSslBinding): CryptoPrimitives {

@@ -11,6 +11,7 @@ import type { NetworkMonitor } from "./network-monitor";
 import type { EngineOptions, PlaybackEngine } from "./playback-engine";
 import type { PreferenceStore } from "./preference-store";
 import type { SecureStore } from "./secure-store";
+import type { SmbShareOpener } from "./smb-share";
 import type { SqlExecutor } from "./sql-executor";
 import type { SystemFonts } from "./system-fonts";
 import type { ThumbnailGenerator } from "./thumbnail-generator";
@@ -32,6 +33,7 @@ export interface AppServices {
 	haptics: Haptics;
 	/** Must resolve before a module that imports Skia is evaluated. */
 	initializeSkia(): Promise<SystemFonts>;
+	openSmbShare: SmbShareOpener;
 	openSqlExecutor(): Promise<SqlExecutor>;
 	preferenceStore: PreferenceStore;
 	readClipboardText(): Promise<string>;

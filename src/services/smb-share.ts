@@ -16,8 +16,12 @@ export interface SmbCredentials {
 	domain: string;
 }
 
+export const GUEST_ACCESS: SmbCredentials = { username: "", password: "", domain: "" };
+
 export interface SmbShare extends FileTree {
-	close(): Promise<void>;
+	/** True until `close`; a lost connection is restored on demand. */
+	isOpen(): boolean;
+	close(): void;
 }
 
 /** Opens no connection: the share connects on its first operation. */

@@ -7,6 +7,7 @@ import { createImportedFileTree } from "./imported/imported-file-tree";
 import { createLinkSourceClient } from "./link/link-source-client";
 import { createLocalFolderClient } from "./local-folder/local-folder-client";
 import { createMediaServerClient } from "./media-server/media-server-client";
+import { createSmbSourceClient } from "./smb/smb-source-client";
 import { createWebDavSourceClient } from "./webdav/webdav-source-client";
 
 /** Chooses the client by `source.type`. Code above this layer does not branch on the type. */
@@ -25,9 +26,9 @@ export function createSourceClient(
 		case "server_a":
 		case "server_b":
 			return createMediaServerClient(source, source.type, services);
+		case "smb":
+			return createSmbSourceClient(source, services);
 		case "webdav":
 			return createWebDavSourceClient(source, services);
-		default:
-			throw new Error(`No client supports source type=${source.type}`);
 	}
 }

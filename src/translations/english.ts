@@ -9,6 +9,7 @@ import media from "./en/media.json";
 import mediaServer from "./en/media-server.json";
 import player from "./en/player.json";
 import settings from "./en/settings.json";
+import smb from "./en/smb.json";
 import sourceForm from "./en/source-form.json";
 import sources from "./en/sources.json";
 
@@ -24,6 +25,7 @@ export const english = {
 	mediaServer,
 	player,
 	settings,
+	smb,
 	sourceForm,
 	sources,
 };

@@ -7,6 +7,7 @@ import { createSystemFonts } from "../factories/subtitles";
 import { FakeFolderAccess } from "./fake-folder-access";
 import { createFakeNetworkServices } from "./fake-network";
 import { createFakePlaybackServices } from "./fake-playback-services";
+import { createFakeSmbServices } from "./fake-smb-services";
 import { MemoryFileStorage } from "./memory-file-storage";
 import { createNodeSqlExecutor } from "./node-sql-executor";
 
@@ -23,6 +24,7 @@ export function createFakeServices() {
 	const services = {
 		...createFakeNetworkServices(),
 		...createFakePlaybackServices(),
+		...createFakeSmbServices(),
 		createUuid: (): string => randomUUID(),
 		deviceInfo: { appVersion: "1.0.0", modelName: "Test phone", playerProfile: AV_PLAYER_PROFILE },
 		filePicker: { selectedFiles, pickFiles: async () => selectedFiles.splice(0) },

@@ -54,7 +54,7 @@ export function hasHttpScheme(text: string): boolean {
 	return HTTP_SCHEME_PATTERN.test(trimAddress(text));
 }
 
-function trimAddress(text: string): string {
+export function trimAddress(text: string): string {
 	return text
 		.replace(INVISIBLE_CHARACTER_PATTERN, "")
 		.trim()

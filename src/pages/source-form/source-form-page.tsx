@@ -7,6 +7,7 @@ import { ScreenScrollView } from "~/components/screen/screen-scroll";
 import { useSource } from "~/queries/sources";
 import { LinkForm } from "./link/link-form";
 import { MediaServerForm } from "./media-server/media-server-form";
+import { SmbForm } from "./smb/smb-form";
 import type { SourceFormProps } from "./use-source-form";
 import { WebDavForm } from "./webdav/webdav-form";
 
@@ -33,6 +34,8 @@ function FormOfType({ type, source }: SourceFormProps & { type: string }): React
 		case "server_a":
 		case "server_b":
 			return <MediaServerForm source={source} initialType={type} />;
+		case "smb":
+			return <SmbForm source={source} />;
 		case "webdav":
 			return <WebDavForm source={source} />;
 		case "link":

@@ -33,6 +33,10 @@ export class ShareConnector {
 		}
 	}
 
+	isOpen(): boolean {
+		return !this.isClosed;
+	}
+
 	close(): void {
 		this.isClosed = true;
 		this.connection.close();

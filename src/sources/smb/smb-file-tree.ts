@@ -1,5 +1,6 @@
 import type { RangeReader } from "~/services/range-reader";
 import type { SmbCredentials, SmbLocation, SmbShare } from "~/services/smb-share";
+import { joinTreePath } from "../file-based/tree-path";
 import { connectShare, type SmbPlatform } from "./connect-share";
 import { listSmbDirectory } from "./list-directory";
 import { createRangeServer } from "./range-server/range-server";
@@ -13,17 +14,20 @@ export function createSmbFileTree(
 ): SmbShare {
 	const connector = new ShareConnector(() => connectShare(platform, location, credentials));
 	const rangeServer = createRangeServer(platform, openReader);
+	const getSharePath = (path: string): string => joinTreePath(location.directory, path);
 
 	async function openReader(path: string, signal?: AbortSignal): Promise<RangeReader> {
 		signal?.throwIfAborted();
-		return openSmbFileReader(connector, `${location.directory}/${path}`);
+		return openSmbFileReader(connector, getSharePath(path));
 	}
 
 	return {
-		listDirectory: (path, signal) =>
-			connector.runOperation((connection) =>
-				listSmbDirectory(connection, `${location.directory}/${path}`, signal),
-			),
+		listDirectory(path, signal) {
+			const pendingEntries = connector.runOperation((connection) =>
+				listSmbDirectory(connection, getSharePath(path), signal),
+			);
+			return rejectOnAbort(pendingEntries, signal);
+		},
 		openReader,
 		async getStreamUrl(path) {
 			// A player reports every HTTP failure alike, so the cause is detected here.
@@ -31,9 +35,24 @@ export function createSmbFileTree(
 			void reader.close();
 			return { url: await rangeServer.getFileUrl(path) };
 		},
-		async close() {
+		isOpen: () => connector.isOpen(),
+		close() {
 			rangeServer.close();
 			connector.close();
 		},
 	};
+}
+
+/** Other operations share the connection and its handshake, so an abort ends only the wait. */
+function rejectOnAbort<Result>(
+	pendingResult: Promise<Result>,
+	signal?: AbortSignal,
+): Promise<Result> {
+	return new Promise((resolve, reject) => {
+		const handleAbort = (): void => reject(signal?.reason);
+		signal?.addEventListener("abort", handleAbort);
+		void pendingResult
+			.then(resolve, reject)
+			.finally(() => signal?.removeEventListener("abort", handleAbort));
+	});
 }

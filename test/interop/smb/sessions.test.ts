@@ -3,10 +3,12 @@ import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { describe, expect, it } from "vitest";
 import { readAndClose } from "~/services/range-reader";
-import type { SmbShare } from "~/services/smb-share";
+import { GUEST_ACCESS, type SmbShare } from "~/services/smb-share";
+import type { TcpTransport } from "~/services/tcp-transport";
+import { createSmbFileTree } from "~/sources/smb/smb-file-tree";
+import { nodeSmbPlatform } from "~test/fakes/node-smb-platform";
 import { createSharedDirectory, openTestShare, startTestSamba } from "./samba-fixtures";
 
-const GUEST = { username: "", password: "" };
 const FILE_CONTENT = randomBytes(3 * 1024 * 1024 + 17);
 const FILE_HASH = hash("sha256", FILE_CONTENT);
 
@@ -19,21 +21,21 @@ function readFileHash(share: SmbShare): Promise<string> {
 	);
 }
 
+/** Flips one bit in every chunk that is larger than a handshake message. */
+const corruptingTransport: TcpTransport = {
+	...nodeSmbPlatform.tcp,
+	async connect(host, port, timeoutMs) {
+		const socket = await nodeSmbPlatform.tcp.connect(host, port, timeoutMs);
+		const corruptChunk = (chunk: Uint8Array): Uint8Array =>
+			chunk.length > 4096 ? chunk.with(-1, Number(chunk.at(-1)) ^ 1) : chunk;
+		return {
+			...socket,
+			onData: (listener) => socket.onData((chunk) => listener(corruptChunk(chunk))),
+		};
+	},
+};
+
 describe("an SMB session with Samba", () => {
-	it.each(["SMB2_10", "SMB3_00", "SMB3_02", "SMB3_11"])(
-		"reads with mandatory signing on %s",
-		async (dialect) => {
-			const server = await startTestSamba(
-				sharedDirectory,
-				"server signing = mandatory",
-				`server min protocol = ${dialect}`,
-				`server max protocol = ${dialect}`,
-			);
-
-			expect(await readFileHash(openTestShare(server))).toBe(FILE_HASH);
-		},
-	);
-
 	it.each([
 		"server max protocol = SMB3_00",
 		"server max protocol = SMB3_02",
@@ -62,11 +64,19 @@ describe("an SMB session with Samba", () => {
 		async (option) => {
 			const server = await startTestSamba(sharedDirectory, option);
 
-			expect(await readFileHash(openTestShare(server, { ...GUEST, shareName: "public" }))).toBe(
-				FILE_HASH,
-			);
+			expect(
+				await readFileHash(openTestShare(server, { ...GUEST_ACCESS, shareName: "public" })),
+			).toBe(FILE_HASH);
 		},
 	);
+
+	it.each(["media", "encrypted"])("detects corrupted data on the share %s", async (shareName) => {
+		const { location, credentials } = await startTestSamba(sharedDirectory);
+		const platform = { ...nodeSmbPlatform, tcp: corruptingTransport };
+		const share = createSmbFileTree(platform, { ...location, shareName }, credentials);
+
+		await expect(readFileHash(share)).rejects.toThrow(/invalid signature|failed decryption/);
+	});
 
 	it("authenticates with a domain", async () => {
 		const server = await startTestSamba(sharedDirectory, "workgroup = HOME");
@@ -81,7 +91,7 @@ describe("a refused SMB session", () => {
 		["a missing share", { shareName: "missing" }, "share_not_found"],
 		["a pipe share", { shareName: "IPC$" }, "share_not_found"],
 		["a missing directory", { directory: "missing" }, "not_found"],
-		["a guest on a private share", GUEST, "forbidden"],
+		["a guest on a private share", GUEST_ACCESS, "forbidden"],
 	])("reports %s", async (_description, overrides, code) => {
 		const share = openTestShare(await startTestSamba(sharedDirectory), overrides);
 

@@ -25,8 +25,7 @@ const FLAG_IS_GUEST = 0x1;
 const FLAG_IS_ANONYMOUS = 0x2;
 const FLAG_ENCRYPT_DATA = 0x4;
 
-const GUEST_CREDENTIALS: SmbCredentials = { username: "guest", password: "", domain: "" };
-const ANONYMOUS_CREDENTIALS: SmbCredentials = { username: "", password: "", domain: "" };
+const GUEST_ACCOUNT: SmbCredentials = { username: "guest", password: "", domain: "" };
 
 export interface Handshake {
 	connection: SmbConnection;
@@ -52,17 +51,17 @@ export async function setUpSession(
 	}
 	// Windows and macOS have a guest account. Samba by default admits only anonymous guests.
 	try {
-		await authenticateUser(handshake, GUEST_CREDENTIALS);
+		await authenticateUser(handshake, GUEST_ACCOUNT);
 	} catch (error) {
 		if (getErrorCode(error) !== "auth_failed") {
 			throw error;
 		}
-		await authenticateUser(handshake, ANONYMOUS_CREDENTIALS);
+		await authenticateUser(handshake, credentials);
 	}
 }
 
 function isGuest({ username }: SmbCredentials): boolean {
-	return username === "" || username.toLowerCase() === GUEST_CREDENTIALS.username;
+	return username === "" || username.toLowerCase() === GUEST_ACCOUNT.username;
 }
 
 async function authenticateUser(handshake: Handshake, credentials: SmbCredentials): Promise<void> {

@@ -1,16 +1,8 @@
 import { splitFileName } from "~/formats/file-names/file-name";
 import type { RangeReader } from "~/services/range-reader";
 import type { TcpSocket } from "~/services/tcp-transport";
-import {
-	type ByteRange,
-	type HttpRequest,
-	parseByteRange,
-	writeResponseHeader,
-} from "./http-messages";
-
-// 1 MiB in flight sustains 400 Mbit/s at a 20 ms round trip, and is all that a seek discards.
-const BLOCK_BYTES = 256 * 1024;
-const READ_AHEAD_BLOCK_COUNT = 4;
+import { copyRange } from "./copy-range";
+import { type HttpRequest, parseByteRange, writeResponseHeader } from "./http-messages";
 
 /** AVPlayer selects its parser by media type. The other consumers inspect the content. */
 const MEDIA_TYPE_BY_EXTENSION = new Map([
@@ -42,35 +34,6 @@ export async function writeFileResponse(
 		}),
 	});
 	if (request.method === "GET") {
-		await writeBody(socket, reader, { startOffset, endOffset });
-	}
-}
-
-/** Each write waits for the player, and rejects once it has disconnected, which ends the reads. */
-async function writeBody(
-	socket: TcpSocket,
-	reader: RangeReader,
-	{ startOffset, endOffset }: ByteRange,
-): Promise<void> {
-	const pendingBlocks: Promise<Uint8Array>[] = [];
-	let offset = startOffset;
-
-	function takeNextBlock(): Promise<Uint8Array> | undefined {
-		while (offset < endOffset && pendingBlocks.length < READ_AHEAD_BLOCK_COUNT) {
-			const pendingBlock = reader.readRange(offset, Math.min(BLOCK_BYTES, endOffset - offset));
-			pendingBlock.catch(() => socket.close());
-			pendingBlocks.push(pendingBlock);
-			offset += BLOCK_BYTES;
-		}
-		return pendingBlocks.shift();
-	}
-
-	try {
-		for (let block = takeNextBlock(); block; block = takeNextBlock()) {
-			await socket.write(await block);
-		}
-	} finally {
-		// The caller closes the reader next, so no read may remain in flight.
-		await Promise.allSettled(pendingBlocks);
+		await copyRange(reader, { startOffset, endOffset }, (block) => socket.write(block));
 	}
 }

@@ -1,0 +1,116 @@
+import type { ReactNode } from "react";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { connectSmb } from "~/domain/connections/connect-smb";
+import { SegmentedControl } from "~/primitives/segmented-control";
+import { FormField } from "../form-field";
+import { PasswordField } from "../password-field";
+import { SourceForm } from "../source-form";
+import { type SourceFormControls, type SourceFormProps, useSourceForm } from "../use-source-form";
+import {
+	getDefaultValues,
+	type SmbFormValues,
+	smbFormSchema,
+	splitAddressField,
+} from "./smb-form-values";
+
+const ERROR_FIELDS = {
+	default: "address",
+	auth_failed: "password",
+	directory_not_found: "sharePath",
+	forbidden: "sharePath",
+	guest_refused: "sharePath",
+	password_required: "password",
+	share_not_found: "sharePath",
+	share_required: "sharePath",
+	username_required: "username",
+} as const;
+
+export function SmbForm({ source }: SourceFormProps): ReactNode {
+	const { t } = useTranslation();
+	const form = useSourceForm({
+		source,
+		schema: smbFormSchema,
+		defaultValues: getDefaultValues(source),
+		errorFields: ERROR_FIELDS,
+		connect: (context, values, signal) => connectSmb(context, { ...values, source, signal }),
+	});
+	const { field: access } = useController({
+		control: form.control,
+		name: "access",
+		rules: { deps: "sharePath" },
+	});
+	const isSignedIn = source !== undefined && source.status !== "auth_failed";
+	const hasAccount = access.value === "account";
+
+	return (
+		<SourceForm
+			form={form}
+			title={t("sources.types.smb")}
+			submitLabel={t(isSignedIn ? "common.save" : "sourceForm.connect")}
+		>
+			<FormField
+				form={form}
+				name="address"
+				nextName="sharePath"
+				label={t("smb.address")}
+				placeholder={t("smb.addressExample")}
+				inputMode="url"
+				onBlur={() => splitAddressField(form)}
+			/>
+			<FormField
+				form={form}
+				name="sharePath"
+				nextName={hasAccount ? "username" : undefined}
+				label={t("smb.share")}
+				placeholder={t("smb.shareExample")}
+			/>
+			<SegmentedControl
+				label={t("smb.access")}
+				options={[
+					{ value: "account", label: t("smb.account") },
+					{ value: "guest", label: t("smb.guest") },
+				]}
+				value={access.value}
+				onChange={access.onChange}
+			/>
+			{hasAccount && (
+				<AccountFields form={form} hasSavedSecret={isSignedIn && source.username !== null} />
+			)}
+			<FormField
+				form={form}
+				name="name"
+				label={t("common.name.label")}
+				placeholder={t("sourceForm.optional")}
+				autoCapitalize="sentences"
+			/>
+		</SourceForm>
+	);
+}
+
+interface AccountFieldsProps {
+	form: SourceFormControls<SmbFormValues>;
+	hasSavedSecret: boolean;
+}
+
+function AccountFields({ form, hasSavedSecret }: AccountFieldsProps): ReactNode {
+	const { t } = useTranslation();
+	return (
+		<>
+			<FormField
+				form={form}
+				name="username"
+				nextName="password"
+				label={t("sourceForm.username")}
+				autoComplete="username"
+			/>
+			<PasswordField form={form} name="password" hasSavedSecret={hasSavedSecret} />
+			<FormField
+				form={form}
+				name="domain"
+				label={t("smb.domain")}
+				placeholder={t("sourceForm.optional")}
+			/>
+		</>
+	);
+}
