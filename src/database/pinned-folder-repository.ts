@@ -24,3 +24,11 @@ export async function listPinnedFolderEntries(database: Queryable): Promise<Medi
 		.where(and(inArray(mediaItems.id, pinnedIds), isVisible(mediaItems)))
 		.orderBy(pinnedFolders.order);
 }
+
+export async function isFolderPinned(database: Queryable, folderId: string): Promise<boolean> {
+	const rows = await database
+		.select()
+		.from(pinnedFolders)
+		.where(eq(pinnedFolders.mediaId, folderId));
+	return rows.length > 0;
+}

@@ -5,7 +5,7 @@ export const PLAY_ORDERS = ["sequential", "shuffle"] as const;
 
 export type SortField = (typeof SORT_FIELDS)[number];
 
-export interface FolderLocation {
+export interface BrowseLocation {
 	sourceId: string;
 	/** Null for the source's root. */
 	folderId: string | null;
@@ -23,7 +23,7 @@ export interface BrowseOptions {
 }
 
 /** Determines which entries a Library shows, and their order. */
-export interface BrowseScope extends FolderLocation, BrowseOptions {
+export interface BrowseScope extends BrowseLocation, BrowseOptions {
 	/** As typed. Blank matches every entry. */
 	searchText: string;
 }

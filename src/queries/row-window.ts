@@ -12,3 +12,8 @@ export function getWindowRange(pageIndex: number): RowRange {
 	const offset = Math.max(0, pageIndex - 1) * PAGE_SIZE;
 	return { offset, limit: (pageIndex + 2) * PAGE_SIZE - offset };
 }
+
+/** Returns the list up to the end of the window, with null for each row before `range.offset`. */
+export function expandWindow<Row>(range: RowRange, windowRows: Row[]): (Row | null)[] {
+	return new Array<Row | null>(range.offset).fill(null).concat(windowRows);
+}

@@ -1,16 +1,20 @@
 import {
+	hashKey,
+	keepPreviousData,
 	type QueryKey,
 	type UseQueryResult,
-	useInfiniteQuery,
 	useQuery,
 } from "@tanstack/react-query";
 import { getTableName, type Table } from "drizzle-orm";
-import { use } from "react";
+import { use, useState } from "react";
+import type { RowRange } from "~/database/media-entry-repository";
 import type { AppContext } from "~/domain/app-context";
 import { useAppContext } from "~/state/app-context";
 import { ScreenFocusContext } from "~/state/screen-focus";
+import { expandWindow, getPageIndex, getWindowRange } from "./row-window";
 
-const PAGE_SIZE = 60;
+/** How long rows stay cached after the list has scrolled away from them. */
+const WINDOW_CACHE_TIME_MS = 2000;
 
 interface DatabaseQuery<Read> {
 	/** The hook's name followed by its arguments. */
@@ -36,38 +40,53 @@ export function useDatabaseQuery<Data>({
 }
 
 export interface PagedRows<Row> {
-	/** Undefined until the first page has loaded. */
-	rows: Row[] | undefined;
+	/** Undefined until the first page has loaded. A row far from the viewport is null. */
+	rows: (Row | null)[] | undefined;
+	/** Changes when `rows` becomes the result of another `queryKey`. */
+	listKey: string | undefined;
 	error: Error | null;
-	loadNextPage(): void;
+	setFirstVisibleIndex(rowIndex: number): void;
 	refetch(): void;
 }
 
-type ReadPage<Row> = (
-	context: AppContext,
-	page: { offset: number; limit: number },
-) => Promise<Row[]>;
-
-/** `useDatabaseQuery` for a list that loads one page at a time. */
+/**
+ * `useDatabaseQuery` for a long list. It holds and refetches only the pages around the first
+ * visible row, so neither memory nor the cost of a refetch grows with the scroll position.
+ */
 export function usePagedDatabaseQuery<Row>({
 	queryKey,
 	tables,
 	read,
-}: DatabaseQuery<ReadPage<Row>>): PagedRows<Row> {
+}: DatabaseQuery<(context: AppContext, range: RowRange) => Promise<Row[]>>): PagedRows<Row> {
 	const context = useAppContext();
-	const { data, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
-		queryKey,
-		queryFn: ({ pageParam }) => read(context, { offset: pageParam, limit: PAGE_SIZE }),
-		initialPageParam: 0,
-		getNextPageParam: (lastPage, pages) =>
-			lastPage.length < PAGE_SIZE ? null : pages.length * PAGE_SIZE,
+	const listKey = hashKey(queryKey);
+	const [position, setPosition] = useState({ listKey, pageIndex: 0 });
+	if (position.listKey !== listKey) {
+		setPosition({ listKey, pageIndex: 0 });
+	}
+
+	const range = getWindowRange(position.pageIndex);
+	const { data, error, refetch } = useQuery({
+		queryKey: [...queryKey, range],
+		queryFn: async () => ({ listKey, range, rows: await read(context, range) }),
+		placeholderData: keepPreviousData,
+		gcTime: WINDOW_CACHE_TIME_MS,
 		meta: { tableNames: tables.map(getTableName) },
 		subscribed: use(ScreenFocusContext),
 	});
+
+	function setFirstVisibleIndex(rowIndex: number): void {
+		const pageIndex = getPageIndex(rowIndex);
+		setPosition((current) =>
+			current.pageIndex === pageIndex ? current : { ...current, pageIndex },
+		);
+	}
+
 	return {
-		rows: data?.pages.flat(),
+		rows: data && expandWindow(data.range, data.rows),
+		listKey: data?.listKey,
 		error,
-		loadNextPage: () => hasNextPage && fetchNextPage(),
+		setFirstVisibleIndex,
 		refetch: () => refetch(),
 	};
 }

@@ -3,16 +3,26 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { getPlayedFraction } from "~/domain/playback/progress-rules";
 import type { MediaEntry } from "~/models/media-item";
+import { StarIcon } from "~/primitives/custom-icons";
+import { Icon, type IconComponent } from "~/primitives/icon";
+import { CheckIcon, FolderIcon } from "~/primitives/icons";
 import { ProgressBar } from "~/primitives/progress-bar";
 import { Text } from "~/primitives/text";
 import { formatTimecode } from "~/translations/format-text";
+
+const BADGE_RADIUS = 6;
 
 /** The state of an entry, drawn over its `Artwork`. */
 export function ArtworkBadges({ entry }: { entry: MediaEntry }): ReactNode {
 	const { kind, durationSec } = entry.item;
 	const playedFraction = getPlayedFraction(entry);
 	return (
-		<View style={styles.bottomEdge}>
+		<View style={styles.overlay}>
+			<View style={styles.iconBadges}>
+				{entry.isFavourite && <IconBadge icon={StarIcon} />}
+				{entry.isWatched && <IconBadge icon={CheckIcon} />}
+				{kind === "folder" && <IconBadge icon={FolderIcon} />}
+			</View>
 			{kind === "home_video" && durationSec !== null && (
 				<View style={styles.durationBadge}>
 					<Text variant="badge" color="onArtwork" isTabular>
@@ -25,20 +35,29 @@ export function ArtworkBadges({ entry }: { entry: MediaEntry }): ReactNode {
 	);
 }
 
+function IconBadge({ icon }: { icon: IconComponent }): ReactNode {
+	return (
+		<View style={styles.iconBadge}>
+			<Icon icon={icon} variant="bold" color="onArtwork" size={16} />
+		</View>
+	);
+}
+
 const styles = StyleSheet.create((theme) => ({
-	bottomEdge: {
-		position: "absolute",
-		left: 0,
-		right: 0,
-		bottom: 0,
+	overlay: { ...StyleSheet.absoluteFillObject, gap: theme.space(0.5), padding: theme.space(0.75) },
+	iconBadges: {
+		flex: 1,
+		flexDirection: "row",
+		alignItems: "flex-start",
+		justifyContent: "flex-end",
 		gap: theme.space(0.5),
-		padding: theme.space(0.75),
 	},
+	iconBadge: { padding: 3, borderRadius: BADGE_RADIUS, backgroundColor: theme.colors.overlay },
 	durationBadge: {
 		alignSelf: "flex-end",
 		paddingHorizontal: theme.space(0.75),
 		paddingVertical: theme.space(0.25),
-		borderRadius: 6,
+		borderRadius: BADGE_RADIUS,
 		backgroundColor: theme.colors.overlay,
 	},
 }));

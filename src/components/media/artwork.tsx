@@ -1,14 +1,13 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import type { ArtworkShape } from "~/domain/thumbnails/artwork";
 import type { MediaItem } from "~/models/media-item";
 import { Icon } from "~/primitives/icon";
-import { VideoIcon } from "~/primitives/icons";
+import { FolderIcon, VideoIcon } from "~/primitives/icons";
 import { Image } from "~/primitives/image";
 import { useArtworkUri } from "~/queries/artwork";
 import { FADE_DURATION_MS } from "~/theme/themes";
-
-export type ArtworkShape = "portrait" | "landscape";
 
 interface ArtworkProps {
 	/** Undefined renders a skeleton. */
@@ -16,28 +15,37 @@ interface ArtworkProps {
 	shape: ArtworkShape;
 	/** Defaults to the parent's width. */
 	width?: number;
+	/** Greys out the artwork of an entry that cannot play now. */
+	isDimmed?: boolean;
 	/** Badges drawn over the image. */
 	children?: ReactNode;
 }
 
-export function Artwork({ item, shape, width, children }: ArtworkProps): ReactNode {
+export function Artwork({ item, shape, width, isDimmed, children }: ArtworkProps): ReactNode {
 	styles.useVariants({ shape });
-	const { data: uri, isError } = useArtworkUri(item);
+	const { data: uri, isError } = useArtworkUri(item, shape);
+	const blurhash = item?.blurhash;
 	return (
-		<View style={[styles.frame, { width: width ?? "100%" }]}>
-			{isError && (
-				<View testID="artwork-placeholder">
-					<Icon icon={VideoIcon} color="secondaryText" size={28} />
-				</View>
-			)}
-			{uri !== undefined && (
+		<View style={[styles.frame, isDimmed && styles.dimmed, { width: width ?? "100%" }]}>
+			{uri || blurhash ? (
 				<Image
-					source={{ uri }}
+					source={uri ? { uri } : null}
+					placeholder={blurhash ? { blurhash } : null}
+					placeholderContentFit="cover"
 					alt=""
 					recyclingKey={item?.id}
 					transition={FADE_DURATION_MS}
 					style={styles.image}
 				/>
+			) : null}
+			{isError && (
+				<View testID="artwork-placeholder">
+					<Icon
+						icon={item?.kind === "folder" ? FolderIcon : VideoIcon}
+						color="secondaryText"
+						size={28}
+					/>
+				</View>
 			)}
 			{children}
 		</View>
@@ -58,5 +66,6 @@ const styles = StyleSheet.create((theme) => ({
 			},
 		},
 	},
+	dimmed: { opacity: 0.35 },
 	image: { ...StyleSheet.absoluteFillObject },
 }));

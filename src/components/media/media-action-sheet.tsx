@@ -1,10 +1,17 @@
 import type { ReactNode } from "react";
 import { isImportedVideo } from "~/domain/imports/delete-imports";
-import type { MediaEntry } from "~/models/media-item";
+import { isLink } from "~/domain/links/edit-link";
+import { isVideo, type MediaEntry } from "~/models/media-item";
+import { BookmarksAction } from "../bookmarks/bookmarks-action";
 import { ListRow } from "../list-row";
 import { SheetBody } from "../sheet/sheet-body";
 import { DeleteImportAction } from "./actions/delete-import-action";
-import { PlayActions } from "./actions/play-actions";
+import { FavouriteAction } from "./actions/favourite-action";
+import { LinkActions } from "./actions/link-actions";
+import { OpenSeriesAction } from "./actions/open-series-action";
+import { PinAction } from "./actions/pin-action";
+import { PlayActions, PlayFolderAction, PlaySeriesActions } from "./actions/play-actions";
+import { WatchedActions } from "./actions/watched-action";
 import { Artwork } from "./artwork";
 import { getMediaCaption } from "./media-caption";
 
@@ -23,8 +30,16 @@ export function MediaActionSheet({ entry }: { entry: MediaEntry }): ReactNode {
 				/>
 			}
 		>
-			<PlayActions entry={entry} />
+			{isVideo(item) && <PlayActions entry={entry} />}
+			{item.kind === "series" && <PlaySeriesActions seriesId={item.id} />}
+			{item.kind === "folder" && <PlayFolderAction folder={item} />}
+			{item.kind === "folder" && <PinAction folderId={item.id} />}
+			<FavouriteAction entry={entry} />
+			{item.kind !== "folder" && <WatchedActions entry={entry} />}
+			{isVideo(item) && <BookmarksAction item={item} />}
+			{item.seriesId !== null && <OpenSeriesAction seriesId={item.seriesId} />}
 			{isImportedVideo(entry) && <DeleteImportAction item={item} />}
+			{isLink(entry) && <LinkActions item={item} />}
 		</SheetBody>
 	);
 }

@@ -1,13 +1,49 @@
 import { t } from "i18next";
+import { isAvailable } from "~/domain/library/availability";
 import { getRemainingSec, isResumable } from "~/domain/playback/progress-rules";
 import type { MediaEntry } from "~/models/media-item";
-import { formatDuration, formatShortDate } from "~/translations/format-text";
+import { formatEpisodeNumber } from "~/translations/format-media";
+import { formatDuration, formatShortDate, joinCaptionParts } from "~/translations/format-text";
 
-/** Returns the line below an entry's title. */
-export function getMediaCaption(entry: MediaEntry): string {
+/** Returns the running time, or null if it is unknown. */
+export function getRunningTimeText({ item }: MediaEntry): string | null {
+	return item.durationSec === null ? null : formatDuration(item.durationSec);
+}
+
+/** Returns `18 min left`, or null unless the entry can be resumed and has a duration. */
+export function getTimeLeftText(entry: MediaEntry): string | null {
 	const remainingSec = getRemainingSec(entry);
-	if (isResumable(entry) && remainingSec !== null) {
-		return t("media.timeLeft", { duration: formatDuration(remainingSec) });
+	if (!isResumable(entry) || remainingSec === null) {
+		return null;
 	}
-	return formatShortDate(entry.item.addedAt);
+	return t("media.timeLeft", { duration: formatDuration(remainingSec) });
+}
+
+/** Returns the line below an entry's title. The time left replaces the length if `showsTimeLeft`. */
+export function getMediaCaption(entry: MediaEntry, { showsTimeLeft = true } = {}): string {
+	const { item, seriesTitle, videoCount } = entry;
+	const timeLeft = showsTimeLeft ? getTimeLeftText(entry) : null;
+	const length = timeLeft ?? getRunningTimeText(entry);
+	switch (item.kind) {
+		case "folder":
+			return t("sources.videoCount", { count: videoCount });
+		case "series":
+			return t("media.episodeCount", { count: videoCount });
+		case "episode":
+			return joinCaptionParts(seriesTitle, formatEpisodeNumber(item), length);
+		case "movie":
+			return joinCaptionParts(item.year, length);
+		case "home_video":
+			return timeLeft ?? formatShortDate(item.addedAt);
+	}
+}
+
+/** Returns `lines` followed by the states that only badges and dimming show, for screen readers. */
+export function getAccessibleLabel(entry: MediaEntry, lines: string[]): string {
+	const states = [
+		entry.isWatched && t("media.watched"),
+		entry.isFavourite && t("media.favourite"),
+		!isAvailable(entry) && t("media.unavailable"),
+	];
+	return [...lines, ...states].filter(Boolean).join(", ");
 }

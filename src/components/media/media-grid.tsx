@@ -1,6 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
-import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactNode, useEffect, useRef } from "react";
+import { type ScrollViewProps, useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { MediaEntry } from "~/models/media-item";
 import type { PagedRows } from "~/queries/use-database-query";
@@ -12,40 +12,60 @@ const MIN_COLUMN_COUNT = 3;
 /** Each of these window widths adds one column. */
 const COLUMN_BREAKPOINTS = [576, 768, 992];
 const SKELETON_ENTRIES = Array.from({ length: 12 }, () => null);
+/** The default of 250 ms would report no row during a fling. */
+const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
-interface MediaGridProps {
+interface MediaGridProps extends Pick<ScrollViewProps, "refreshControl"> {
 	entries: PagedRows<MediaEntry>;
 	emptyState: ReactNode;
 	onEntryPress(entry: MediaEntry): void;
 }
 
 /** The scrolling content of a `Screen` that lists entries, with its loading, empty and error states. */
-export function MediaGrid({ entries, emptyState, onEntryPress }: MediaGridProps): ReactNode {
+export function MediaGrid({
+	entries,
+	emptyState,
+	refreshControl,
+	onEntryPress,
+}: MediaGridProps): ReactNode {
+	const { rows, listKey, error, setFirstVisibleIndex, refetch } = entries;
+	const listRef = useRef<FlashListRef<MediaEntry | null>>(null);
 	const scrollProps = useScreenScrollProps();
 	const { width } = useWindowDimensions();
 	const columnCount =
 		MIN_COLUMN_COUNT + COLUMN_BREAKPOINTS.filter((breakpoint) => width >= breakpoint).length;
 
-	if (entries.error) {
+	useEffect(() => {
+		if (listKey !== undefined) {
+			listRef.current?.scrollToTop({ animated: false });
+		}
+	}, [listKey]);
+
+	if (error || rows?.length === 0) {
 		return (
-			<ScreenScrollView>
-				<ErrorState error={entries.error} onRetry={entries.refetch} />
+			<ScreenScrollView refreshControl={refreshControl}>
+				{error ? <ErrorState error={error} onRetry={refetch} /> : emptyState}
 			</ScreenScrollView>
 		);
-	}
-	if (entries.rows?.length === 0) {
-		return <ScreenScrollView>{emptyState}</ScreenScrollView>;
 	}
 	return (
 		<View style={styles.grid}>
 			<FlashList<MediaEntry | null>
 				{...scrollProps}
-				data={entries.rows ?? SKELETON_ENTRIES}
+				ref={listRef}
+				testID="media-grid"
+				data={rows ?? SKELETON_ENTRIES}
 				numColumns={columnCount}
 				keyExtractor={(entry, index) => entry?.item.id ?? String(index)}
 				maintainVisibleContentPosition={{ disabled: true }}
-				onEndReached={entries.loadNextPage}
-				onEndReachedThreshold={2}
+				keyboardDismissMode="on-drag"
+				refreshControl={refreshControl}
+				viewabilityConfig={VIEWABILITY_CONFIG}
+				onViewableItemsChanged={({ viewableItems: [firstVisible] }) => {
+					if (firstVisible) {
+						setFirstVisibleIndex(firstVisible.index ?? 0);
+					}
+				}}
 				renderItem={({ item: entry }) => (
 					<View style={styles.cell}>
 						<MediaTile entry={entry} shape="portrait" onPress={onEntryPress} />

@@ -2,10 +2,10 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import type { ArtworkShape } from "~/domain/thumbnails/artwork";
 import type { MediaEntry } from "~/models/media-item";
 import { useTheme } from "~/theme/use-theme";
 import { Section } from "../section";
-import type { ArtworkShape } from "./artwork";
 import { MediaTile } from "./media-tile";
 
 const SKELETON_ENTRIES = [null, null, null, null];

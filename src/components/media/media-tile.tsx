@@ -2,15 +2,17 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { isAvailable } from "~/domain/library/availability";
+import type { ArtworkShape } from "~/domain/thumbnails/artwork";
 import type { MediaEntry } from "~/models/media-item";
 import { Pressable } from "~/primitives/pressable";
 import { TextSkeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { useSheet } from "~/state/sheet";
-import { Artwork, type ArtworkShape } from "./artwork";
+import { Artwork } from "./artwork";
 import { ArtworkBadges } from "./artwork-badges";
 import { MediaActionSheet } from "./media-action-sheet";
-import { getMediaCaption } from "./media-caption";
+import { getAccessibleLabel, getMediaCaption } from "./media-caption";
 
 interface MediaTileProps {
 	/** Null renders a skeleton. */
@@ -28,12 +30,14 @@ export function MediaTile({ entry, shape, onPress }: MediaTileProps): ReactNode 
 	}
 
 	const { item } = entry;
-	const caption = getMediaCaption(entry);
+	// A poster is too narrow for the time left, and its progress bar tells the same.
+	const caption = getMediaCaption(entry, { showsTimeLeft: shape === "landscape" });
+	const isDimmed = !isAvailable(entry);
 	const openActionSheet = (): void => openSheet(<MediaActionSheet entry={entry} />);
 	return (
 		<Pressable
 			testID="media-tile"
-			aria-label={`${item.title}, ${caption}`}
+			aria-label={getAccessibleLabel(entry, [item.title, caption])}
 			accessibilityActions={[
 				{ name: "longpress", label: t("common.moreOptions", { name: item.title }) },
 			]}
@@ -41,11 +45,11 @@ export function MediaTile({ entry, shape, onPress }: MediaTileProps): ReactNode 
 			onPress={() => onPress(entry)}
 			onLongPress={openActionSheet}
 		>
-			<Artwork item={item} shape={shape}>
+			<Artwork item={item} shape={shape} isDimmed={isDimmed}>
 				<ArtworkBadges entry={entry} />
 			</Artwork>
 			<View style={styles.lines}>
-				<Text variant="item" numberOfLines={1}>
+				<Text variant="item" color={isDimmed ? "secondaryText" : "text"} numberOfLines={1}>
 					{item.title}
 				</Text>
 				<Text variant="caption" color="secondaryText" numberOfLines={1}>

@@ -13,7 +13,9 @@ function navigateBack(): void {
 	}
 }
 
-export function BackButton(): ReactNode {
+export function BackButton({ variant }: { variant?: "plain" | "overlay" }): ReactNode {
 	const { t } = useTranslation();
-	return <IconButton icon={BackIcon} label={t("common.back")} onPress={navigateBack} />;
+	return (
+		<IconButton variant={variant} icon={BackIcon} label={t("common.back")} onPress={navigateBack} />
+	);
 }

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { BlurFill } from "~/primitives/blur-fill";
 import { Icon } from "~/primitives/icon";
-import { FolderIcon, HomeIcon, SettingsIcon } from "~/primitives/icons";
+import { FolderIcon, HomeIcon, SearchIcon, SettingsIcon } from "~/primitives/icons";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
 import { focusedBlurTargetAtom } from "~/state/blur-target";
@@ -16,6 +16,7 @@ import { TAB_BAR_HEIGHT } from "./tab-bar-height";
 export const TABS = [
 	{ name: "home", icon: HomeIcon },
 	{ name: "sources", icon: FolderIcon },
+	{ name: "search", icon: SearchIcon },
 	{ name: "settings", icon: SettingsIcon },
 ] as const;
 

@@ -15,6 +15,8 @@ export interface HeaderContent {
 	title: string;
 	/** The first screen of a tab has a large title and no back button. */
 	isTabRoot?: boolean;
+	/** The content starts behind the header, which shows its title once the content has scrolled. */
+	hasHero?: boolean;
 	/** Controls at the end of the title bar. */
 	actions?: ReactNode;
 	/** Controls that stay below the title bar while the content scrolls. */
@@ -30,6 +32,7 @@ interface ScreenHeaderProps extends HeaderContent {
 export function ScreenHeader({
 	title,
 	isTabRoot = false,
+	hasHero = false,
 	actions,
 	toolbar,
 	blurTarget,
@@ -37,6 +40,7 @@ export function ScreenHeader({
 	onHeightChange,
 }: ScreenHeaderProps): ReactNode {
 	const insets = useSafeAreaInsets();
+	const isTitleHidden = hasHero && !isBlurred;
 	const blurStyle = useAnimatedStyle(() => ({
 		opacity: withTiming(isBlurred ? 1 : 0, { duration: FADE_DURATION_MS }),
 	}));
@@ -54,15 +58,16 @@ export function ScreenHeader({
 			</Animated.View>
 			<View style={styles.bar}>
 				{!isTabRoot && (
-					<View style={styles.backButton}>
-						<BackButton />
+					<View style={hasHero ? styles.heroBackButton : styles.backButton}>
+						<BackButton variant={hasHero ? "overlay" : "plain"} />
 					</View>
 				)}
 				<Text
 					role="heading"
 					variant={isTabRoot ? "title" : "section"}
 					numberOfLines={1}
-					style={styles.title}
+					aria-hidden={isTitleHidden}
+					style={[styles.title, isTitleHidden && styles.hiddenTitle]}
 				>
 					{title}
 				</Text>
@@ -82,5 +87,7 @@ const styles = StyleSheet.create((theme) => ({
 		paddingHorizontal: theme.screenMargin,
 	},
 	backButton: { marginLeft: -theme.space(1.5), marginRight: theme.space(0.5) },
+	heroBackButton: { marginRight: theme.space(1.5) },
 	title: { flex: 1, marginRight: theme.space(1) },
+	hiddenTitle: { opacity: 0 },
 }));

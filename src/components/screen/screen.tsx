@@ -12,6 +12,8 @@ import { useScreenBlurTarget } from "./use-screen-blur-target";
 
 const FILL_PARENT = { flex: 1 };
 const END_SPACING = 24;
+/** The scroll offset from which the header covers a hero. */
+const HERO_SCROLL_THRESHOLD = 48;
 
 interface ScreenProps extends HeaderContent {
 	/** The item whose artwork tints the screen. */
@@ -27,16 +29,17 @@ export function Screen({ backdropItem, children, ...headerContent }: ScreenProps
 	const blurTarget = useScreenBlurTarget();
 	const [headerHeight, setHeaderHeight] = useState(insets.top + HEADER_BAR_HEIGHT);
 	const [isScrolled, setIsScrolled] = useState(false);
+	const scrollThreshold = headerContent.hasHero ? HERO_SCROLL_THRESHOLD : 0;
 
 	const scrollProps: ScreenScrollProps = {
 		contentContainerStyle: {
 			flexGrow: 1,
-			paddingTop: headerHeight,
+			paddingTop: headerContent.hasHero ? 0 : headerHeight,
 			paddingBottom: insets.bottom + tabBarHeight + END_SPACING,
 			paddingLeft: insets.left,
 			paddingRight: insets.right,
 		},
-		onScroll: (event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0),
+		onScroll: (event) => setIsScrolled(event.nativeEvent.contentOffset.y > scrollThreshold),
 		scrollEventThrottle: 32,
 		keyboardShouldPersistTaps: "handled",
 	};

@@ -5,6 +5,7 @@ import { ScreenStack } from "~/components/navigation/screen-stack";
 export const unstable_settings = {
 	home: { anchor: "index" },
 	sources: { anchor: "sources" },
+	search: { anchor: "search" },
 	settings: { anchor: "settings" },
 };
 

@@ -1,24 +1,31 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionRow } from "~/components/sheet/action-row";
+import { isAvailable } from "~/domain/library/availability";
 import { isResumable } from "~/domain/playback/progress-rules";
-import type { MediaEntry } from "~/models/media-item";
+import type { MediaEntry, MediaItem } from "~/models/media-item";
 import { PlayIcon } from "~/primitives/custom-icons";
 import { RestartIcon } from "~/primitives/icons";
-import { openPlayer } from "../media-navigation";
+import { useSeriesDetail } from "~/queries/library";
+import { useWorkflow } from "~/queries/use-workflow";
+import { useBrowseOptions } from "~/state/browse-options";
+import { openPlayer, playScope } from "../media-navigation";
+import { getPlayLabel } from "../play-label";
 
 export function PlayActions({ entry }: { entry: MediaEntry }): ReactNode {
 	const { t } = useTranslation();
 	const mediaId = entry.item.id;
-	const canResume = isResumable(entry);
+	if (!isAvailable(entry)) {
+		return null;
+	}
 	return (
 		<>
 			<ActionRow
 				icon={PlayIcon}
-				label={t(canResume ? "media.resume" : "media.play")}
+				label={getPlayLabel(entry)}
 				onPress={() => openPlayer({ mediaId })}
 			/>
-			{canResume && (
+			{isResumable(entry) && (
 				<ActionRow
 					icon={RestartIcon}
 					label={t("media.playFromStart")}
@@ -26,5 +33,26 @@ export function PlayActions({ entry }: { entry: MediaEntry }): ReactNode {
 				/>
 			)}
 		</>
+	);
+}
+
+export function PlaySeriesActions({ seriesId }: { seriesId: string }): ReactNode {
+	const startEpisode = useSeriesDetail(seriesId).data?.startEpisode;
+	return startEpisode && <PlayActions entry={startEpisode} />;
+}
+
+/** Plays the folder as its Library's Play all would. */
+export function PlayFolderAction({ folder }: { folder: MediaItem }): ReactNode {
+	const { t } = useTranslation();
+	const location = { sourceId: folder.sourceId, folderId: folder.id };
+	const [options] = useBrowseOptions(location);
+	const { mutate: startPlayback } = useWorkflow(playScope);
+	const scope = { ...location, ...options, searchText: "" };
+	return (
+		<ActionRow
+			icon={PlayIcon}
+			label={t("library.playAll")}
+			onPress={() => startPlayback({ scope })}
+		/>
 	);
 }

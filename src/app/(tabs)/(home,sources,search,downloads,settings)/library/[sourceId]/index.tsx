@@ -4,5 +4,5 @@ import { LibraryPage } from "~/pages/library/library-page";
 
 export default function LibraryRoute(): ReactNode {
 	const { sourceId } = useLocalSearchParams<{ sourceId: string }>();
-	return <LibraryPage sourceId={sourceId} />;
+	return <LibraryPage key={sourceId} location={{ sourceId, folderId: null }} />;
 }

@@ -1,0 +1,75 @@
+import { type ReactNode, useId } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Svg, { Defs, Image, LinearGradient, Mask, Rect, Stop } from "react-native-svg";
+import { StyleSheet } from "react-native-unistyles";
+import { HEADER_BAR_HEIGHT } from "~/components/screen/screen-header";
+import type { MediaItem } from "~/models/media-item";
+import { useArtworkUri } from "~/queries/artwork";
+import { DetailColumn } from "./detail-column";
+
+interface HeroProps {
+	/** Undefined while it loads. */
+	item: MediaItem | undefined;
+	/** The least height, as a fraction of the window's height. */
+	heightFraction: number;
+	/** The heading, at the bottom edge. */
+	children: ReactNode;
+}
+
+/** The wide artwork at the top of a `Screen` with `hasHero`. */
+export function Hero({ item, heightFraction, children }: HeroProps): ReactNode {
+	const insets = useSafeAreaInsets();
+	const { height } = useWindowDimensions();
+	const { data: uri } = useArtworkUri(item, "landscape");
+	return (
+		<View
+			style={[
+				styles.hero,
+				{ minHeight: height * heightFraction, paddingTop: insets.top + HEADER_BAR_HEIGHT },
+			]}
+		>
+			<View aria-hidden style={[styles.artwork, { left: -insets.left, right: -insets.right }]}>
+				{uri ? <FadingImage uri={uri} /> : null}
+			</View>
+			<DetailColumn hasMargins>{children}</DetailColumn>
+		</View>
+	);
+}
+
+/**
+ * Fades through a mask, because the backdrop has no single colour for a gradient to end in.
+ * The top edge is paler too, which keeps the status bar readable in both themes.
+ */
+function FadingImage({ uri }: { uri: string }): ReactNode {
+	const gradientId = useId();
+	const maskId = useId();
+	return (
+		<Svg width="100%" height="100%">
+			<Defs>
+				<LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+					<Stop offset={0} stopColor="white" stopOpacity={0.6} />
+					<Stop offset={0.25} stopColor="white" />
+					<Stop offset={0.5} stopColor="white" />
+					<Stop offset={0.8} stopColor="white" stopOpacity={0.3} />
+					<Stop offset={1} stopColor="white" stopOpacity={0} />
+				</LinearGradient>
+				<Mask id={maskId}>
+					<Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+				</Mask>
+			</Defs>
+			<Image
+				href={{ uri }}
+				width="100%"
+				height="100%"
+				preserveAspectRatio="xMidYMid slice"
+				mask={`url(#${maskId})`}
+			/>
+		</Svg>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	hero: { justifyContent: "flex-end", marginBottom: theme.space(2) },
+	artwork: { position: "absolute", top: 0, bottom: 0 },
+}));

@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { syncSource } from "~/domain/sync/sync-source";
+import { Button } from "~/primitives/button";
+import { Icon } from "~/primitives/icon";
+import { ErrorIcon } from "~/primitives/icons";
+import { Text } from "~/primitives/text";
+import { useSource, useSyncState } from "~/queries/sources";
+import { useWorkflow } from "~/queries/use-workflow";
+import { getSourceProblemText, SourceRecoveryButton } from "../source-status";
+
+/** Says why the source's entries are greyed out or its last sync failed, and offers the remedy. */
+export function SourceNotice({ sourceId }: { sourceId: string }): ReactNode {
+	const { t } = useTranslation();
+	const { data: source } = useSource(sourceId);
+	const sync = useWorkflow(syncSource);
+	const { errorCode } = useSyncState(sourceId);
+	if (!source) {
+		return null;
+	}
+	return (
+		<View role="status" style={styles.notice}>
+			<Icon icon={ErrorIcon} size={20} />
+			<Text variant="label" style={styles.message}>
+				{getSourceProblemText(source) ?? (errorCode && t(`errors.${errorCode}.title`))}
+			</Text>
+			{source.status !== "auth_failed" ? (
+				<Button
+					size="small"
+					label={t("common.retry")}
+					isBusy={sync.isPending}
+					onPress={() => sync.mutate(sourceId)}
+				/>
+			) : (
+				<SourceRecoveryButton source={source} />
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	notice: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: theme.space(1),
+		paddingVertical: theme.space(0.25),
+		paddingLeft: theme.space(1.5),
+		paddingRight: theme.space(1),
+		borderRadius: theme.radius.control,
+		backgroundColor: theme.colors.surface,
+	},
+	message: { flex: 1 },
+}));

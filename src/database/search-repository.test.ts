@@ -1,0 +1,50 @@
+import { describe, expect, it } from "vitest";
+import { createTestContext } from "~test/factories/context";
+import { addFakeSource, createSourceItem } from "~test/factories/sources";
+import { searchEntries } from "./search-repository";
+
+/** Searches a library that has one source for each of `titles`. */
+async function searchTitles(
+	titles: string[],
+	searchText: string,
+	range = { offset: 0, limit: 10 },
+) {
+	const context = await createTestContext();
+	for (const title of titles) {
+		await addFakeSource(context, [createSourceItem(title)]);
+	}
+	const entries = await searchEntries(context.database, searchText, range);
+	return entries.map(({ item }) => item.title);
+}
+
+describe("searchEntries", () => {
+	const titles = ["Amélie", "東京物語", "100% Wolf", "VID_0042", "Ocean's Eleven", "БРАТ"];
+
+	it.each([
+		["AMELIE", ["Amélie"]],
+		["éleven", ["Ocean's Eleven"]],
+		["брат", ["БРАТ"]],
+		["京", ["東京物語"]],
+		["%", ["100% Wolf"]],
+		["_", ["VID_0042"]],
+		["10", ["100% Wolf"]],
+		["vid_00", ["VID_0042"]],
+		["'", ["Ocean's Eleven"]],
+		["  eleven   ocean ", ["Ocean's Eleven"]],
+		["ocean wolf", []],
+		[" ", []],
+	])("for searchText=%j returns %j", async (searchText, expectedTitles) => {
+		expect(await searchTitles(titles, searchText)).toEqual(expectedTitles);
+	});
+
+	it.each([
+		[{ offset: 0, limit: 10 }, ["Up", "Upgrade", "Blow-Up", "Superman"]],
+		[{ offset: 0, limit: 2 }, ["Up", "Upgrade"]],
+		[{ offset: 1, limit: 2 }, ["Upgrade", "Blow-Up"]],
+		[{ offset: 3, limit: 2 }, ["Superman"]],
+	])("ranks prefix matches first in range=%j", async (range, expectedTitles) => {
+		const results = await searchTitles(["Superman", "Upgrade", "Blow-Up", "Up"], "up", range);
+
+		expect(results).toEqual(expectedTitles);
+	});
+});

@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { usePinAction } from "~/components/media/actions/pin-action";
+import type { BrowseOptions, BrowseScope } from "~/models/browse-scope";
+import { StarIcon } from "~/primitives/custom-icons";
+import { IconButton } from "~/primitives/icon-button";
+import { SearchIcon } from "~/primitives/icons";
+
+interface LibraryHeaderActionsProps {
+	scope: BrowseScope;
+	isSearchOpen: boolean;
+	onSearchToggle(): void;
+	onChange(changes: Partial<BrowseOptions>): void;
+}
+
+export function LibraryHeaderActions({
+	scope: { folderId, onlyFavourites },
+	isSearchOpen,
+	onSearchToggle,
+	onChange,
+}: LibraryHeaderActionsProps): ReactNode {
+	const { t } = useTranslation();
+	return (
+		<View style={styles.actions}>
+			<IconButton
+				icon={SearchIcon}
+				iconVariant={isSearchOpen ? "bold" : "linear"}
+				label={t(isSearchOpen ? "library.search.close" : "library.search.folder")}
+				onPress={onSearchToggle}
+			/>
+			<IconButton
+				icon={StarIcon}
+				iconVariant={onlyFavourites ? "bold" : "linear"}
+				label={t(onlyFavourites ? "library.showAll" : "library.showFavourites")}
+				onPress={() => onChange({ onlyFavourites: !onlyFavourites })}
+			/>
+			{folderId !== null && <PinButton folderId={folderId} />}
+		</View>
+	);
+}
+
+function PinButton({ folderId }: { folderId: string }): ReactNode {
+	return <IconButton {...usePinAction(folderId)} />;
+}
+
+const styles = StyleSheet.create((theme) => ({
+	actions: { flexDirection: "row", marginRight: -theme.space(1.5) },
+}));

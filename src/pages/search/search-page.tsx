@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AddSourceButton } from "~/components/add-source-button";
+import { EmptyState } from "~/components/empty-state";
+import { MediaGrid } from "~/components/media/media-grid";
+import { useEntryOpener } from "~/components/media/media-navigation";
+import { Screen } from "~/components/screen/screen";
+import { NoResults } from "~/components/search/no-results";
+import { SearchField } from "~/components/search/search-field";
+import { useSearchText } from "~/components/search/use-search-text";
+import { SearchIcon } from "~/primitives/icons";
+import { useSearchResults } from "~/queries/library";
+import { useSourceSummaries } from "~/queries/sources";
+
+export function SearchPage(): ReactNode {
+	const { t } = useTranslation();
+	const { inputText, searchText, setInputText } = useSearchText();
+	const results = useSearchResults(searchText);
+	const openEntry = useEntryOpener();
+	return (
+		<Screen
+			title={t("library.search.title")}
+			isTabRoot
+			toolbar={
+				<SearchField
+					label={t("library.search.allSources")}
+					value={inputText}
+					onChangeText={setInputText}
+				/>
+			}
+		>
+			<MediaGrid
+				entries={results}
+				emptyState={searchText === "" ? <SearchPrompt /> : <NoResults searchText={searchText} />}
+				onEntryPress={openEntry}
+			/>
+		</Screen>
+	);
+}
+
+function SearchPrompt(): ReactNode {
+	const { t } = useTranslation();
+	const hasNoSources = useSourceSummaries().data?.length === 0;
+	const state = hasNoSources ? "noSources" : "prompt";
+	return (
+		<View>
+			<EmptyState
+				icon={SearchIcon}
+				title={t(`library.search.${state}.title`)}
+				message={t(`library.search.${state}.message`)}
+			>
+				{hasNoSources && <AddSourceButton />}
+			</EmptyState>
+		</View>
+	);
+}

@@ -1,0 +1,78 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { listScopeEntries } from "~/database/browse-repository";
+import { listNextUpEntries } from "~/database/episode-repository";
+import { listFavouriteEntries } from "~/database/favourite-repository";
+import { getMediaEntry, MEDIA_ENTRY_TABLES } from "~/database/media-entry-repository";
+import { isFolderPinned, listPinnedFolderEntries } from "~/database/pinned-folder-repository";
+import { pinnedFolders } from "~/database/schema/library";
+import { searchEntries } from "~/database/search-repository";
+import { getSeriesDetail, type SeriesDetail } from "~/domain/library/series";
+import type { BrowseScope } from "~/models/browse-scope";
+import type { MediaEntry } from "~/models/media-item";
+import { type PagedRows, useDatabaseQuery, usePagedDatabaseQuery } from "./use-database-query";
+
+export function useScopeEntries(scope: BrowseScope): PagedRows<MediaEntry> {
+	return usePagedDatabaseQuery({
+		// The play order does not affect the grid, which would return to its start on a new key.
+		queryKey: ["scopeEntries", { ...scope, playOrder: undefined }],
+		tables: MEDIA_ENTRY_TABLES,
+		read: ({ database }, range) => listScopeEntries(database, scope, range),
+	});
+}
+
+export function useSearchResults(searchText: string): PagedRows<MediaEntry> {
+	return usePagedDatabaseQuery({
+		queryKey: ["searchResults", searchText],
+		tables: MEDIA_ENTRY_TABLES,
+		read: ({ database }, range) => searchEntries(database, searchText, range),
+	});
+}
+
+/** The data is null for a source's root, which has no item. */
+export function useFolderEntry(folderId: string | null): UseQueryResult<MediaEntry | null> {
+	return useDatabaseQuery({
+		queryKey: ["folderEntry", folderId],
+		tables: MEDIA_ENTRY_TABLES,
+		read: async ({ database }) => (folderId === null ? null : getMediaEntry(database, folderId)),
+	});
+}
+
+export function useSeriesDetail(seriesId: string): UseQueryResult<SeriesDetail> {
+	return useDatabaseQuery({
+		queryKey: ["seriesDetail", seriesId],
+		tables: MEDIA_ENTRY_TABLES,
+		read: (context) => getSeriesDetail(context, seriesId),
+	});
+}
+
+export function useNextUpEntries(limit: number): UseQueryResult<MediaEntry[]> {
+	return useDatabaseQuery({
+		queryKey: ["nextUpEntries", limit],
+		tables: MEDIA_ENTRY_TABLES,
+		read: ({ database }) => listNextUpEntries(database, limit),
+	});
+}
+
+export function useFavouriteEntries(limit: number): UseQueryResult<MediaEntry[]> {
+	return useDatabaseQuery({
+		queryKey: ["favouriteEntries", limit],
+		tables: MEDIA_ENTRY_TABLES,
+		read: ({ database }) => listFavouriteEntries(database, limit),
+	});
+}
+
+export function usePinnedFolderEntries(): UseQueryResult<MediaEntry[]> {
+	return useDatabaseQuery({
+		queryKey: ["pinnedFolderEntries"],
+		tables: [...MEDIA_ENTRY_TABLES, pinnedFolders],
+		read: ({ database }) => listPinnedFolderEntries(database),
+	});
+}
+
+export function useIsFolderPinned(folderId: string): UseQueryResult<boolean> {
+	return useDatabaseQuery({
+		queryKey: ["isFolderPinned", folderId],
+		tables: [pinnedFolders],
+		read: ({ database }) => isFolderPinned(database, folderId),
+	});
+}

@@ -1,0 +1,147 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { listPinnedFolderEntries } from "~/database/pinned-folder-repository";
+import { updateSource } from "~/database/source-repository";
+import { getFolderContentType } from "~/domain/sources/folder-content-type";
+import { createTestContext } from "../factories/context";
+import { addFakeSource, createSourceItem } from "../factories/sources";
+import { renderApp } from "./render-app";
+import { expectTileTitles, pressByRole } from "./screen-actions";
+
+const ITEMS = [
+	createSourceItem("Trip", { kind: "folder", path: "Trip" }),
+	createSourceItem("10", { durationSec: 5 }),
+	createSourceItem("100", { durationSec: 7, parentKey: "Trip" }),
+	createSourceItem("2", { durationSec: 9, parentKey: "Trip" }),
+];
+
+async function createLibrary(items = ITEMS) {
+	const context = await createTestContext();
+	const added = await addFakeSource(context, items);
+	return { ...added, context, url: `/library/${added.source.id}` };
+}
+
+async function renderLibrary(items = ITEMS) {
+	const library = await createLibrary(items);
+	await renderApp(library.context, library.url);
+	return library;
+}
+
+describe("Library", () => {
+	it("sorts by the chosen field", async () => {
+		await renderLibrary();
+
+		await pressByRole("button", "Name");
+		await pressByRole("radio", "Duration");
+
+		await expectTileTitles(["10", "100", "2"]);
+	});
+
+	it("opens a subfolder with its own options", async () => {
+		await renderLibrary();
+
+		await pressByRole("radio", "Subfolders");
+		await pressByRole("button", "Trip, 2 videos");
+
+		await expectTileTitles(["2", "100"]);
+	});
+
+	it("shows only favourites while the star is on", async () => {
+		await renderLibrary();
+		await fireEvent(await screen.findByRole("button", { name: /^100,/ }), "longPress");
+		await pressByRole("button", "Add to favourites");
+
+		await pressByRole("button", "Show only favourites");
+
+		await expectTileTitles(["100"]);
+	});
+
+	it("searches the folder", async () => {
+		await renderLibrary();
+
+		await pressByRole("button", "Search this folder");
+		await fireEvent.changeText(screen.getByRole("searchbox"), "10");
+
+		await expectTileTitles(["10", "100"]);
+	});
+
+	it("queues the videos in natural order for Play all", async () => {
+		const { context, itemsByKey } = await renderLibrary();
+
+		await pressByRole("button", "Play all");
+
+		const expectedIds = ["2", "10", "100"].map((key) => itemsByKey[key].id);
+		await waitFor(() => expect([...context.playbackQueues.values()]).toEqual([expectedIds]));
+	});
+
+	it("says that an empty folder has nothing to play", async () => {
+		await renderLibrary([]);
+
+		await pressByRole("button", "Play all");
+
+		expect(await screen.findByText("There is nothing to play here")).toBeOnTheScreen();
+	});
+
+	it("pins the opened folder", async () => {
+		const { context, url, itemsByKey } = await createLibrary();
+		await renderApp(context, `${url}/${itemsByKey.Trip.id}`);
+
+		await pressByRole("button", "Pin to Home");
+
+		await screen.findByRole("button", { name: "Unpin from Home" });
+		expect(await listPinnedFolderEntries(context.database)).toHaveLength(1);
+	});
+
+	it("stores the content type chosen in the folder menu", async () => {
+		const { context, url, source, client, itemsByKey } = await createLibrary();
+		client.supportsContentTypes = true;
+		await renderApp(context, `${url}/${itemsByKey.Trip.id}`);
+
+		await pressByRole("button", "More options for Trip");
+		await pressByRole("radio", "Movies");
+
+		const location = { sourceId: source.id, folderPath: "Trip" };
+		await waitFor(async () => expect(await getFolderContentType(context, location)).toBe("movies"));
+	});
+
+	it("lists new videos after Refresh", async () => {
+		const { client } = await renderLibrary([]);
+		await screen.findByText("No videos here");
+		client.items = [createSourceItem("New clip")];
+
+		await pressByRole("button", "Refresh");
+
+		await expectTileTitles(["New clip"]);
+	});
+
+	it("lists the videos of an unreachable source as unavailable", async () => {
+		const { context, url, source, client } = await createLibrary();
+		client.mode = "unreachable";
+		await updateSource(context.database, source.id, { status: "unreachable" });
+
+		await renderApp(context, url);
+
+		expect(await screen.findAllByRole("button", { name: /Unavailable$/ })).toHaveLength(3);
+	});
+});
+
+describe("Search", () => {
+	async function searchTwoSources(searchText: string) {
+		const context = await createTestContext();
+		await addFakeSource(context, [createSourceItem("Café"), createSourceItem("Beach")]);
+		await addFakeSource(context, [createSourceItem("Le CAFE")]);
+		await renderApp(context, "/search");
+		await fireEvent.changeText(await screen.findByRole("searchbox"), searchText);
+	}
+
+	it("lists the matches of all sources", async () => {
+		await searchTwoSources("cafe");
+
+		await expectTileTitles(["Café", "Le CAFE"]);
+	});
+
+	it("names the text that matched nothing", async () => {
+		await searchTwoSources("<b>&%");
+
+		expect(await screen.findByText(/^Nothing matches “<b>&%”/)).toBeOnTheScreen();
+	});
+});

@@ -1,0 +1,13 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+export async function pressByRole(role: "button" | "radio", name: string | RegExp): Promise<void> {
+	await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+/** Waits until the focused screen's tiles have `expectedTitles`, in that order. */
+export async function expectTileTitles(expectedTitles: string[]): Promise<void> {
+	await waitFor(() => {
+		const labels = screen.getAllByTestId("media-tile").map((tile) => tile.props.accessibilityLabel);
+		expect(labels.map((label) => label.split(",")[0])).toEqual(expectedTitles);
+	});
+}
