@@ -1,6 +1,7 @@
 /** Builds MP4 files box by box. All tracks count time in milliseconds. */
 const TICKS_PER_SEC = 1000;
 const FIXED_POINT_ONE = 0x10000;
+const OFFSET_DURATION_AND_SIZE_FLAGS = 0x301;
 const UNDETERMINED_LANGUAGE = 0x55c4;
 
 export interface Mp4Sample {
@@ -67,7 +68,7 @@ export function createMp4Movie({
 	boxes = [],
 	paddingBytes = 0,
 }: Mp4Movie): Uint8Array {
-	const ftyp = createBox("ftyp", Buffer.from("isom"));
+	const ftyp = createBox("ftyp", Buffer.from("isom"), Buffer.alloc(4));
 	const sampleData = tracks.flatMap(({ samples = [] }) => samples.map(({ data }) => data));
 	const mdat = createBox("mdat", Buffer.concat(sampleData), Buffer.alloc(paddingBytes));
 
@@ -85,6 +86,25 @@ export function createMp4Movie({
 		Buffer.alloc(80),
 	);
 	return new Uint8Array(Buffer.concat([ftyp, mdat, createBox("moov", mvhd, ...traks, ...boxes)]));
+}
+
+/** Returns the `moof` and `mdat` boxes of one sample of the first track. */
+export function createFragment(startMs: number, { durationMs, data }: Mp4Sample): Buffer {
+	const createMoof = (dataOffset: number): Buffer =>
+		createBox(
+			"moof",
+			createBox("mfhd", encodeUint32s([0, 1])),
+			createBox(
+				"traf",
+				createBox("tfhd", encodeUint32s([0, 1])),
+				createBox("tfdt", encodeUint32s([0, startMs])),
+				createBox(
+					"trun",
+					encodeUint32s([OFFSET_DURATION_AND_SIZE_FLAGS, 1, dataOffset, durationMs, data.length]),
+				),
+			),
+		);
+	return Buffer.concat([createMoof(createMoof(0).length + 8), createBox("mdat", data)]);
 }
 
 function createTrak(track: Mp4Track, trackId: number, stbl: Buffer, durationMs: number): Buffer {

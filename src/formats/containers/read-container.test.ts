@@ -13,6 +13,7 @@ import {
 import {
 	createAudioTrack,
 	createBox,
+	createFragment,
 	createMp4Movie,
 	createTextSample,
 	createTextTrack,
@@ -53,15 +54,9 @@ const tracks = [
 const mp4 = createMp4Movie({ durationMs: 900, tracks });
 
 const mvex = createBox("mvex", createBox("trex", encodeUint32s([0, 2, 1, 900, 6, 0])));
-const traf = createBox(
-	"traf",
-	createBox("tfhd", encodeUint32s([0, 2])),
-	createBox("tfdt", encodeUint32s([0, 900])),
-	createBox("trun", encodeUint32s([0x301, 1, 0, 900, 6])),
-);
 const fragmentedMp4 = Uint8Array.from([
 	...createMp4Movie({ durationMs: 0, tracks, boxes: [mvex] }),
-	...createBox("moof", createBox("mfhd", encodeUint32s([0, 1])), traf),
+	...createFragment(900, createTextSample("Text", 900)),
 ]);
 
 /** Rejects the requests that would fail or allocate too much on a real source. */

@@ -1,18 +1,21 @@
-import {
-	type EpisodeMarker,
-	EXPLICIT_PATTERNS,
-	findEpisodeMarker,
-	RELEASE_PATTERNS,
-	SERIES_PATTERNS,
-} from "./episode-marker";
+import { isCameraName } from "./camera-name";
+import { type EpisodeMarker, findContextualMarker, findStandaloneMarker } from "./episode-marker";
 import type { MediaPath } from "./media-path";
-import { cleanTitle, hasReleaseSignature, normalizeName } from "./release-name";
+import { cleanTitle, normalizeName } from "./release-name";
 import { findSeasonMarker, parseSeasonDirectory, type SeasonName } from "./season-name";
 import { identifySeries } from "./series-identity";
+import { parseTitleAndYear } from "./title-and-year";
 
 /** Matches the directory of a release that holds one episode. */
-const EPISODE_DIRECTORY = /\bs\d+e\d/i;
+const EPISODE_RELEASE = /\bs\d+e\d/i;
+const DISC_DIRECTORY = /^(?:dis[ck]|dvd|cd) ?\d+$/i;
 const SEASON_MULTIPLIER = 100;
+
+interface EpisodeFile {
+	name: string;
+	parentName: string;
+	seasonDirectory: SeasonName | null;
+}
 
 /**
  * Parses the normalized file `name` below `directories` as an episode. Returns
@@ -24,46 +27,70 @@ export function parseEpisodePath(
 	isForced: boolean,
 ): MediaPath | null {
 	const parentName = normalizeName(directories.at(-1) ?? "");
-	if (EPISODE_DIRECTORY.test(parentName)) {
+	if (DISC_DIRECTORY.test(parentName)) {
+		return parseEpisodePath(name, directories.slice(0, -1), isForced);
+	}
+	if (EPISODE_RELEASE.test(parentName)) {
 		// The file inside a release directory can have an obfuscated name.
-		const releaseName = EPISODE_DIRECTORY.test(name) ? name : parentName;
+		const releaseName = EPISODE_RELEASE.test(name) ? name : parentName;
 		return parseEpisodePath(releaseName, directories.slice(0, -1), isForced);
 	}
 
 	const seasonDirectory = parseSeasonDirectory(parentName);
-	const isInSeries = isForced || seasonDirectory?.isExplicit === true;
-	const marker =
-		findEpisodeMarker(name, EXPLICIT_PATTERNS) ??
-		(hasReleaseSignature(name) ? findEpisodeMarker(name, RELEASE_PATTERNS) : null) ??
-		(isInSeries ? inferMarker(name, seasonDirectory) : null);
+	const file = { name, parentName, seasonDirectory };
+	const marker = isForced ? forceMarker(file) : detectMarker(file);
 	if (!marker) {
 		return null;
 	}
 
-	const titleSeason = marker.season === null ? findSeasonMarker(marker.prefix) : null;
+	const titleSeason = findTitleSeason(marker);
 	const series = identifySeries(titleSeason?.prefix ?? marker.prefix, directories, seasonDirectory);
+	const directorySeason = series.directory === directories.join("/") ? null : seasonDirectory;
 	return {
 		kind: "episode",
 		title: series.title || parentName || name,
 		year: series.year,
-		season: marker.season ?? titleSeason?.season ?? seasonDirectory?.season ?? null,
+		season: marker.season ?? (titleSeason ?? directorySeason)?.season ?? null,
 		episode: marker.episode,
-		episodeTitle: cleanTitle(marker.suffix) || null,
+		episodeTitle: `${marker.airDate ?? ""} ${cleanTitle(marker.suffix)}`.trim() || null,
 		seriesDirectory: series.directory,
 	};
 }
 
-/** Reads an episode number that has no explicit marker. Without one, `name` is the episode title. */
-function inferMarker(name: string, seasonDirectory: SeasonName | null): EpisodeMarker {
-	const marker = findEpisodeMarker(name, SERIES_PATTERNS);
-	if (!marker) {
-		return { season: null, episode: null, prefix: "", suffix: name };
+/** Finds the season of `Show S2 - 03`. One that contradicts `marker` is part of the title. */
+function findTitleSeason(marker: EpisodeMarker): SeasonName | null {
+	const titleSeason = findSeasonMarker(marker.prefix);
+	return marker.season === null || marker.season === titleSeason?.season ? titleSeason : null;
+}
+
+function detectMarker(file: EpisodeFile): EpisodeMarker | null {
+	if (isCameraName(file.name)) {
+		return null;
 	}
-	// `Season 2/203` is episode 3.
-	const { episode } = marker;
-	const season = seasonDirectory?.season;
-	if (episode && season && Math.floor(episode / SEASON_MULTIPLIER) === season) {
-		return { ...marker, episode: episode % SEASON_MULTIPLIER || episode };
+	const confidence = file.seasonDirectory?.confidence;
+	if (confidence === "high") {
+		return forceMarker(file);
 	}
-	return marker;
+	// `Hunting Season 2 (2008)` is a movie.
+	const isInSeries = confidence === "medium" && !parseTitleAndYear(file.name).isReleaseYear;
+	return findStandaloneMarker(file.name) ?? (isInSeries ? inferMarker(file) : null);
+}
+
+/** A name without a number becomes the episode title. */
+function forceMarker(file: EpisodeFile): EpisodeMarker {
+	const unnumbered = { season: null, episode: null, airDate: null, prefix: "", suffix: file.name };
+	return findStandaloneMarker(file.name) ?? inferMarker(file) ?? unnumbered;
+}
+
+/** Reads a number that denotes an episode only because the file belongs to a series. */
+function inferMarker({ name, parentName, seasonDirectory }: EpisodeFile): EpisodeMarker | null {
+	// A number in the series title is no episode number: `9 Lives/9 Lives 04`.
+	const repeatsTitle = !seasonDirectory && name.startsWith(`${parentName} `);
+	const marker = findContextualMarker(repeatsTitle ? name.slice(parentName.length) : name);
+
+	// `Season 2/203` is episode 3. A first season can really have an episode 103.
+	const season = seasonDirectory?.season ?? 0;
+	const episodeInSeason = (marker?.episode ?? 0) - season * SEASON_MULTIPLIER;
+	const includesSeason = season > 1 && episodeInSeason > 0 && episodeInSeason < SEASON_MULTIPLIER;
+	return marker && includesSeason ? { ...marker, episode: episodeInSeason } : marker;
 }

@@ -17,7 +17,7 @@ export function parseMediaPath(relativePath: string, forcedKind?: VideoKind): Me
 	const stem = isVideoFileName(fileName) ? splitFileName(fileName).stem : fileName;
 	const name = normalizeName(stem);
 	const homeVideo: MediaPath = { kind: "home_video", title: stem, year: null, ...NO_EPISODE };
-	if (forcedKind ? forcedKind === "home_video" : isCameraName(name)) {
+	if (forcedKind === "home_video") {
 		return homeVideo;
 	}
 
@@ -25,6 +25,9 @@ export function parseMediaPath(relativePath: string, forcedKind?: VideoKind): Me
 		forcedKind === "movie" ? null : parseEpisodePath(name, directories, forcedKind === "episode");
 	if (episode) {
 		return episode;
+	}
+	if (!forcedKind && isCameraName(name)) {
+		return homeVideo;
 	}
 
 	const { title, year, isReleaseYear } = parseMoviePath(name, directories);

@@ -9,7 +9,7 @@ const SOURCE_TAGS =
 	"blu-?ray|b[dr]-?rip|(?:bd)?remux|dvd-?(?:rip|scr)|hd-?(?:tv|rip|dvd|cam)|[ps]dtv|(?:tv|vhs|cam)rip|web[ .-]?(?:dl|rip|[xh]26[45])";
 const FORMAT_TAGS = String.raw`(?:480|576|720|1080|2160)[pi]|[xh]\.?26[45]|hevc|av[c1]|xvid|divx|10-?bit|uhd|aac|e?ac-?3|dts|truehd`;
 const EDITION_TAGS =
-	"remastered|unrated|repack|imax|director'?s[ .]cut|extended[ .](?:cut|edition)";
+	"remastered|unrated|repack|imax|director'?s[ .]cut|(?:extended|theatrical|criterion|special)[ .](?:cut|edition)";
 
 const RELEASE_TAG = new RegExp(
 	String.raw`\b(?:${SOURCE_TAGS}|${FORMAT_TAGS}|${EDITION_TAGS})\b`,
@@ -17,14 +17,18 @@ const RELEASE_TAG = new RegExp(
 );
 /** A leading `[Group]`, a CRC-32 or a source tag. A resolution alone also occurs in home videos. */
 const RELEASE_SIGNATURE = new RegExp(
-	String.raw`^\[[^\]]*[^\]\d .-]|\[[\da-f]{8}\]|\b(?:${SOURCE_TAGS})\b|[[(]\d{3,4}p\b`,
+	String.raw`^\[[^\]]*[^\]\d .-]|\[[\da-f]{8}\]|\b(?:${SOURCE_TAGS})\b|\[\d{3,4}p\b`,
 	"i",
 );
 const FULL_WIDTH_CHARACTER = /[０-９（）［］\u3000]/g;
-const BRACKETED_TEXT = /\[[^\]]*\]|\{[^}]*\}/g;
+/** Includes the release group of `[1080p]-GRP`. Most parentheses belong to the title: `(US)`. */
+const BRACKETED_TEXT = / ?(?:\[[^\]]*\](?:-\w+$)?|\{[^}]*\}|\((?:TV|DVD|BD|VHS)\))/g;
+/** Only in uppercase, because the same words occur in titles. */
+const TRAILING_SCENE_FLAGS =
+	/(?:[ .](?:3D|EXTENDED|UNCUT|THEATRICAL|PROPER|L[Ii]M[Ii]TED|[Ii]NTERNAL|MULT[Ii]|DUBBED|SUBBED|VOSTFR|(?:TRUE)?FRENCH|GERMAN|DL|NF|AMZN|WEB))+[ .]*$/;
 const SITE_PREFIX = /^www\.\S+ +- +/i;
 const DOT_OUTSIDE_ACRONYM = /(?<!\b[A-Z])\.|\.(?![A-Z]\b)/g;
-const OUTER_SEPARATORS = /^[\s.,:)\]–—-]+|[\s,:([#–—-]+$/g;
+const OUTER_SEPARATORS = /^[\s.,:)[\]★–—-]+|[\s,:([#–—-]+$/g;
 
 /** Unifies separators, digits and brackets. Underscores become spaces, so that `\b` applies. */
 export function normalizeName(name: string): string {
@@ -52,9 +56,9 @@ export function hasReleaseSignature(name: string): boolean {
 
 /** Removes bracketed text, release tags and separators. The result can be empty. */
 export function cleanTitle(text: string): string {
-	const title = removeReleaseTags(
-		text.replace(SITE_PREFIX, "").replace(BRACKETED_TEXT, ""),
-	).replace(OUTER_SEPARATORS, "");
+	const title = removeReleaseTags(text.replace(SITE_PREFIX, "").replace(BRACKETED_TEXT, ""))
+		.replace(TRAILING_SCENE_FLAGS, "")
+		.replace(OUTER_SEPARATORS, "");
 	const isDotSeparated = title.includes(".") && !title.includes(" ");
 	return isDotSeparated
 		? title.replace(DOT_OUTSIDE_ACRONYM, " ").replace(OUTER_SEPARATORS, "")

@@ -6,7 +6,7 @@ export const SEASON_WORD =
 export const EPISODE_WORD =
 	"(?:[eé]pisode|epis[oó]dio|folge|aflevering|avsnitt|odcinek|cap[ií]tulo|серия|эпизод|ep)";
 
-const SPECIALS_SEASON = 0;
+export const SPECIALS_SEASON = 0;
 /** A higher number is a year, as in `Ski Season 2019`. */
 const MAX_ORDINAL_SEASON = 99;
 
@@ -30,8 +30,11 @@ export interface SeasonName {
 	season: number;
 	/** The text before the season marker. */
 	prefix: string;
-	/** False if the name is also plausible outside a series: `2`, `Extras`, `Galaxy S21`. */
-	isExplicit: boolean;
+	/**
+	 * How surely a directory of this name holds episodes. High: `Season 2`, `Specials`.
+	 * Medium: `S02`, `Season 2019`, `Show Season 2`. Low: `2`, `Extras`, `Galaxy S21`.
+	 */
+	confidence: "high" | "medium" | "low";
 }
 
 /** Finds `Season 2`, `2nd Season`, `第二季` or `S02` in the normalized `name`. */
@@ -44,19 +47,22 @@ export function findSeasonMarker(name: string): SeasonName | null {
 	const season = parseNumeral(numerals.join(""));
 	const prefix = name.slice(0, match.index);
 	const isAmbiguous = ABBREVIATED_MARKER.test(marker) || season > MAX_ORDINAL_SEASON;
-	return { season, prefix, isExplicit: prefix === "" || !isAmbiguous || hasReleaseTag(name) };
+	if (prefix === "") {
+		return { season, prefix, confidence: isAmbiguous ? "medium" : "high" };
+	}
+	return { season, prefix, confidence: isAmbiguous && !hasReleaseTag(name) ? "low" : "medium" };
 }
 
 /** Returns null unless the normalized `name` can denote a season directory. */
 export function parseSeasonDirectory(name: string): SeasonName | null {
 	if (SPECIALS_DIRECTORY.test(name)) {
-		return { season: SPECIALS_SEASON, prefix: "", isExplicit: true };
+		return { season: SPECIALS_SEASON, prefix: "", confidence: "high" };
 	}
 	if (EXTRAS_DIRECTORY.test(name)) {
-		return { season: SPECIALS_SEASON, prefix: "", isExplicit: false };
+		return { season: SPECIALS_SEASON, prefix: "", confidence: "low" };
 	}
 	if (NUMBERED_DIRECTORY.test(name)) {
-		return { season: Number(name), prefix: "", isExplicit: false };
+		return { season: Number(name), prefix: "", confidence: "low" };
 	}
 	const seasonName = findSeasonMarker(name);
 	return seasonName && !EPISODE_MARKER.test(name) ? seasonName : null;

@@ -16,20 +16,38 @@ export function identifySeries(
 	seasonDirectory: SeasonName | null,
 ): SeriesIdentity {
 	const fromFile = parseTitleAndYear(filePrefix);
-	if (!seasonDirectory) {
-		return matchDirectory(fromFile, directories) ?? { ...fromFile, directory: null };
+	const fromParent = matchDirectory(fromFile, directories);
+	// The name of a series directory can resemble a season: `24/24 S01E01`.
+	if (!seasonDirectory || (fromFile.title && fromParent)) {
+		return fromParent ?? { ...fromFile, directory: null };
 	}
 
 	const ancestors = directories.slice(0, -1);
-	if (seasonDirectory.prefix === "") {
-		// The parent of `Season 1` holds the series even if the files abbreviate its title.
-		const directory = seasonDirectory.isExplicit ? ancestors.join("/") || null : null;
-		return matchDirectory(fromFile, ancestors) ?? { ...fromFile, directory };
+	if (seasonDirectory.prefix === "" && seasonDirectory.confidence !== "low") {
+		// The parent of `Season 1` holds the series, whatever title the files use.
+		const series = isAbbreviation(fromFile.title, ancestors.at(-1) ?? "")
+			? { ...fromFile, title: "" }
+			: fromFile;
+		return (
+			matchDirectory(series, ancestors) ?? { ...fromFile, directory: ancestors.join("/") || null }
+		);
 	}
 
 	// A season pack, such as `Show.S01.1080p`, can be stored anywhere.
 	const series = fromFile.title ? fromFile : parseTitleAndYear(seasonDirectory.prefix);
 	return matchDirectory(series, ancestors) ?? { ...series, directory: null };
+}
+
+/** Whether the characters of `title` occur in order in `fullTitle`, as `tng` does in `The Next Generation`. */
+function isAbbreviation(title: string, fullTitle: string): boolean {
+	const key = createTitleKey(title);
+	let matchedCount = 0;
+	for (const character of createTitleKey(fullTitle)) {
+		if (character === key[matchedCount]) {
+			matchedCount++;
+		}
+	}
+	return matchedCount === key.length;
 }
 
 /** Returns the identity that the last of `directories` gives, unless `series` has another title. */

@@ -7,8 +7,8 @@ const ENCLOSED_YEAR = new RegExp(String.raw`[([](${YEAR})(?: ?[-–] ?(?:\d{4})?
 const LAST_BARE_YEAR = new RegExp(
 	String.raw`^(.+)[ .,([-](${YEAR})\b(?<!\b\d\d[.-]\d\d[.-]\d{4})(?![ .-]${MONTH}[ .-]${DAY}\b)`,
 );
-/** The second field of `[Group][Title][04]`. */
-const BRACKETED_TITLE = /^\[[^\]]*\] ?\[([^\]]+)\]/;
+/** The title of `[Group][Title][04]`. */
+const BRACKETED_TITLE = /^\[[^\]]*\]\W?\[([^\]]+)\]/;
 const TRAILING_SEPARATOR_DOT = /(?<=\w\w|\))\.$/;
 const PUNCTUATION = /[\s!-/:-@[-`{-~’–—]/g;
 
@@ -32,7 +32,7 @@ export function parseTitleAndYear(name: string): TitleAndYear {
 	}
 
 	const untaggedName = removeReleaseTags(name);
-	const [, prefix, bareYear] = LAST_BARE_YEAR.exec(untaggedName) ?? [];
+	const [, prefix, bareYear] = LAST_BARE_YEAR.exec(untaggedName) ?? LAST_BARE_YEAR.exec(name) ?? [];
 	const title = prefix && extractTitle(prefix);
 	return title
 		? { title, year: Number(bareYear), isReleaseYear: untaggedName !== name }

@@ -1,14 +1,16 @@
 /** Kodi's NFO files: https://kodi.wiki/view/NFO_files */
 import { decodeHTMLStrict } from "entities/decode";
-import { isElementNode, parse, type TNode } from "txml/txml";
+import { isElementNode, type TNode } from "txml/txml";
 import { decodeText } from "~/formats/text/decode-text";
+import { parseXml } from "~/formats/xml";
 import { AppError } from "~/models/app-error";
 import type { RangeReader } from "~/services/range-reader";
 
 const MAX_NFO_BYTES = 1024 * 1024;
+const MAX_NESTING_DEPTH = 64;
 const ROOT_KINDS = { movie: "movie", tvshow: "series", episodedetails: "episode" } as const;
-/** txml does not terminate on an unclosed `script` or `style` element. */
-const RAW_TEXT_TAG = /<(?=\/?(?:script|style)\b)(\/?)/g;
+/** Matches a `<` that starts no markup, and CDATA sections so as to skip their content. */
+const BARE_LESS_THAN_OR_CDATA = /<!\[CDATA\[.*?(?:\]\]>|$)|<(?![a-z_/!?])/gis;
 
 export interface Nfo {
 	kind: "movie" | "series" | "episode";
@@ -43,14 +45,11 @@ function parseElement(text: string, tagName: string): TNode | null {
 		return null;
 	}
 	const endIndex = text.search(new RegExp(`</${tagName}\\s*>`, "i"));
-	const xml = text.slice(startIndex, endIndex === -1 ? undefined : endIndex);
-	try {
-		const nodes = parse(xml.replace(RAW_TEXT_TAG, "<$1x-"), { keepWhitespace: true });
-		return nodes.find(isElementNode) ?? null;
-	} catch {
-		// Mismatched tags, or nesting that exhausts the call stack.
-		return null;
-	}
+	const xml = text
+		.slice(startIndex, endIndex === -1 ? undefined : endIndex)
+		.replace(BARE_LESS_THAN_OR_CDATA, (match) => (match === "<" ? "&lt;" : match));
+	const nodes = parseXml(xml, { keepWhitespace: true, selfClosingTags: ["br", "hr", "img"] });
+	return nodes.find(isElementNode) ?? null;
 }
 
 function createNfo(kind: Nfo["kind"], root: TNode): Nfo {
@@ -76,11 +75,15 @@ function listTexts(root: TNode, tagNames: string[]): string[] {
 		.filter((text) => text !== "");
 }
 
-function getTextContent(node: TNode | string): string {
+function getTextContent(node: TNode | string, depth = 0): string {
 	if (typeof node === "string") {
 		return node;
 	}
-	return node.tagName === "br" ? "\n" : node.children.map(getTextContent).join("");
+	if (node.tagName === "br") {
+		return "\n";
+	}
+	const children = depth < MAX_NESTING_DEPTH ? node.children : [];
+	return children.map((child) => getTextContent(child, depth + 1)).join("");
 }
 
 function findText(root: TNode, tagNames: string[]): string | null {

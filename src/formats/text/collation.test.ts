@@ -7,6 +7,9 @@ describe("normalizeForSearch", () => {
 		["Ame\u0301lie", "amelie"],
 		["ＡＢＣ１", "abc1"],
 		["東京", "東京"],
+		["Keeper’s “Log”", `keeper's "log"`],
+		["Tromsø Łódź Straße", "tromso lodz strasse"],
+		["ΟΔΌΣ", "οδοσ"],
 	])("normalizes %s to %s", (text, expected) => {
 		expect(normalizeForSearch(text)).toBe(expected);
 	});

@@ -1,9 +1,29 @@
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 const DIGIT_RUN = /0*(\d+)/g;
+/** The letters that NFKD keeps, and the quotes that iOS Smart Punctuation types. */
+const REPLACEMENTS: Record<string, string> = {
+	"‘": "'",
+	"’": "'",
+	"“": '"',
+	"”": '"',
+	æ: "ae",
+	đ: "d",
+	ı: "i",
+	ł: "l",
+	ø: "o",
+	œ: "oe",
+	ß: "ss",
+	ς: "σ",
+};
+const REPLACED_CHARACTER = new RegExp(`[${Object.keys(REPLACEMENTS).join("")}]`, "g");
 
-/** Removes the differences of case, accent and character width. */
+/** Removes the differences of case, accent, character width and quotation style. */
 export function normalizeForSearch(text: string): string {
-	return text.normalize("NFKD").replace(COMBINING_ACCENTS, "").toLowerCase();
+	return text
+		.normalize("NFKD")
+		.replace(COMBINING_ACCENTS, "")
+		.toLowerCase()
+		.replace(REPLACED_CHARACTER, (character) => REPLACEMENTS[character] ?? character);
 }
 
 /**

@@ -1,11 +1,22 @@
 import { createMultibyteEncoder } from "@exodus/bytes/multi-byte.js";
 import { createSinglebyteEncoder } from "@exodus/bytes/single-byte.js";
 import * as fc from "fast-check";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { decodeText } from "./decode-text";
 
 const JAPANESE_TEXT =
 	"明日の朝、駅で待っています。電車に遅れないでください。切符はもう買いました。";
+
+/** Hermes has no CJK decoders. Node's would hide a dependency of the libraries on them. */
+class HermesTextDecoder extends TextDecoder {
+	constructor(label?: string, options?: TextDecoderOptions) {
+		super(label, options);
+		if (/^(?:gb|big5|shift_jis|euc|iso-2022)/.test(this.encoding)) {
+			throw new RangeError(`Unsupported encoding: label=${label}`);
+		}
+	}
+}
+vi.stubGlobal("TextDecoder", HermesTextDecoder);
 
 describe("decodeText", () => {
 	it.each([

@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 import { extractCues } from "~test/factories/embedded-subtitles";
 import {
 	createBox,
+	createFragment,
 	createMp4Movie,
 	createTextSample,
 	createTextTrack,
@@ -74,6 +75,21 @@ describe("an MP4 subtitle track", () => {
 			{ startMs: 1000, endMs: 3000, text: "A" },
 			{ startMs: 2000, endMs: 4000, text: "B" },
 		]);
+	});
+
+	it("reads every fragment of a long file", async () => {
+		const movie = createMp4Movie({
+			durationMs: 0,
+			tracks: [createTimedTextTrack([])],
+			boxes: [createBox("mvex")],
+		});
+		const fragments = Array.from({ length: 3000 }, (_, index) =>
+			createFragment(index * 2000, createTextSample(`Line ${index}`, 1000)),
+		);
+
+		const cues = await extractCues(Buffer.concat([movie, ...fragments]), TRACK_ID);
+
+		expect(cues.at(-1)).toEqual({ startMs: 5_998_000, endMs: 5_999_000, text: "Line 2999" });
 	});
 
 	it("does not open a video track", async () => {

@@ -16,9 +16,13 @@ export interface Box extends ByteRange {
 }
 
 /** Yields the boxes in `parent` without reading their payloads. Stops at a malformed header. */
-export async function* iterateBoxes(reader: RangeReader, parent: ByteRange): AsyncGenerator<Box> {
+export async function* iterateBoxes(
+	reader: RangeReader,
+	parent: ByteRange,
+	maxCount = MAX_CHILD_COUNT,
+): AsyncGenerator<Box> {
 	let offset = parent.startOffset;
-	for (let index = 0; index < MAX_CHILD_COUNT; index++) {
+	for (let index = 0; index < maxCount; index++) {
 		const box = await readBoxHeader(reader, { startOffset: offset, endOffset: parent.endOffset });
 		if (!box) {
 			return;

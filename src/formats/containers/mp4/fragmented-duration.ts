@@ -32,11 +32,9 @@ export async function readFragmentedDurationMs(reader: RangeReader, movie: Movie
 	if (startOffset === null) {
 		return durationMs;
 	}
-	for await (const { trackId, baseTicks, samples } of iterateFragments(
-		reader,
-		movie,
-		startOffset,
-	)) {
+	const trackIds = movie.tracks.map((track) => track.id);
+	for await (const fragment of iterateFragments(reader, movie, trackIds, startOffset)) {
+		const { trackId, baseTicks, samples } = fragment;
 		if (baseTicks === null) {
 			return 0;
 		}

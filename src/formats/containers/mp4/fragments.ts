@@ -6,6 +6,10 @@ import { type Box, findBox, iterateBoxes, readVersionedUint } from "./boxes";
 import type { Movie } from "./movie";
 import { MAX_SAMPLE_COUNT, type Sample } from "./sample-table";
 
+/** These bound the time that a corrupt file can cost. */
+const MAX_TOP_LEVEL_BOX_COUNT = 100_000;
+const MAX_TOTAL_SAMPLE_COUNT = 1_000_000;
+
 const TFHD_FLAGS = { baseOffset: 0x1, descriptionIndex: 0x2, duration: 0x8, size: 0x10 };
 const TRUN_FLAGS = {
 	dataOffset: 0x1,
@@ -34,20 +38,25 @@ interface FragmentHeader extends SampleDefaults {
 	baseOffset: number;
 }
 
-/** Yields the track fragments from `startOffset`, a top-level box, to the end of the file. */
+/** Yields the fragments of `trackIds` from `startOffset`, a top-level box, to the end of the file. */
 export async function* iterateFragments(
 	reader: RangeReader,
 	movie: Movie,
-	startOffset: number,
+	trackIds: number[],
+	startOffset = 0,
 ): AsyncGenerator<TrackFragment> {
 	const defaultsByTrackId = await readSampleDefaults(reader, movie);
+	const range = { startOffset, endOffset: reader.sizeBytes };
 	let boxOffset = startOffset;
-	for await (const box of iterateBoxes(reader, { startOffset, endOffset: reader.sizeBytes })) {
-		for await (const child of box.type === "moof" ? iterateBoxes(reader, box) : []) {
-			if (child.type === "traf") {
-				const tfhdFields = await readFields(reader, await findBox(reader, child, ["tfhd"]), 28);
-				const header = parseFragmentHeader(tfhdFields, boxOffset, defaultsByTrackId);
-				yield await readTrackFragment(reader, child, header);
+	let sampleCount = 0;
+	for await (const box of iterateBoxes(reader, range, MAX_TOP_LEVEL_BOX_COUNT)) {
+		for await (const traf of box.type === "moof" ? iterateBoxes(reader, box) : []) {
+			const tfhdFields = await readFields(reader, await findBox(reader, traf, ["tfhd"]), 28);
+			const header = parseFragmentHeader(tfhdFields, boxOffset, defaultsByTrackId);
+			if (trackIds.includes(header.trackId) && sampleCount < MAX_TOTAL_SAMPLE_COUNT) {
+				const fragment = await readTrackFragment(reader, traf, header);
+				sampleCount += fragment.samples.length;
+				yield fragment;
 			}
 		}
 		boxOffset = box.endOffset;

@@ -5,7 +5,7 @@ import { type PacketFormat, type PacketSource, readIndexedPackets } from "../sub
 import { findBox, has64BitFields, readVersionedUint } from "./boxes";
 import { iterateFragments } from "./fragments";
 import { convertTicksToMs, type Movie, type MovieTrack, readMovie } from "./movie";
-import { MAX_SAMPLE_COUNT, readSampleTable, type Sample } from "./sample-table";
+import { readSampleTable, type Sample } from "./sample-table";
 
 /** A sample of `emptySampleBytes` fills the gap between two subtitles and is not worth a read. */
 const SAMPLE_FORMATS: Record<string, { format: PacketFormat; emptySampleBytes: number }> = {
@@ -52,17 +52,17 @@ async function listSamples(
 	track: MovieTrack,
 ): Promise<Sample[]> {
 	const samples = await readSampleTable(reader, track.stbl);
-	for await (const fragment of movie.mvex ? iterateFragments(reader.sparse, movie, 0) : []) {
-		if (fragment.trackId === track.id) {
-			const baseTicks = fragment.baseTicks ?? samples.at(-1)?.endTicks ?? 0;
-			for (const sample of fragment.samples.slice(0, MAX_SAMPLE_COUNT - samples.length)) {
-				const { startTicks, endTicks } = sample;
-				samples.push({
-					...sample,
-					startTicks: baseTicks + startTicks,
-					endTicks: baseTicks + endTicks,
-				});
-			}
+	for await (const fragment of movie.mvex
+		? iterateFragments(reader.sparse, movie, [track.id])
+		: []) {
+		const baseTicks = fragment.baseTicks ?? samples.at(-1)?.endTicks ?? 0;
+		for (const sample of fragment.samples) {
+			const { startTicks, endTicks } = sample;
+			samples.push({
+				...sample,
+				startTicks: baseTicks + startTicks,
+				endTicks: baseTicks + endTicks,
+			});
 		}
 	}
 	return samples;

@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 import { createMp4 } from "~test/factories/mp4";
 import {
 	createBox,
+	createFragment,
 	createMp4Movie,
 	createTextSample,
 	createTextTrack,
@@ -45,6 +46,20 @@ describe("readContainer with MP4", () => {
 		const bytes = createMp4Movie({ durationMs: 0, tracks: [createVideoTrack()], boxes: [mvex] });
 
 		expect(await readInfo(bytes)).toMatchObject({ durationMs: 42_000 });
+	});
+
+	it("takes an undeclared duration from the last fragment", async () => {
+		const movie = createMp4Movie({
+			durationMs: 0,
+			tracks: [createVideoTrack()],
+			boxes: [createBox("mvex")],
+		});
+		const sample = { durationMs: 2000, data: new Uint8Array(300_000) };
+		const fragments = [0, 2000, 4000].map((startMs) => createFragment(startMs, sample));
+
+		expect(await readInfo(Buffer.concat([movie, ...fragments]))).toMatchObject({
+			durationMs: 6000,
+		});
 	});
 
 	it("reads the video track", async () => {

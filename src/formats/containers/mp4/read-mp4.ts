@@ -1,5 +1,4 @@
-import type { RangeReader } from "~/services/range-reader";
-import { createBlockReader } from "../block-reader";
+import type { BlockReader } from "../block-reader";
 import type { ContainerInfo, ContainerTrack } from "../container-info";
 import { readFragmentedDurationMs } from "./fragmented-duration";
 import { convertTicksToMs, readMovie } from "./movie";
@@ -7,8 +6,7 @@ import { findChapterTrack, readChapters } from "./read-chapters";
 import { readTrack } from "./read-track";
 
 /** Reads the metadata of an MP4 or MOV file, skipping its media data and sample tables. */
-export async function readMp4(fileReader: RangeReader): Promise<ContainerInfo | null> {
-	const reader = createBlockReader(fileReader);
+export async function readMp4(reader: BlockReader): Promise<ContainerInfo | null> {
 	const movie = await readMovie(reader);
 	if (!movie) {
 		return null;
