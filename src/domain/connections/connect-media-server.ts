@@ -1,3 +1,4 @@
+import { AppError, getErrorCode } from "~/models/app-error";
 import type { Source } from "~/models/source";
 import {
 	type Authentication,
@@ -23,8 +24,24 @@ export async function connectMediaServer(
 	const { api, saveAuthentication } = await prepareSignIn(context, request);
 	const authentication =
 		(await verifySavedAuthentication(context, api, request)) ??
-		(await authenticateByName(api, request, request.signal));
+		(await authenticateByPassword(api, request));
 	return saveAuthentication(authentication);
+}
+
+async function authenticateByPassword(
+	api: ServerApi,
+	request: PasswordSignInRequest,
+): Promise<Authentication> {
+	try {
+		return await authenticateByName(api, request, request.signal);
+	} catch (error) {
+		const { source, password } = request;
+		const hasNewAddress = source !== undefined && source.baseUrl !== api.connection.baseUrl;
+		if (getErrorCode(error) === "auth_failed" && hasNewAddress && password === "") {
+			throw new AppError("password_required", `Source id=${source.id} has no token for baseUrl`);
+		}
+		throw error;
+	}
 }
 
 /** Returns null unless `request` keeps the origin and the account of a signed-in source. */
