@@ -54,6 +54,8 @@ export interface SourceClient {
 	getStreamUrl(item: MediaItem, options?: StreamOptions): Promise<MediaStream>;
 	getProgress?(item: MediaItem): Promise<PlaybackProgress | null>;
 	pushProgress?(item: MediaItem, progress: PlaybackProgress): Promise<void>;
+	/** Ends the playback that the source still shows for this device after a lost stop report. */
+	stopStalePlayback?(): Promise<void>;
 	/** Returns null if the source has no time thumbnails for `item`. */
 	getTimeThumbs?(item: MediaItem, signal?: AbortSignal): Promise<TimeThumbs | null>;
 	getTimeline?(item: MediaItem, signal?: AbortSignal): Promise<Timeline>;

@@ -93,6 +93,8 @@ async function runPlaybackRequests({ context, client, getEntry }: SignedInServer
 async function runProgressRequests({ state, client, getEntry }: SignedInServer): Promise<void> {
 	const { item } = await getEntry("Departure");
 	await client.getProgress?.(item);
+	state.activePlaybacks.set(item.sourceId, item.remoteId ?? "");
+	await client.stopStalePlayback?.();
 	for (const canWriteUserData of [true, false]) {
 		state.policy.canWriteUserData = canWriteUserData;
 		for (const [positionSec, completed] of [

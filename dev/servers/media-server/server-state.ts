@@ -26,7 +26,7 @@ export class MediaServerState {
 	};
 	readonly deviceIdByToken = new Map<string, string>();
 	readonly quickConnectBySecret = new Map<string, { code: string; isApproved: boolean }>();
-	/** The ids of the items that are playing, by `PlaySessionId`. */
+	/** The ids of the items that are playing, by `DeviceId`. */
 	readonly activePlaybacks = new Map<string, string>();
 	/** The conversions that a player has opened, by `PlaySessionId`. */
 	readonly activeEncodings = new Map<string, { versionName: string; audioLanguage?: string }>();

@@ -37,6 +37,14 @@ export async function connectByQuickConnect(
 				throw error;
 			}
 		}
-		await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+		await waitForNextPoll(signal);
 	}
+}
+
+/** Returns early once `signal` aborts, so that the next request rejects at once. */
+function waitForNextPoll(signal: AbortSignal): Promise<unknown> {
+	return new Promise((resolve) => {
+		setTimeout(resolve, POLL_INTERVAL_MS);
+		signal.addEventListener("abort", resolve);
+	});
 }

@@ -106,6 +106,16 @@ describe.each(PRODUCTS)("progress to %s", (product) => {
 		}).toEqual({ serverSec: 1500, localSec: 1500, activePlaybackCount: 0 });
 	});
 
+	it("does not stop the playback of another device", async () => {
+		const { context, state, recordOfflinePosition } = await arrangeServer(product);
+		state.activePlaybacks.set("television", state.catalog.getItemByName("The Crossing").id);
+		await recordOfflinePosition("The Keeper", 1500);
+
+		await syncAllSources(context);
+
+		expect(context.network.requests.filter(({ url }) => url.endsWith("/Stopped"))).toEqual([]);
+	});
+
 	it("stays pending when the push fails", async () => {
 		const { getEntry, interceptRequests, recordPosition } = await arrangeServer(product);
 		interceptRequests(() => Promise.reject(new Error("Connection refused")));

@@ -15,11 +15,13 @@ export function pushPendingProgress(context: AppContext, sourceId: string): Prom
 	return progressSync.runExclusive(sourceId, async () => {
 		progressSync.queuedSourceIds.delete(sourceId);
 		const client = await getSourceClient(context, sourceId);
+		const pendingRows = await listPendingProgress(database, sourceId);
 		const reportingMediaIds = new Set(progressSync.mediaIdBySession.values());
-		for (const pending of await listPendingProgress(database, sourceId)) {
-			if (!reportingMediaIds.has(pending.item.id)) {
-				await resolvePendingProgress(context, client, pending);
-			}
+		if (pendingRows.length > 0 && reportingMediaIds.size === 0) {
+			await client.stopStalePlayback?.().catch(rethrowSourceFailure);
+		}
+		for (const pending of pendingRows.filter(({ item }) => !reportingMediaIds.has(item.id))) {
+			await resolvePendingProgress(context, client, pending).catch(rethrowSourceFailure);
 		}
 	});
 }
@@ -39,7 +41,6 @@ export function startProgressPush(context: AppContext, sourceId: string): void {
 	void Promise.allSettled([pushIfAvailable()]);
 }
 
-/** A failure that concerns only this item leaves it pending, unless the server has deleted it. */
 async function resolvePendingProgress(
 	{ database }: AppContext,
 	client: SourceClient,
@@ -49,16 +50,21 @@ async function resolvePendingProgress(
 		const serverProgress = await client.getProgress?.(item);
 		if (serverProgress && serverProgress.lastPlayedAt > state.lastPlayedAt) {
 			await acknowledgeProgress(database, state, serverProgress);
-		} else {
-			await client.pushProgress?.(item, state);
-			await acknowledgeProgress(database, state);
+			return;
 		}
+		await client.pushProgress?.(item, state);
 	} catch (error) {
-		if (isSourceFailure(error)) {
+		// An item that the server has deleted has nothing left to sync.
+		if (getErrorCode(error) !== "not_found") {
 			throw error;
 		}
-		if (getErrorCode(error) === "not_found") {
-			await acknowledgeProgress(database, state);
-		}
+	}
+	await acknowledgeProgress(database, state);
+}
+
+/** Any other failure concerns one request, and must not hold back the remaining items. */
+function rethrowSourceFailure(error: unknown): void {
+	if (isSourceFailure(error)) {
+		throw error;
 	}
 }

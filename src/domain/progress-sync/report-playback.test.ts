@@ -68,6 +68,23 @@ describe.each(PRODUCTS)("reportPlayback to %s", (product) => {
 		await expect.poll(() => getServerData().positionSec).toBe(600);
 	});
 
+	it("ends the playback on reconnect if its stop report was lost", async () => {
+		const { context, state, engine, tracker, waitForReports, getServerData } =
+			await startPlayback(product);
+		engine.update({ positionSec: 300, isPaused: true });
+		await waitForReports();
+		context.networkMonitor.update({ isConnected: false });
+		engine.update({ positionSec: 600 });
+		tracker.stop();
+		await waitForReports();
+
+		context.networkMonitor.update({ isConnected: true });
+		await syncAllSources(context);
+
+		expect(state.activePlaybacks.size).toBe(0);
+		expect(getServerData().positionSec).toBe(600);
+	});
+
 	it.each([
 		["below 5%", 45],
 		["above 90%", 990],

@@ -6,6 +6,7 @@ import type { SourceClient } from "~/services/source-client";
 import { revokeToken, verifyToken } from "./auth/authenticate";
 import { listItems } from "./listing/list-items";
 import { openStream } from "./playback/open-stream";
+import { stopStalePlayback } from "./playback/stale-playback";
 import { getProgress, pushProgress } from "./progress";
 import { ServerApi } from "./server-api";
 import { getBifThumbs } from "./time-thumbs/bif";
@@ -33,6 +34,7 @@ export function createMediaServerClient(
 		getStreamUrl: async (item, options) => openStream(await getApi(), item, options),
 		getProgress: async (item) => getProgress(await getApi(), item),
 		pushProgress: async (item, progress) => pushProgress(await getApi(), item, progress),
+		stopStalePlayback: async () => stopStalePlayback(await getApi()),
 		getTimeline: async (item, signal) => getTimeline(await getApi(), item, signal),
 		async getTimeThumbs(item, signal) {
 			const api = await getApi();

@@ -5,9 +5,11 @@ import { type ItemDto, itemSchema, type UserDataDto } from "./dto/item-dto";
 import { convertToSeconds, convertToTicks } from "./dto/values";
 import type { ServerApi } from "./server-api";
 
+type RemoteItem = Pick<MediaItem, "remoteId">;
+
 export async function getProgress(
 	api: ServerApi,
-	item: MediaItem,
+	item: RemoteItem,
 ): Promise<PlaybackProgress | null> {
 	const request = { route: api.dialect.routes.item, itemId: item.remoteId };
 	const { UserData } = await api.requestJson(request, itemSchema);
@@ -17,7 +19,7 @@ export async function getProgress(
 /** Writes `progress` as it is. The route compares no timestamps and applies no thresholds. */
 export async function pushProgress(
 	api: ServerApi,
-	item: MediaItem,
+	item: RemoteItem,
 	progress: PlaybackProgress,
 ): Promise<void> {
 	// Emby resets any of the three fields that is omitted.
@@ -44,14 +46,23 @@ export async function pushProgress(
 /** Uses the routes that remain open to a user without `EnableUserPreferenceAccess`. */
 async function pushRestrictedProgress(
 	api: ServerApi,
-	{ remoteId }: MediaItem,
-	{ positionSec, completed, lastPlayedAt }: PlaybackProgress,
+	item: RemoteItem,
+	progress: PlaybackProgress,
 ): Promise<void> {
-	if (completed || positionSec === 0) {
-		const method = completed ? "POST" : "DELETE";
-		await api.sendRequest({ method, route: api.dialect.routes.played, itemId: remoteId });
-		return;
+	if (progress.completed || progress.positionSec === 0) {
+		const method = progress.completed ? "POST" : "DELETE";
+		await api.sendRequest({ method, route: api.dialect.routes.played, itemId: item.remoteId });
+	} else {
+		await sendStandaloneStop(api, item, progress);
 	}
+}
+
+/** Reports a stop outside a `ServerSession`. Emby requires a `PlaySessionId`, but accepts any. */
+export async function sendStandaloneStop(
+	api: ServerApi,
+	{ remoteId }: RemoteItem,
+	{ positionSec, lastPlayedAt }: PlaybackProgress,
+): Promise<void> {
 	const body = {
 		ItemId: remoteId,
 		PlaySessionId: `${remoteId}-${lastPlayedAt.getTime()}`,

@@ -1,6 +1,6 @@
 import { Hono } from "hono";
 import { z } from "zod";
-import { requireToken } from "../authorization";
+import { requireDeviceId, requireToken } from "../authorization";
 import type { CatalogItem } from "../catalog";
 import { parseBody } from "../request-values";
 import { type MediaServerState, TICKS_PER_SECOND } from "../server-state";
@@ -13,32 +13,40 @@ const MIN_RESUME_DURATION_SEC = 300;
 export function createReportRoutes(state: MediaServerState): Hono {
 	const reportSchema = z.object({
 		ItemId: z.string(),
-		PlaySessionId: state.isJellyfin() ? z.string().default("") : z.string(),
+		PlaySessionId: state.isJellyfin() ? z.string().optional() : z.string(),
 		PositionTicks: z.int().nonnegative().optional(),
 	});
 
 	return new Hono()
+		.get("/Sessions", requireToken(state), (context) =>
+			context.json(
+				[...state.activePlaybacks].map(([deviceId, itemId]) => ({
+					DeviceId: deviceId,
+					NowPlayingItem: { Id: itemId },
+				})),
+			),
+		)
 		.post("/Sessions/Playing", requireToken(state), async (context) => {
-			const { ItemId, PlaySessionId } = await parseBody(context, reportSchema);
+			const { ItemId } = await parseBody(context, reportSchema);
 			state.updateUserData(state.requireItem(ItemId), { lastPlayedAt: new Date() });
-			state.activePlaybacks.set(PlaySessionId, ItemId);
+			state.activePlaybacks.set(requireDeviceId(context), ItemId);
 			return context.body(null, 204);
 		})
 		.post("/Sessions/Playing/Progress", requireToken(state), async (context) => {
-			const { ItemId, PlaySessionId, PositionTicks } = await parseBody(context, reportSchema);
+			const { ItemId, PositionTicks } = await parseBody(context, reportSchema);
 			storeReportedPosition(state, state.requireItem(ItemId), PositionTicks ?? 0);
-			state.activePlaybacks.set(PlaySessionId, ItemId);
+			state.activePlaybacks.set(requireDeviceId(context), ItemId);
 			return context.body(null, 204);
 		})
 		.post("/Sessions/Playing/Stopped", requireToken(state), async (context) => {
-			const { ItemId, PlaySessionId, PositionTicks } = await parseBody(context, reportSchema);
+			const { ItemId, PositionTicks } = await parseBody(context, reportSchema);
 			// A stop without a position counts as played to the end.
 			storeReportedPosition(
 				state,
 				state.requireItem(ItemId),
 				PositionTicks ?? Number.POSITIVE_INFINITY,
 			);
-			state.activePlaybacks.delete(PlaySessionId);
+			state.activePlaybacks.delete(requireDeviceId(context));
 			return context.body(null, 204);
 		});
 }

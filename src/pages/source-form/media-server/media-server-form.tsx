@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { connectMediaServer } from "~/domain/connections/connect-media-server";
 import { SERVER_TYPES, type ServerType } from "~/models/server-type";
+import { Button } from "~/primitives/button";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import { showToast } from "~/primitives/toast";
 import { FormField } from "../form-field";
@@ -9,7 +10,7 @@ import { PasswordField } from "../password-field";
 import { SourceForm } from "../source-form";
 import { type SourceFormProps, useSourceForm } from "../use-source-form";
 import { mediaServerSchema } from "./media-server-schema";
-import { QuickConnectButton } from "./quick-connect-button";
+import { useQuickConnect } from "./use-quick-connect";
 
 interface MediaServerFormProps extends SourceFormProps {
 	initialType: ServerType;
@@ -39,6 +40,7 @@ export function MediaServerForm({ source, initialType }: MediaServerFormProps): 
 		connect: (context, values, signal) =>
 			connectMediaServer(context, { ...values, source, signal, onTypeDetected: correctType }),
 	});
+	const quickConnect = useQuickConnect(form, { source, onTypeDetected: correctType });
 	const isSignedIn = source !== undefined && source.status !== "auth_failed";
 
 	return (
@@ -48,7 +50,13 @@ export function MediaServerForm({ source, initialType }: MediaServerFormProps): 
 			submitLabel={t(isSignedIn ? "common.save" : "mediaServer.signIn")}
 			secondaryAction={
 				serverType === "server_a" && (
-					<QuickConnectButton form={form} source={source} onTypeDetected={correctType} />
+					<Button
+						label={t("mediaServer.quickConnect.action")}
+						variant="tonal"
+						isBusy={quickConnect.isBusy}
+						isDisabled={form.isBusy}
+						onPress={quickConnect.startQuickConnect}
+					/>
 				)
 			}
 		>

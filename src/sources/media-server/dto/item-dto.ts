@@ -37,8 +37,5 @@ export const itemSchema = z.object({
 	UserData: createOptionalSchema(userDataSchema),
 });
 
-/** A malformed item is undefined, so that it still counts towards the length of its page. */
-export const itemPageSchema = z.object({ Items: z.array(createOptionalSchema(itemSchema)) });
-
 export type ItemDto = z.infer<typeof itemSchema>;
 export type UserDataDto = z.infer<typeof userDataSchema>;

@@ -1,6 +1,8 @@
+import { z } from "zod";
 import { splitIntoBatches } from "~/formats/batches";
-import { type ItemDto, itemPageSchema } from "../dto/item-dto";
-import type { Query, ServerApi } from "../server-api";
+import { createTimeSlicer } from "~/services/time-slicer";
+import { type ItemDto, itemSchema } from "../dto/item-dto";
+import type { ApiRequest, Query, ServerApi } from "../server-api";
 
 /** A library for mixed content has no `CollectionType`. */
 const VIDEO_COLLECTION_TYPES = [
@@ -11,22 +13,30 @@ const VIDEO_COLLECTION_TYPES = [
 	"mixed",
 	undefined,
 ];
-/** Keeps the request line below the 4 KiB that some reverse proxies allow. */
+/** Keeps the request line below the 8 KiB that servers and reverse proxies allow. */
 const MAX_IDS_PER_REQUEST = 100;
+
+const pageSchema = z.object({ Items: z.array(z.unknown()) });
 
 export interface PageSizes {
 	first: number;
 	following: number;
 }
 
+interface ItemPage {
+	items: ItemDto[];
+	/** Includes the rows that `items` omits. */
+	rowCount: number;
+}
+
 export async function requestLibraries(api: ServerApi, signal?: AbortSignal): Promise<ItemDto[]> {
-	const { Items } = await api.requestJson(
-		{ route: api.dialect.routes.libraries, query: { IncludeExternalContent: false }, signal },
-		itemPageSchema,
-	);
-	return Items.filter((item) => item !== undefined).filter((item) =>
-		VIDEO_COLLECTION_TYPES.includes(item.CollectionType),
-	);
+	const route = api.dialect.routes.libraries;
+	const { items } = await requestPage(api, {
+		route,
+		query: { IncludeExternalContent: false },
+		signal,
+	});
+	return items.filter((item) => VIDEO_COLLECTION_TYPES.includes(item.CollectionType));
 }
 
 /** Ends at the first short page, because Emby's `TotalRecordCount` is unreliable. */
@@ -45,12 +55,12 @@ export async function* requestItemPages(
 			StartIndex: startIndex,
 			Limit: limit,
 		};
-		const rows = await requestRows(api, pageQuery, signal);
-		yield rows.filter(isExistingItem);
-		if (rows.length < limit) {
+		const { items, rowCount } = await queryItems(api, pageQuery, signal);
+		yield items;
+		if (rowCount < limit) {
 			return;
 		}
-		startIndex += rows.length;
+		startIndex += rowCount;
 		limit = pageSizes.following;
 	}
 }
@@ -63,31 +73,40 @@ export async function requestItemsById(
 ): Promise<ItemDto[]> {
 	const items: ItemDto[] = [];
 	for (const batchIds of splitIntoBatches(itemIds, MAX_IDS_PER_REQUEST)) {
-		const rows = await requestRows(api, { ...query, Ids: batchIds }, signal);
-		items.push(...rows.filter(isExistingItem));
+		const page = await queryItems(api, { ...query, Ids: batchIds }, signal);
+		items.push(...page.items);
 	}
 	return items;
 }
 
-async function requestRows(
-	api: ServerApi,
-	query: Query,
-	signal?: AbortSignal,
-): Promise<(ItemDto | undefined)[]> {
+async function queryItems(api: ServerApi, query: Query, signal?: AbortSignal): Promise<ItemPage> {
 	const { routes, listQuery } = api.dialect;
 	// Without `CollapseBoxSetItems`, a collection can replace the movies that it contains.
 	const fullQuery = { Recursive: true, CollapseBoxSetItems: false, ...listQuery, ...query };
-	const page = await api.requestJson(
-		{ route: routes.items, query: fullQuery, signal },
-		itemPageSchema,
-	);
-	return page.Items;
+	const { items, rowCount } = await requestPage(api, {
+		route: routes.items,
+		query: fullQuery,
+		signal,
+	});
+	return { items: items.filter((item) => !isMissingEpisode(item)), rowCount };
+}
+
+/** Validates row by row, so that a malformed row loses no other and the UI can run in between. */
+async function requestPage(api: ServerApi, request: ApiRequest): Promise<ItemPage> {
+	const { Items: rows } = await api.requestJson(request, pageSchema);
+	const yieldIfDue = createTimeSlicer();
+	const items: ItemDto[] = [];
+	for (const row of rows) {
+		await yieldIfDue();
+		const result = itemSchema.safeParse(row);
+		if (result.success) {
+			items.push(result.data);
+		}
+	}
+	return { items, rowCount: rows.length };
 }
 
 /** Emby also lists episodes that have no file, whatever the query. */
-function isExistingItem(item: ItemDto | undefined): item is ItemDto {
-	if (item === undefined || item.LocationType === "Virtual") {
-		return false;
-	}
-	return item.Type !== "Episode" || item.Path !== undefined || item.RunTimeTicks !== undefined;
+function isMissingEpisode({ Type, LocationType, Path, RunTimeTicks }: ItemDto): boolean {
+	return Type === "Episode" && (LocationType === "Virtual" || (!Path && !RunTimeTicks));
 }
