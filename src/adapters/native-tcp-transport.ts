@@ -18,8 +18,9 @@ function connectSocket(host: string, port: number, timeoutMs: number): Promise<T
 	return new Promise((resolve, reject) => {
 		const socket = TcpSockets.createConnection({ host, port, connectTimeout: timeoutMs }, () => {
 			clearTimeout(timer);
-			socket.setNoDelay(true);
-			resolve(wrapSocket(socket));
+			if (!socket.destroyed) {
+				resolve(wrapSocket(socket.setNoDelay(true)));
+			}
 		});
 		// `connectTimeout` excludes name resolution, and its error has no code to identify it by.
 		const timer = setTimeout(() => {
@@ -45,7 +46,8 @@ function wrapSocket(socket: TcpSockets.Socket): TcpSocket {
 			}
 			resolve();
 		}
-		socket.once("close", handleClose).once("error", handleClose);
+		// `end` precedes `close`. Android has released the socket by then, and a write would crash.
+		socket.once("end", handleClose).once("close", handleClose).once("error", handleClose);
 	});
 
 	return {

@@ -98,6 +98,15 @@ describe("nativeTcpTransport", () => {
 		await expect(pendingWrite).rejects.toThrow("Socket closed during a write");
 	});
 
+	it("sends no write to the native module after the peer's end event", async () => {
+		const connect = jest.spyOn(nativeModule, "connect");
+		const client = await connectClient();
+
+		DeviceEventEmitter.emit("end", { id: connect.mock.lastCall?.[0] });
+
+		await expect(client.write(Uint8Array.of(1))).rejects.toThrow("Socket closed before a write");
+	});
+
 	it("closes the native server only once", () => {
 		const closeServer = jest.spyOn(nativeModule, "close");
 

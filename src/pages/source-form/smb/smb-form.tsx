@@ -47,6 +47,7 @@ export function SmbForm({ source }: SourceFormProps): ReactNode {
 		<SourceForm
 			form={form}
 			title={t("sources.types.smb")}
+			footnote={hasAccount ? undefined : t("smb.guestNote")}
 			submitLabel={t(isSignedIn ? "common.save" : "sourceForm.connect")}
 		>
 			<FormField
