@@ -11,7 +11,7 @@ export async function initializeCanvasKit(): Promise<SystemFonts> {
 		LoadSkiaWeb({ locateFile: () => wasmAsset.uri }),
 	]);
 	return {
-		installedFamilies: [],
+		installedFamilies: ["Rubik"],
 		defaultFamily: "Rubik",
 		defaultFontFile: new Uint8Array(await fontResponse.arrayBuffer()),
 	};

@@ -32,6 +32,8 @@ describe("parseSubtitles", () => {
 		["a split arrow", SRT.replaceAll("-->", "- >")],
 		["an arrow without spaces", SRT.replaceAll(" --> ", "-->")],
 		["short fractions", SRT.replaceAll(",000", "").replace(",500", ",5")],
+		["NUL padding", `${SRT}\0\0\0`],
+		["a truncated event", `${ASS}Dialogue: 0,0:00:05.00,0:00:06.00,Def`],
 		["a malformed cue", `${SRT}\n3\n00:00:xx,000 --> 00:00:06,000\nSkipped\n`],
 	])("reads the cues of a file with %s", (_, text) => {
 		expect(parseSubtitles(text).cues).toMatchObject(EXPECTED_CUES);

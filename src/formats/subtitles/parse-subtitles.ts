@@ -14,6 +14,11 @@ const WEBVTT_SIGNATURE = /^\s*WEBVTT/i;
 export type TextSubtitles =
 	{ format: "srt" | "webvtt"; cues: Cue[] } | { format: "ass"; cues: Cue[]; script: AssScript };
 
+/** Also drops the NUL characters that pad an extracted or incompletely downloaded file. */
+function splitLines(text: string): string[] {
+	return text.replaceAll("\0", "").replaceAll("\r\n", "\n").replaceAll("\r", "\n").split("\n");
+}
+
 function detectFormat(lines: string[]): TextSubtitles["format"] {
 	for (const line of lines) {
 		if (ASS_SECTION.test(line)) {
@@ -52,7 +57,7 @@ export function parseSubtitles(text: string): TextSubtitles {
 			`text.length=${text.length} exceeds ${MAX_TEXT_SUBTITLE_SIZE_BYTES}`,
 		);
 	}
-	const subtitles = parseLines(text.replaceAll("\r\n", "\n").replaceAll("\r", "\n").split("\n"));
+	const subtitles = parseLines(splitLines(text));
 	if (subtitles.cues.length === 0) {
 		throw new AppError("no_subtitles", `text has no valid cue of format=${subtitles.format}`);
 	}

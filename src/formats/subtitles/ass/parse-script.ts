@@ -40,14 +40,14 @@ function parseFormat(format: string): string[] {
 	return format.split(",").map((name) => name.trim().toLowerCase());
 }
 
-/** The last field keeps its commas. */
+/** The last field keeps its commas. Fields past the end of `value` are undefined. */
 function splitFields(value: string, fieldNames: string[]): Fields {
 	const fields: Fields = {};
 	let startIndex = 0;
 	fieldNames.forEach((name, index) => {
 		const commaIndex = index < fieldNames.length - 1 ? value.indexOf(",", startIndex) : -1;
 		const endIndex = commaIndex < 0 ? value.length : commaIndex;
-		fields[name] = value.slice(startIndex, endIndex).trim();
+		fields[name] = startIndex > endIndex ? undefined : value.slice(startIndex, endIndex).trim();
 		startIndex = endIndex + 1;
 	});
 	return fields;
@@ -75,7 +75,10 @@ function readStyles(sections: Map<string, string[]>): Map<string, AssStyle> {
 	return new Map(records.map((fields) => [parseStyleName(fields.name), parseStyle(fields, isSsa)]));
 }
 
-/** Parses ASS or SSA, except for override tags. An event with invalid times is skipped. */
+/**
+ * Parses ASS or SSA, except for override tags. An event with invalid times or too few fields is
+ * skipped.
+ */
 export function parseAssScript(lines: string[]): AssScript {
 	const sections = splitSections(lines);
 	const headerEntries = (sections.get("script info") ?? []).map(splitEntry);
@@ -85,6 +88,7 @@ export function parseAssScript(lines: string[]): AssScript {
 		styles,
 		defaultStyle: styles.get("Default") ?? parseStyle(DEFAULT_STYLE_FIELDS, false),
 		events: readRecords(sections.get("events") ?? [], "dialogue", EVENT_FORMAT)
+			.filter((fields) => fields.text !== undefined)
 			.map(parseEvent)
 			.filter((event) => event.endMs >= event.startMs),
 		embeddedFonts: readEmbeddedFonts(sections.get("fonts") ?? []),
