@@ -1,0 +1,109 @@
+import { describe, expect, it, vi } from "vitest";
+import { getMediaEntry } from "~/database/media-entry-repository";
+import { createTestContext } from "~test/factories/context";
+import { importVideo } from "~test/factories/imports";
+import { addFakeSource, createSourceItem } from "~test/factories/sources";
+import { openFrameProvider } from "./open-frame-provider";
+
+async function openLocalFrames() {
+	const context = await createTestContext();
+	const entry = await getMediaEntry(context.database, (await importVideo(context)).id);
+	const request = { entry, stream: { url: "file:///Beach.mp4" }, durationSec: 600 };
+	const listExtractedTimes = () =>
+		context.thumbnailGenerator.requests
+			.filter(({ stream }) => stream === request.stream)
+			.map(({ timeSec }) => timeSec);
+	return {
+		context,
+		request,
+		listExtractedTimes,
+		provider: await openFrameProvider(context, request),
+	};
+}
+
+async function openServerFrames(thumbs) {
+	const context = await createTestContext();
+	const { client, itemsByKey } = await addFakeSource(context, [createSourceItem("Film")]);
+	client.getTimeThumbs = async () => thumbs;
+	const entry = await getMediaEntry(context.database, itemsByKey.Film.id);
+	return openFrameProvider(context, {
+		entry,
+		stream: { url: "fake://", session: {} },
+		durationSec: 600,
+	});
+}
+
+function createTimeThumbs() {
+	return {
+		intervalSec: 10,
+		frameCount: 60,
+		columnCount: 5,
+		rowCount: 4,
+		readSheet: vi.fn(async () => new Uint8Array(8)),
+	};
+}
+
+describe("frames of a local video", () => {
+	it("extracts a frame once for concurrent requests", async () => {
+		const { provider, listExtractedTimes } = await openLocalFrames();
+
+		await Promise.all([provider.loadFrame(30), provider.loadFrame(30)]);
+
+		expect(listExtractedTimes()).toEqual([30]);
+	});
+
+	it("drops a queued request that was aborted", async () => {
+		const { provider, listExtractedTimes } = await openLocalFrames();
+		const controller = new AbortController();
+		const requests = [
+			provider.loadFrame(10),
+			provider.loadFrame(20, controller.signal),
+			provider.loadFrame(30),
+		];
+
+		controller.abort();
+
+		await Promise.all(requests);
+		expect(listExtractedTimes()).toEqual([10, 30]);
+	});
+
+	it("finds the nearest frame that an earlier playback cached", async () => {
+		const { context, request, provider } = await openLocalFrames();
+		await Promise.all([provider.loadFrame(10), provider.loadFrame(300)]);
+
+		const reopenedProvider = await openFrameProvider(context, request);
+
+		expect(reopenedProvider.findNearestCachedIndex(200)).toBe(300);
+	});
+
+	it("maps the end of the video to its last second", async () => {
+		const { provider } = await openLocalFrames();
+
+		expect(provider.getFrameIndex(600)).toBe(599);
+	});
+});
+
+describe("frames of a server video", () => {
+	it("locates a time in its sheet", async () => {
+		const provider = await openServerFrames(createTimeThumbs());
+
+		expect(provider.locateFrame(provider.getFrameIndex(275))).toEqual({
+			uri: expect.stringMatching(/\/1\.jpg$/),
+			columnIndex: 2,
+			rowIndex: 1,
+		});
+	});
+
+	it("reads a sheet once for all of its frames", async () => {
+		const thumbs = createTimeThumbs();
+		const provider = await openServerFrames(thumbs);
+
+		await Promise.all([provider.loadFrame(20), provider.loadFrame(39)]);
+
+		expect(thumbs.readSheet.mock.calls).toEqual([[1]]);
+	});
+
+	it("has no provider without time thumbnails", async () => {
+		expect(await openServerFrames(null)).toBeNull();
+	});
+});
