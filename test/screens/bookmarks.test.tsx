@@ -60,7 +60,7 @@ describe("Bookmarks", () => {
 
 		await submitName("Dawn");
 
-		await waitFor(async () => expect(await listStored()).toMatchObject([{ name: "Dawn" }]));
+		expect(await listStored()).toMatchObject([{ name: "Dawn" }]);
 	});
 
 	it("can be deleted", async () => {
@@ -70,6 +70,6 @@ describe("Bookmarks", () => {
 
 		await pressControl("Delete bookmark");
 
-		await waitFor(async () => expect(await listStored()).toEqual([]));
+		expect(await listStored()).toEqual([]);
 	});
 });

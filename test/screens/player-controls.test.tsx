@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { Dimensions } from "react-native";
 import { getSettings, updateSettings } from "~/database/settings-repository";
@@ -189,8 +189,6 @@ describe("Playback settings", () => {
 
 		await pressControl(optionName, "radio");
 
-		await waitFor(async () =>
-			expect(await getSettings(context.database)).toMatchObject(expectedSettings),
-		);
+		expect(await getSettings(context.database)).toMatchObject(expectedSettings);
 	});
 });
