@@ -1,6 +1,5 @@
 import {
 	createVideoPlayer,
-	isPictureInPictureSupported,
 	type VideoPlayer,
 	type VideoPlayerStatus,
 	type VideoView,
@@ -52,7 +51,7 @@ export class ExpoVideoEngine implements PlaybackEngine {
 	private nativeStatus: VideoPlayerStatus = "idle";
 	private isReleased = false;
 
-	readonly capabilities: EngineCapabilities;
+	readonly capabilities: EngineCapabilities = { pictureInPicture: true, casting: true };
 	readonly VideoSurface: (props: VideoSurfaceProps) => ReactNode;
 	readonly getSnapshot = this.store.getSnapshot;
 	readonly subscribe = this.store.subscribe;
@@ -60,7 +59,6 @@ export class ExpoVideoEngine implements PlaybackEngine {
 	constructor(options: EngineOptions = {}) {
 		this.player = createConfiguredPlayer(options);
 		this.subscriptions = [...this.observePlayback(), ...this.observeTracks()];
-		this.capabilities = { pictureInPicture: isPictureInPictureSupported(), casting: true };
 		this.VideoSurface = (props) => (
 			<ExpoVideoSurface
 				{...props}

@@ -1,10 +1,5 @@
-/** Serves the exported preview on the port in the first argument. Video seeking needs its Range support. */
+/** Serves the exported preview on the port in the first argument. */
 import { serve } from "@hono/node-server";
-import { serveStatic } from "@hono/node-server/serve-static";
-import { Hono } from "hono";
+import { previewApp } from "./preview-app";
 
-const app = new Hono()
-	.use(serveStatic({ root: "dev/dist" }))
-	.use(serveStatic({ path: "dev/dist/index.html" }));
-
-serve({ fetch: app.fetch, hostname: "127.0.0.1", port: Number(process.argv[2]) });
+serve({ fetch: previewApp.fetch, hostname: "127.0.0.1", port: Number(process.argv[2]) });

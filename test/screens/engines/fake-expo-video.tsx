@@ -185,7 +185,6 @@ class VideoView extends Component<VideoViewProps> {
 
 export const expoVideoModule = {
 	VideoView,
-	isPictureInPictureSupported: () => true,
 	createVideoPlayer(): FakeVideoPlayer {
 		const player = new FakeVideoPlayer();
 		videoPlayers.push(player);

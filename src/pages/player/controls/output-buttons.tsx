@@ -51,16 +51,17 @@ interface OutputButtonProps {
 
 function OutputButton({ video, capability, icon, onStart }: OutputButtonProps): ReactNode {
 	const { t } = useTranslation();
-	const unavailableText = t(`player.${capability}.unavailable`);
-	const disabledHint =
-		video.engineKind === "compat" ? t(`player.${capability}.needsSystemPlayer`) : unavailableText;
 	return (
 		<ToolButton
 			icon={icon}
 			label={t(`player.${capability}.title`)}
 			isCompact
-			disabledHint={video.engine.capabilities[capability] ? undefined : disabledHint}
-			onPress={() => onStart?.().catch(() => showToast(unavailableText))}
+			disabledHint={
+				video.engine.capabilities[capability]
+					? undefined
+					: t(`player.${capability}.needsSystemPlayer`)
+			}
+			onPress={() => onStart?.().catch(() => showToast(t(`player.${capability}.unavailable`)))}
 		/>
 	);
 }
