@@ -57,6 +57,7 @@ describe("readNfo", () => {
 		["CDATA", "<movie><plot><![CDATA[1 < 2]]></plot></movie>", "1 < 2"],
 		["a bare less-than sign", "<movie><plot>1 < 2 <3</plot></movie>", "1 < 2 <3"],
 		["HTML", "<movie><plot>A <i>long</i> way.<br>Home.</plot></movie>", "A long way.\nHome."],
+		["padding", "<movie><plot>\n\tA\u00a0b \r\n\tc\0</plot></movie>", "A b\nc"],
 		["a link element", "<movie><link>a</link><plot>Text</plot></movie>", "Text"],
 		["a trailing URL", "<movie><plot>Text</plot></movie>\nhttps://example.org/?a=1&b=2", "Text"],
 		["uppercase tags", "<MOVIE><PLOT>Text</PLOT></MOVIE>", "Text"],
@@ -78,7 +79,7 @@ describe("readNfo", () => {
 		["a URL", "https://example.org/title/1"],
 		["a scene release's text", "▄▄ <GRP> presents ▄▄\n<< Salt Road >>\nVideo: 1080p"],
 		["mismatched tags", "<movie><title>A</plot></movie>"],
-		["very deep nesting", `<movie><plot>${"<a>".repeat(100_000)}`],
+		["nesting that exhausts the stack", `<movie><plot>${"<a>".repeat(100_000)}`],
 	])("returns null for %s", async (_content, text) => {
 		expect(await readText(text)).toBeNull();
 	});

@@ -71,8 +71,19 @@ function listTexts(root: TNode, tagNames: string[]): string[] {
 	return tagNames
 		.flatMap((tagName) => elements.filter((element) => element.tagName.toLowerCase() === tagName))
 		.map((element) => decodeHTMLStrict(getTextContent(element)))
-		.map((text) => text.replace(/\r\n?/g, "\n").normalize("NFC").trim())
+		.map(normalizeText)
 		.filter((text) => text !== "");
+}
+
+function normalizeText(text: string): string {
+	const lines = text
+		.replaceAll("\0", "")
+		.normalize("NFC")
+		.split(/\r\n?|\n/);
+	return lines
+		.map((line) => line.replace(/\s+/g, " ").trim())
+		.join("\n")
+		.trim();
 }
 
 function getTextContent(node: TNode | string, depth = 0): string {

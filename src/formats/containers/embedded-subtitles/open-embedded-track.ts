@@ -1,4 +1,5 @@
 import { MAX_TEXT_SUBTITLE_SIZE_BYTES } from "~/formats/subtitles/parse-subtitles";
+import { MAX_PGS_SIZE_BYTES } from "~/formats/subtitles/pgs/index-display-sets";
 import { AppError } from "~/models/app-error";
 import type { RangeReader } from "~/services/range-reader";
 import { type BlockReader, createBlockReader } from "../block-reader";
@@ -8,7 +9,6 @@ import { openMp4Packets } from "../mp4/packet-source";
 import type { PacketSource, SubtitlePacket, TimeRange } from "../subtitle-packet";
 import { type SubtitleFile, serializePackets } from "./serialize-packets";
 
-const MAX_PGS_SIZE_BYTES = 256 * 1024 * 1024;
 const WHOLE_TRACK: TimeRange = { startMs: 0, endMs: Number.POSITIVE_INFINITY };
 
 export interface ExtractionOptions {
