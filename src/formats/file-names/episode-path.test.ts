@@ -65,6 +65,7 @@ describe("parseMediaPath with episodes", () => {
 		["Sky Garden/Sky Garden 1042.mkv", "Sky Garden", null, 1042],
 		["Sky Garden/Sky.Garden.07.Rain.x264.mkv", "Sky Garden", null, 7],
 		["Deck 9/Deck 9 - 04 - Rain.mkv", "Deck 9", null, 4],
+		["Sky Garden/Sky Garden 2 - 04.mkv", "Sky Garden 2", null, 4],
 		["47/47 - 04.mkv", "47", null, 4],
 		["9 Lives/9 Lives 04.mkv", "9 Lives", null, 4],
 		["Sky Garden/Sky Garden 2x4.mkv", "Sky Garden", 2, 4],

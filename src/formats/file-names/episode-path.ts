@@ -85,12 +85,16 @@ function forceMarker(file: EpisodeFile): EpisodeMarker {
 /** Reads a number that denotes an episode only because the file belongs to a series. */
 function inferMarker({ name, parentName, seasonDirectory }: EpisodeFile): EpisodeMarker | null {
 	// A number in the series title is no episode number: `9 Lives/9 Lives 04`.
-	const repeatsTitle = !seasonDirectory && name.startsWith(`${parentName} `);
-	const marker = findContextualMarker(repeatsTitle ? name.slice(parentName.length) : name);
+	const title = !seasonDirectory && name.startsWith(`${parentName} `) ? parentName : "";
+	const marker = findContextualMarker(name.slice(title.length));
+	if (!marker) {
+		return null;
+	}
 
 	// `Season 2/203` is episode 3. A first season can really have an episode 103.
 	const season = seasonDirectory?.season ?? 0;
-	const episodeInSeason = (marker?.episode ?? 0) - season * SEASON_MULTIPLIER;
+	const episodeInSeason = (marker.episode ?? 0) - season * SEASON_MULTIPLIER;
 	const includesSeason = season > 1 && episodeInSeason > 0 && episodeInSeason < SEASON_MULTIPLIER;
-	return marker && includesSeason ? { ...marker, episode: episodeInSeason } : marker;
+	const episode = includesSeason ? episodeInSeason : marker.episode;
+	return { ...marker, episode, prefix: title + marker.prefix };
 }

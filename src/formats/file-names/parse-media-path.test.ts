@@ -35,6 +35,8 @@ describe("parseMediaPath", () => {
 		["1912.2018.720p.WEBRip.mp4", "1912", 2018],
 		["Orbit.2049.2017.2160p.mkv", "Orbit 2049", 2017],
 		["Summer of 1976 (2003).mp4", "Summer of 1976", 2003],
+		["[CUT] (2007).mkv", "[CUT]", 2007],
+		["Reef 3D (2010).mkv", "Reef 3D", 2010],
 		["Mr. Vale (2011).mp4", "Mr. Vale", 2011],
 		["Far Stars Episode 4 - Dawn (1977).mkv", "Far Stars Episode 4 - Dawn", 1977],
 		["Midnight Special (2016) BluRay.mkv", "Midnight Special", 2016],

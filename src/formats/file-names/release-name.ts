@@ -23,9 +23,9 @@ const RELEASE_SIGNATURE = new RegExp(
 const FULL_WIDTH_CHARACTER = /[０-９（）［］\u3000]/g;
 /** Includes the release group of `[1080p]-GRP`. Most parentheses belong to the title: `(US)`. */
 const BRACKETED_TEXT = / ?(?:\[[^\]]*\](?:-\w+$)?|\{[^}]*\}|\((?:TV|DVD|BD|VHS)\))/g;
-/** Only in uppercase, because the same words occur in titles. */
+/** Only in uppercase after a dot, because the same words occur in titles. */
 const TRAILING_SCENE_FLAGS =
-	/(?:[ .](?:3D|EXTENDED|UNCUT|THEATRICAL|PROPER|L[Ii]M[Ii]TED|[Ii]NTERNAL|MULT[Ii]|DUBBED|SUBBED|VOSTFR|(?:TRUE)?FRENCH|GERMAN|DL|NF|AMZN|WEB))+[ .]*$/;
+	/(?:\.(?:3D|4K|HDR|EXTENDED|UNCUT|THEATRICAL|PROPER|L[Ii]M[Ii]TED|[Ii]NTERNAL|MULT[Ii]|DUBBED|SUBBED|VOSTFR|(?:TRUE)?FRENCH|GERMAN|DL|NF|AMZN|WEB))+[ .]*$/;
 const SITE_PREFIX = /^www\.\S+ +- +/i;
 const DOT_OUTSIDE_ACRONYM = /(?<!\b[A-Z])\.|\.(?![A-Z]\b)/g;
 const OUTER_SEPARATORS = /^[\s.,:)[\]★–—-]+|[\s,:([#–—-]+$/g;

@@ -24,9 +24,9 @@ export interface TitleAndYear {
 export function parseTitleAndYear(name: string): TitleAndYear {
 	const enclosedYear = ENCLOSED_YEAR.exec(name);
 	if (enclosedYear) {
-		const title =
-			extractTitle(name.slice(0, enclosedYear.index)) ||
-			extractTitle(name.slice(enclosedYear.index + enclosedYear[0].length));
+		const prefix = name.slice(0, enclosedYear.index);
+		const suffix = name.slice(enclosedYear.index + enclosedYear[0].length);
+		const title = extractTitle(prefix) || extractTitle(suffix) || prefix.trim();
 		const isSortPrefix = name.startsWith(`[${enclosedYear[1]}`);
 		return { title, year: Number(enclosedYear[1]), isReleaseYear: !isSortPrefix };
 	}
