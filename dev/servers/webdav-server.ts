@@ -12,7 +12,7 @@ import {
 import { PUBLIC_DIRECTORY, serveSample } from "./serve-sample";
 import type { StandInServer } from "./stand-in-servers";
 
-const LOGIN = { username: "family", password: "crème-brûlée" };
+const LOGIN = { username: "family", password: "popcorn-7" };
 const CLIP_MODIFIED_AT_MS = Date.UTC(2026, 3, 4, 9);
 
 export interface WebDavServer extends Required<Omit<StandInServer, "addressScheme">> {

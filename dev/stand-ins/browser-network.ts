@@ -1,7 +1,11 @@
 import type { Fetch } from "~/services/http/http-client";
 import type { NetworkMonitor, NetworkState } from "~/services/network-monitor";
 import { createObservableStore, type ObservableStore } from "~/services/observable-store";
+import { encodeHeadersInUrl } from "../servers/header-parameter";
 import type { DeviceState } from "../servers/host-state";
+
+/** A browser drops these from a request, and links set them. */
+const FORBIDDEN_HEADER_PATTERN = /^(cookie|origin|referer|user-agent)$/i;
 
 export function createPreviewNetworkMonitor(device: ObservableStore<DeviceState>): NetworkMonitor {
 	const store = createObservableStore(getNetworkState(device.getSnapshot()));
@@ -20,7 +24,18 @@ export function createBrowserFetch(networkMonitor: NetworkMonitor): Fetch {
 			throw new TypeError("The device is offline");
 		}
 		// A browser hides the target of a manual redirect, but tells where a followed one ended.
-		const response = await fetch(url, { ...options, redirect: "follow", cache: "no-store" });
+		const response = await fetch(encodeForbiddenHeaders(url, options.headers), {
+			...options,
+			redirect: "follow",
+			cache: "no-store",
+		});
 		return response.redirected ? Response.redirect(response.url, 307) : response;
 	};
+}
+
+function encodeForbiddenHeaders(url: string, headers: Record<string, string> = {}): string {
+	const forbiddenHeaders = Object.entries(headers).filter(([name]) =>
+		FORBIDDEN_HEADER_PATTERN.test(name),
+	);
+	return encodeHeadersInUrl({ url, headers: Object.fromEntries(forbiddenHeaders) });
 }
