@@ -31,7 +31,6 @@ export function FormField<Values extends FieldValues>({
 			value={value}
 			error={errorCode && t(`errors.${errorCode}.title`)}
 			errorHint={errorCode && t(`errors.${errorCode}.hint`)}
-			readOnly={form.isBusy}
 			autoCapitalize="none"
 			autoCorrect={false}
 			returnKeyType={nextName ? "next" : "go"}

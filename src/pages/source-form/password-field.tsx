@@ -5,22 +5,15 @@ import { IconButton } from "~/primitives/icon-button";
 import { HidePasswordIcon, ShowPasswordIcon } from "~/primitives/icons";
 import { FormField, type FormFieldProps } from "./form-field";
 
-interface PasswordFieldProps<Values extends FieldValues>
-	extends Omit<FormFieldProps<Values>, "label"> {
-	/** Says that a blank field keeps the saved sign-in. */
-	hasSavedSecret?: boolean;
-}
-
-export function PasswordField<Values extends FieldValues>({
-	hasSavedSecret,
-	...fieldProps
-}: PasswordFieldProps<Values>): ReactNode {
+export function PasswordField<Values extends FieldValues>(
+	fieldProps: Omit<FormFieldProps<Values>, "label">,
+): ReactNode {
 	const { t } = useTranslation();
 	const [isRevealed, setIsRevealed] = useState(false);
 	return (
 		<FormField
 			label={t("sourceForm.password")}
-			placeholder={hasSavedSecret ? t("sourceForm.keepPassword") : undefined}
+			placeholder={fieldProps.form.hasSavedSecret ? t("sourceForm.keepPassword") : undefined}
 			autoComplete="current-password"
 			secureTextEntry={!isRevealed}
 			trailing={

@@ -41,6 +41,10 @@ export interface SourceFormControls<Values extends FieldValues>
 		"control" | "getValues" | "setFocus" | "setValue" | "trigger"
 	> {
 	isBusy: boolean;
+	/** False when the form adds a source or signs in to one again. */
+	isSignedIn: boolean;
+	/** A blank password then keeps the saved sign-in. */
+	hasSavedSecret: boolean;
 	submitForm(): void;
 	/** With `closeForm`, reports the outcome of a second way to connect, such as picking a file. */
 	showError(error: unknown): void;
@@ -74,11 +78,12 @@ export function useSourceForm<Values extends FieldValues>({
 		{ meta: { hasInlineError: true } },
 	);
 	const isBusy = connection.isPending || connection.isSuccess;
+	const isSignedIn = source !== undefined && source.status !== "auth_failed";
 
 	function showError(error: unknown): void {
 		const code = getErrorCode(error);
 		const message = code === "auth_failed" ? "wrong_credentials" : code;
-		setError(errorFields[code] ?? errorFields.default, { message });
+		setError(errorFields[code] ?? errorFields.default, { message }, { shouldFocus: true });
 	}
 
 	function closeForm({ id, name }: Pick<Source, "id" | "name">): void {
@@ -106,6 +111,8 @@ export function useSourceForm<Values extends FieldValues>({
 		setValue,
 		trigger,
 		isBusy,
+		isSignedIn,
+		hasSavedSecret: isSignedIn && Boolean(source.username),
 		submitForm,
 		showError,
 		closeForm,

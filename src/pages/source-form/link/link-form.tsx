@@ -8,6 +8,7 @@ import { PasteIcon } from "~/primitives/icons";
 import { useWorkflow } from "~/queries/use-workflow";
 import { addressSchema, optionalTextSchema } from "../field-schemas";
 import { FormField } from "../form-field";
+import { NameField } from "../name-field";
 import { SourceForm } from "../source-form";
 import { useSourceForm } from "../use-source-form";
 import { StrmImportButton } from "./strm-import-button";
@@ -51,14 +52,7 @@ export function LinkForm(): ReactNode {
 					/>
 				}
 			/>
-			<FormField
-				form={form}
-				name="title"
-				label={t("common.name.label")}
-				placeholder={t("sourceForm.optional")}
-				autoCapitalize="sentences"
-				maxLength={MAX_LINK_TITLE_LENGTH}
-			/>
+			<NameField form={form} name="title" maxLength={MAX_LINK_TITLE_LENGTH} />
 		</SourceForm>
 	);
 }

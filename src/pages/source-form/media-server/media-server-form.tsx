@@ -6,9 +6,11 @@ import { Button } from "~/primitives/button";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import { showToast } from "~/primitives/toast";
 import { FormField } from "../form-field";
+import { NameField } from "../name-field";
 import { PasswordField } from "../password-field";
 import { SourceForm } from "../source-form";
 import { type SourceFormProps, useSourceForm } from "../use-source-form";
+import { UsernameField } from "../username-field";
 import { mediaServerSchema } from "./media-server-schema";
 import { useQuickConnect } from "./use-quick-connect";
 
@@ -41,13 +43,12 @@ export function MediaServerForm({ source, initialType }: MediaServerFormProps): 
 			connectMediaServer(context, { ...values, source, signal, onTypeDetected: correctType }),
 	});
 	const quickConnect = useQuickConnect(form, { source, onTypeDetected: correctType });
-	const isSignedIn = source !== undefined && source.status !== "auth_failed";
 
 	return (
 		<SourceForm
 			form={form}
 			title={t("sourceForm.choices.mediaServer.title")}
-			submitLabel={t(isSignedIn ? "common.save" : "mediaServer.signIn")}
+			submitLabel={t(form.isSignedIn ? "common.save" : "mediaServer.signIn")}
 			secondaryAction={
 				serverType === "server_a" && (
 					<Button
@@ -74,22 +75,9 @@ export function MediaServerForm({ source, initialType }: MediaServerFormProps): 
 				placeholder={t("mediaServer.addressExample")}
 				inputMode="url"
 			/>
-			<FormField
-				form={form}
-				name="username"
-				nextName="password"
-				label={t("sourceForm.username")}
-				autoComplete="username"
-			/>
-			<PasswordField form={form} name="password" hasSavedSecret={isSignedIn} />
-			{source && (
-				<FormField
-					form={form}
-					name="name"
-					label={t("common.name.label")}
-					autoCapitalize="sentences"
-				/>
-			)}
+			<UsernameField form={form} name="username" nextName="password" />
+			<PasswordField form={form} name="password" />
+			{source && <NameField form={form} name="name" />}
 		</SourceForm>
 	);
 }

@@ -4,9 +4,11 @@ import { useTranslation } from "react-i18next";
 import { connectSmb } from "~/domain/connections/connect-smb";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import { FormField } from "../form-field";
+import { NameField } from "../name-field";
 import { PasswordField } from "../password-field";
 import { SourceForm } from "../source-form";
 import { type SourceFormControls, type SourceFormProps, useSourceForm } from "../use-source-form";
+import { UsernameField } from "../username-field";
 import {
 	getDefaultValues,
 	type SmbFormValues,
@@ -40,7 +42,6 @@ export function SmbForm({ source }: SourceFormProps): ReactNode {
 		name: "access",
 		rules: { deps: "sharePath" },
 	});
-	const isSignedIn = source !== undefined && source.status !== "auth_failed";
 	const hasAccount = access.value === "account";
 
 	return (
@@ -48,7 +49,7 @@ export function SmbForm({ source }: SourceFormProps): ReactNode {
 			form={form}
 			title={t("sources.types.smb")}
 			footnote={hasAccount ? undefined : t("smb.guestNote")}
-			submitLabel={t(isSignedIn ? "common.save" : "sourceForm.connect")}
+			submitLabel={t(form.isSignedIn ? "common.save" : "sourceForm.connect")}
 		>
 			<FormField
 				form={form}
@@ -75,37 +76,18 @@ export function SmbForm({ source }: SourceFormProps): ReactNode {
 				value={access.value}
 				onChange={access.onChange}
 			/>
-			{hasAccount && (
-				<AccountFields form={form} hasSavedSecret={isSignedIn && source.username !== null} />
-			)}
-			<FormField
-				form={form}
-				name="name"
-				label={t("common.name.label")}
-				placeholder={t("sourceForm.optional")}
-				autoCapitalize="sentences"
-			/>
+			{hasAccount && <AccountFields form={form} />}
+			<NameField form={form} name="name" />
 		</SourceForm>
 	);
 }
 
-interface AccountFieldsProps {
-	form: SourceFormControls<SmbFormValues>;
-	hasSavedSecret: boolean;
-}
-
-function AccountFields({ form, hasSavedSecret }: AccountFieldsProps): ReactNode {
+function AccountFields({ form }: { form: SourceFormControls<SmbFormValues> }): ReactNode {
 	const { t } = useTranslation();
 	return (
 		<>
-			<FormField
-				form={form}
-				name="username"
-				nextName="password"
-				label={t("sourceForm.username")}
-				autoComplete="username"
-			/>
-			<PasswordField form={form} name="password" hasSavedSecret={hasSavedSecret} />
+			<UsernameField form={form} name="username" nextName="password" />
+			<PasswordField form={form} name="password" />
 			<FormField
 				form={form}
 				name="domain"

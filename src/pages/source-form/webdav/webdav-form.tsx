@@ -4,9 +4,11 @@ import { z } from "zod";
 import { connectWebDav } from "~/domain/connections/connect-webdav";
 import { addressSchema, optionalTextSchema, passwordSchema } from "../field-schemas";
 import { FormField } from "../form-field";
+import { NameField } from "../name-field";
 import { PasswordField } from "../password-field";
 import { SourceForm } from "../source-form";
 import { type SourceFormProps, useSourceForm } from "../use-source-form";
+import { UsernameField } from "../username-field";
 
 const schema = z.object({
 	address: addressSchema,
@@ -29,13 +31,12 @@ export function WebDavForm({ source }: SourceFormProps): ReactNode {
 		errorFields: { default: "address", auth_failed: "password", password_required: "password" },
 		connect: (context, values, signal) => connectWebDav(context, { ...values, source, signal }),
 	});
-	const isSignedIn = source !== undefined && source.status !== "auth_failed";
 
 	return (
 		<SourceForm
 			form={form}
 			title={t("sources.types.webdav")}
-			submitLabel={t(isSignedIn ? "common.save" : "sourceForm.connect")}
+			submitLabel={t(form.isSignedIn ? "common.save" : "sourceForm.connect")}
 		>
 			<FormField
 				form={form}
@@ -45,26 +46,14 @@ export function WebDavForm({ source }: SourceFormProps): ReactNode {
 				placeholder={t("sourceForm.webdav.addressExample")}
 				inputMode="url"
 			/>
-			<FormField
+			<UsernameField
 				form={form}
 				name="username"
 				nextName="password"
-				label={t("sourceForm.username")}
 				placeholder={t("sourceForm.webdav.anonymous")}
-				autoComplete="username"
 			/>
-			<PasswordField
-				form={form}
-				name="password"
-				hasSavedSecret={isSignedIn && source.username !== null}
-			/>
-			<FormField
-				form={form}
-				name="name"
-				label={t("common.name.label")}
-				placeholder={t("sourceForm.optional")}
-				autoCapitalize="sentences"
-			/>
+			<PasswordField form={form} name="password" />
+			<NameField form={form} name="name" />
 		</SourceForm>
 	);
 }
