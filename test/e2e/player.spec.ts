@@ -1,4 +1,4 @@
-import { restartApp, tapButton } from "./support/app-actions";
+import { restartApp, tapButton, tapTab } from "./support/app-actions";
 import { expect, test } from "./support/fixtures";
 import {
 	getSeekBar,
@@ -35,7 +35,8 @@ test("acceptance 10: a bookmark added at 52:10 reopens at 52:10", async ({ page,
 	await tapButton(page, "Save");
 	await setVideoPosition(page, 600);
 	await tapButton(page, "Back");
-	await page.getByRole("button", { name: /^Holiday, 1h 30m left/ }).waitFor();
+	await tapTab(page, "Home");
+	await page.getByRole("button", { name: /^Holiday.*1h 30m left/ }).waitFor();
 	await restartApp(page);
 
 	await openActionSheet(page, touch, "Holiday");
