@@ -1,3 +1,4 @@
+import type { Page } from "@playwright/test";
 import { getClipPath, getLongVideoPath } from "~dev/sample-library/sample-paths";
 import {
 	createUpload,
@@ -6,7 +7,7 @@ import {
 	tapButton,
 	tapTab,
 } from "../e2e/support/app-actions";
-import { test } from "../e2e/support/fixtures";
+import { expect, test } from "../e2e/support/fixtures";
 import {
 	dismissSheet,
 	getSeekBar,
@@ -21,8 +22,16 @@ import { captureScreen } from "./capture-screen";
 const VIEWPORTS = {
 	portrait: { width: 390, height: 844 },
 	landscape: { width: 844, height: 390 },
+	tablet: { width: 820, height: 1180 },
 	narrow: { width: 320, height: 568 },
 };
+
+async function openContentMap(page: Page): Promise<void> {
+	const tiles = page.getByRole("button", { name: /^Play from/ });
+	await tapButton(page, "Map");
+	await tiles.first().waitFor();
+	await expect(tiles.filter({ hasNot: page.locator("img") })).toHaveCount(0, { timeout: 60_000 });
+}
 
 for (const [layout, viewport] of Object.entries(VIEWPORTS)) {
 	test(`Player, ${layout}`, async ({ page, touch }) => {
@@ -50,12 +59,7 @@ for (const [layout, viewport] of Object.entries(VIEWPORTS)) {
 		await page.getByRole("textbox", { name: "Name" }).fill("Finale");
 		await tapButton(page, "Save");
 
-		await tapButton(page, "Map");
-		await page
-			.getByRole("button", { name: /^Play from/ })
-			.last()
-			.locator("img")
-			.waitFor({ state: "attached" });
+		await openContentMap(page);
 		await captureScreen(page, `player-${layout}-map`);
 	});
 }
@@ -91,6 +95,27 @@ test("Player, next episode", async ({ page }) => {
 		await page.setViewportSize(viewport);
 		await captureScreen(page, `player-${layout}-countdown`);
 	}
+});
+
+test("Player, server video", async ({ page, touch, host: _host }) => {
+	await openApp(page, "demo");
+	await tapTab(page, "Sources");
+	await tapButton(page, /^Living room/);
+	await openActionSheet(page, touch, "The Keeper");
+	await tapButton(page, /^(Play|Resume)$/);
+	await tapButton(page, "Pause");
+	await waitUntilLoaded(page);
+	await touch.dragAndHold(
+		await getPointIn(getSeekBar(page), 0.1),
+		await getPointIn(getSeekBar(page), 0.6),
+	);
+	await captureScreen(page, "player-server-scrubbing");
+	await touch.releaseAll();
+	await tapButton(page, "Audio");
+	await captureScreen(page, "player-server-audio");
+	await dismissSheet(page);
+	await openContentMap(page);
+	await captureScreen(page, "player-server-map");
 });
 
 test("Player, unsupported format", async ({ page, touch }) => {

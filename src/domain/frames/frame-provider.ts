@@ -5,6 +5,9 @@ import type { TimeThumbsLayout } from "~/services/time-thumbs";
 import type { AppContext } from "../app-context";
 import { getCachedFileUri } from "../thumbnails/cache";
 
+/** Phones have few hardware decoders, and playback needs one of them. */
+const SHEET_CONCURRENCY = 2;
+
 /** Where a video's frames come from. A frame that the device extracts is a sheet of one cell. */
 export interface FrameSource {
 	layout: TimeThumbsLayout;
@@ -21,11 +24,11 @@ export interface FrameLocation {
 	rowIndex: number;
 }
 
-/** Serves the frames of one video from its cache directory, writing one missing sheet at a time. */
+/** Serves the frames of one video from its cache directory, and writes the sheets that it lacks. */
 export class FrameProvider {
 	private readonly cachedSheetIndexes = new Set<number>();
 	private readonly store = createObservableStore({ cachedSheetCount: 0 });
-	private readonly queue = new PQueue({ concurrency: 1 });
+	private readonly queue = new PQueue({ concurrency: SHEET_CONCURRENCY });
 	private readonly framesPerSheet: number;
 
 	/** Notifies after a sheet has been added to the cache. */

@@ -1,6 +1,6 @@
-import { describe, expect, it } from "vitest";
+import { afterEach, describe, expect, it, vi } from "vitest";
 import { createFakeEngine } from "~test/fakes/fake-engine";
-import { seekByOffset, togglePlayback } from "./transport";
+import { estimatePositionSec, getCountdownSec, seekByOffset, togglePlayback } from "./transport";
 
 describe("seekByOffset", () => {
 	it.each([
@@ -29,4 +29,38 @@ describe("togglePlayback", () => {
 
 		expect(engine.getSnapshot()).toMatchObject({ positionSec: 0, isPaused: false });
 	});
+});
+
+describe("estimatePositionSec", () => {
+	afterEach(() => vi.useRealTimers());
+
+	it.each([
+		{ isPaused: false, elapsedMs: 250, expectedSec: 50.5 },
+		{ isPaused: false, elapsedMs: 9000, expectedSec: 52 },
+		{ isPaused: true, elapsedMs: 250, expectedSec: 50 },
+	])(
+		"returns $expectedSec after $elapsedMs ms at rate 2 with isPaused=$isPaused",
+		({ isPaused, elapsedMs, expectedSec }) => {
+			vi.useFakeTimers();
+			const engine = createFakeEngine();
+			engine.update({ status: "ready", positionSec: 50, rate: 2, isPaused });
+
+			vi.advanceTimersByTime(elapsedMs);
+
+			expect(estimatePositionSec(engine.getSnapshot())).toBe(expectedSec);
+		},
+	);
+});
+
+describe("getCountdownSec", () => {
+	it.each([
+		{ positionSec: 589, durationSec: 600, rate: 1, expectedSec: null },
+		{ positionSec: 589, durationSec: 600, rate: 2, expectedSec: 6 },
+		{ positionSec: 1, durationSec: 8, rate: 1, expectedSec: null },
+	])(
+		"returns $expectedSec at $positionSec of $durationSec s at rate $rate",
+		({ expectedSec, ...snapshot }) => {
+			expect(getCountdownSec(snapshot)).toBe(expectedSec);
+		},
+	);
 });

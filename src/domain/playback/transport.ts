@@ -50,3 +50,7 @@ export function getCountdownSec({
 	const remainingSec = Math.ceil((durationSec - positionSec) / rate);
 	return remainingSec > 0 && remainingSec <= COUNTDOWN_SEC ? remainingSec : null;
 }
+
+export function isWaitingForData({ status }: PlaybackSnapshot): boolean {
+	return status === "loading" || status === "buffering";
+}

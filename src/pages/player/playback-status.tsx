@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useEngineState } from "~/components/playback/use-engine-state";
+import { isWaitingForData } from "~/domain/playback/transport";
 import { Icon } from "~/primitives/icon";
 import { CastIcon } from "~/primitives/icons";
 import { Spinner } from "~/primitives/spinner";
@@ -30,10 +31,7 @@ export function PlayerLoading({ title }: { title: string }): ReactNode {
 export function PlaybackStatus({ session, video: { engine } }: PlayerProps): ReactNode {
 	const { t } = useTranslation();
 	const { isResolving } = useSessionState(session);
-	const isWaiting = useEngineState(
-		engine,
-		({ status }) => status === "loading" || status === "buffering",
-	);
+	const isWaiting = useEngineState(engine, isWaitingForData);
 	const isPlayingExternally = useEngineState(engine, (snapshot) => snapshot.isPlayingExternally);
 	return (
 		<View style={styles.centre}>

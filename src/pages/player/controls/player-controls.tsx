@@ -16,7 +16,7 @@ import { TopBar } from "./top-bar";
 import { TransportButtons } from "./transport-buttons";
 import type { ControlsVisibility } from "./use-controls-visibility";
 
-const SCRIM_COLORS = ["#000000b0", "#00000018", "#00000040", "#000000d8"] as const;
+const SCRIM_COLORS = ["#000000b0", "#00000018", "#00000070", "#000000d8"] as const;
 const CENTRED_LAYER = { position: "absolute", inset: 0, justifyContent: "center" } as const;
 
 interface PlayerControlsProps extends ToolbarProps, ContentFitProps {
@@ -59,7 +59,9 @@ export function PlayerControls({
 					</FadingView>
 				)}
 				<View pointerEvents="box-none" style={styles.prompts}>
-					<UpNextCard session={session} video={video} fallback={<SkipButton video={video} />} />
+					{!isScrubbing && (
+						<UpNextCard session={session} video={video} fallback={<SkipButton video={video} />} />
+					)}
 				</View>
 				{isVisible && (
 					<FadingView onTouchStart={keepVisible}>

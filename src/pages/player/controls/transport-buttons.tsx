@@ -4,7 +4,12 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useEngineState } from "~/components/playback/use-engine-state";
 import type { PlaybackSession } from "~/domain/playback/playback-session";
-import { SEEK_STEP_SEC, seekByOffset, togglePlayback } from "~/domain/playback/transport";
+import {
+	isWaitingForData,
+	SEEK_STEP_SEC,
+	seekByOffset,
+	togglePlayback,
+} from "~/domain/playback/transport";
 import { PlayIcon } from "~/primitives/custom-icons";
 import { IconButton } from "~/primitives/icon-button";
 import {
@@ -46,8 +51,10 @@ export function TransportButtons({
 }: TransportButtonsProps): ReactNode {
 	const { t } = useTranslation();
 	const mainAction = useEngineState(engine, getMainAction);
-	// In landscape the buttons lie over the middle of the picture, where the scrim is clear.
-	const variant = useIsLandscape() ? "overlay" : "tonal";
+	const isWaiting = useEngineState(engine, isWaitingForData);
+	// In landscape the buttons lie in the middle of the picture, where the spinner also appears.
+	const isLandscape = useIsLandscape();
+	const variant = isLandscape ? "overlay" : "tonal";
 	return (
 		<View pointerEvents="box-none" style={[styles.row, isHidden && styles.hidden]}>
 			<QueueButton session={session} direction="previous" />
@@ -58,13 +65,15 @@ export function TransportButtons({
 				size={52}
 				onPress={() => seekByOffset(engine, -SEEK_STEP_SEC)}
 			/>
-			<IconButton
-				{...MAIN_BUTTON_ICONS[mainAction]}
-				label={t(`player.${mainAction}`)}
-				variant={variant}
-				size={68}
-				onPress={() => togglePlayback(engine)}
-			/>
+			<View style={isLandscape && isWaiting && styles.hidden}>
+				<IconButton
+					{...MAIN_BUTTON_ICONS[mainAction]}
+					label={t(`player.${mainAction}`)}
+					variant={variant}
+					size={68}
+					onPress={() => togglePlayback(engine)}
+				/>
+			</View>
 			<IconButton
 				icon={SeekForwardIcon}
 				label={t("player.seekForward")}

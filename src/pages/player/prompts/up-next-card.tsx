@@ -28,7 +28,7 @@ export function UpNextCard({ session, video, fallback }: UpNextCardProps): React
 	return (
 		<View style={styles.card}>
 			<View style={styles.row}>
-				<Artwork item={entry.item} shape="landscape" width={88} />
+				<Artwork item={entry.item} shape="landscape" width={72} />
 				<View style={styles.column}>
 					<Text variant="caption" color="secondaryText" isTabular>
 						{t("player.upNext.countdown", { seconds })}
@@ -61,7 +61,7 @@ export function UpNextCard({ session, video, fallback }: UpNextCardProps): React
 
 const styles = StyleSheet.create((theme) => ({
 	card: {
-		width: 264,
+		width: 224,
 		gap: theme.space(0.5),
 		padding: theme.space(1.5),
 		paddingBottom: theme.space(0.75),
