@@ -39,3 +39,7 @@ export const StarIcon = createPathIcon(
 export const PictureInPictureIcon = createPathIcon(
 	"M7 4h10a5 5 0 0 1 5 5v6a5 5 0 0 1-5 5H7a5 5 0 0 1-5-5V9a5 5 0 0 1 5-5zM13 11.5h4a1.5 1.5 0 0 1 1.5 1.5v2a1.5 1.5 0 0 1-1.5 1.5h-4a1.5 1.5 0 0 1-1.5-1.5v-2a1.5 1.5 0 0 1 1.5-1.5z",
 );
+
+export const BookmarkIcon = createPathIcon(
+	"M8 2.5h8a4 4 0 0 1 4 4v13.3c0 1.3-1.1 1.9-2.2 1.3l-5-2.8a1.7 1.7 0 0 0-1.6 0l-5 2.8c-1.1.6-2.2 0-2.2-1.3V6.5a4 4 0 0 1 4-4z",
+);

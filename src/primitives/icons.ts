@@ -1,7 +1,6 @@
 // One import per icon: the package's index would bundle about a thousand modules.
 export { default as AddIcon } from "iconsax-react-nativejs/dist/esm/Add";
 export { default as AddBookmarkIcon } from "iconsax-react-nativejs/dist/esm/ArchiveAdd";
-export { default as BookmarkIcon } from "iconsax-react-nativejs/dist/esm/ArchiveMinus";
 export { default as BackIcon } from "iconsax-react-nativejs/dist/esm/ArrowLeft2";
 export { default as InOrderIcon } from "iconsax-react-nativejs/dist/esm/ArrowRight";
 export { default as ChevronIcon } from "iconsax-react-nativejs/dist/esm/ArrowRight2";

@@ -1,11 +1,10 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import type { ReactNode, RefCallback } from "react";
-import { TextInput, type TextInputProps, View } from "react-native";
-import { StyleSheet, withUnistyles } from "react-native-unistyles";
+import { TextInput, type TextInputProps, type TextStyle, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import type { Theme } from "~/theme/themes";
 import { useTheme } from "~/theme/use-theme";
 import { Text } from "./text";
-
-const SheetTextInput = withUnistyles(BottomSheetTextInput);
 
 export interface TextFieldProps extends Omit<TextInputProps, "style"> {
 	/** Receives the input, so that a form can focus it. */
@@ -33,7 +32,7 @@ export function TextField({
 	...inputProps
 }: TextFieldProps): ReactNode {
 	const theme = useTheme();
-	const Input = isInSheet ? SheetTextInput : TextInput;
+	const Input = isInSheet ? BottomSheetTextInput : TextInput;
 	return (
 		<View style={styles.field}>
 			{!isLabelHidden && <Text variant="label">{label}</Text>}
@@ -46,7 +45,7 @@ export function TextField({
 					cursorColor={theme.colors.text}
 					keyboardAppearance={theme.isDark ? "dark" : "light"}
 					{...inputProps}
-					style={styles.input}
+					style={getInputStyle(theme)}
 				/>
 				{trailing}
 			</View>
@@ -66,6 +65,19 @@ export function TextField({
 	);
 }
 
+/** A plain style, because `BottomSheetTextInput` does not apply a Unistyles style. */
+function getInputStyle(theme: Theme): TextStyle {
+	return {
+		flex: 1,
+		minWidth: 0,
+		minHeight: 46,
+		paddingHorizontal: theme.space(1.5),
+		color: theme.colors.text,
+		fontFamily: theme.fonts.regular,
+		fontSize: 15,
+	};
+}
+
 const styles = StyleSheet.create((theme) => ({
 	field: { gap: theme.space(0.75) },
 	box: {
@@ -77,13 +89,4 @@ const styles = StyleSheet.create((theme) => ({
 		backgroundColor: theme.colors.surface,
 	},
 	invalidBox: { borderColor: theme.colors.error },
-	input: {
-		flex: 1,
-		minWidth: 0,
-		minHeight: 46,
-		paddingHorizontal: theme.space(1.5),
-		color: theme.colors.text,
-		fontFamily: theme.fonts.regular,
-		fontSize: 15,
-	},
 }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { MediaItem } from "~/models/media-item";
-import { BookmarkIcon } from "~/primitives/icons";
+import { BookmarkIcon } from "~/primitives/custom-icons";
 import { useSheet } from "~/state/sheet";
 import { ActionRow } from "../sheet/action-row";
 import { BookmarksSheet } from "./bookmarks-sheet";
