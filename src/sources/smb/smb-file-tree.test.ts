@@ -165,7 +165,7 @@ describe("a malformed SMB response", () => {
 		await fc.assert(property, PROPERTY_OPTIONS);
 	});
 
-	it("ends in an AppError when the stream is arbitrary bytes", async () => {
+	it("never hangs or crashes when the stream is arbitrary bytes", async () => {
 		const property = fc.asyncProperty(fc.array(fc.uint8Array()), (chunks) =>
 			expectKnownOutcome(() => chunks),
 		);

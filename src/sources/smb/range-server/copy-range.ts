@@ -1,7 +1,7 @@
 import type { RangeReader } from "~/services/range-reader";
 import type { ByteRange } from "./http-messages";
 
-// 1 MiB in flight sustains 400 Mbit/s at a 20 ms round trip, and is all that a seek discards.
+// 1 MiB in flight allows 400 Mbit/s at a 20 ms round trip, and is all that a seek discards.
 const BLOCK_BYTES = 256 * 1024;
 const READ_AHEAD_BLOCK_COUNT = 4;
 
