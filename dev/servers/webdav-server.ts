@@ -26,7 +26,8 @@ export interface WebDavServer extends Required<Omit<StandInServer, "addressSchem
 export function createWebDavServer(rootPath = "/dav", files = listDefaultFiles()): WebDavServer {
 	const forbiddenPaths: string[] = [];
 	const app = new Hono()
-		.use(`${rootPath}/*`, basicAuth(LOGIN))
+		// basicAuth adds its defaults to the object that it receives.
+		.use(`${rootPath}/*`, basicAuth({ ...LOGIN }))
 		.on("PROPFIND", `${rootPath}/*`, (context) => {
 			const isForbidden =
 				forbiddenPaths.includes(getSharePath(context)) ||

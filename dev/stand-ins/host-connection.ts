@@ -9,7 +9,7 @@ import {
 export interface HostConnection {
 	/** Follows the control page. */
 	device: ObservableStore<DeviceState>;
-	/** Empty if no host is running. */
+	/** The servers that a scenario can connect to at startup: none if no host is running. */
 	servers: HostState["servers"];
 }
 
@@ -26,8 +26,13 @@ export async function connectToHost(): Promise<HostConnection> {
 		events.addEventListener("message", (event) => {
 			const state: HostState = JSON.parse(event.data);
 			device.update(state.device);
-			resolve({ device, servers: state.servers });
+			resolve({ device, servers: getAvailableServers(state) });
 		});
 		events.addEventListener("error", () => resolve({ device, servers: {} }));
 	});
+}
+
+function getAvailableServers({ device, servers }: HostState): HostState["servers"] {
+	const entries = device.connection === "offline" ? [] : Object.entries(servers);
+	return Object.fromEntries(entries.filter(([, server]) => server.faultMode === "none"));
 }

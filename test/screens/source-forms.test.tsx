@@ -138,7 +138,7 @@ describe("A link's actions", () => {
 			title: "Live",
 			sourceName: "Links",
 		});
-		await renderApp(context, `/library/${source.id}`);
+		await renderApp(context, `/(sources)/library/${source.id}`);
 		await fireEvent(await screen.findByTestId("media-tile"), "longPress");
 		await fireEvent.press(await screen.findByText(label));
 		return context;

@@ -1,10 +1,9 @@
 import { AppError } from "~/models/app-error";
 import type { FileTreeEntry } from "~/services/file-tree";
+import { createTimeSlicer } from "~/services/time-slicer";
 import { decodePercentEncoding } from "../addresses/percent-encoding";
 import { type DavResource, parseDavResponse, splitMultistatus } from "./multistatus";
 
-/** Keeps each uninterrupted run of JavaScript within a frame. */
-const RESPONSES_PER_TASK = 100;
 const ORIGIN_PATTERN = /^https?:\/\/[^/]*\/?/i;
 
 interface LocatedResource {
@@ -39,14 +38,13 @@ export async function parseDirectoryListing(
 
 async function parseResources(xml: string, requestPath: string): Promise<LocatedResource[]> {
 	const resources: LocatedResource[] = [];
-	for (const [index, responseXml] of splitMultistatus(xml).entries()) {
+	const yieldIfDue = createTimeSlicer();
+	for (const responseXml of splitMultistatus(xml)) {
 		const resource = parseDavResponse(responseXml);
 		if (resource) {
 			resources.push({ resource, segments: splitPath(resolveHref(resource.href, requestPath)) });
 		}
-		if ((index + 1) % RESPONSES_PER_TASK === 0) {
-			await new Promise((resolve) => setTimeout(resolve));
-		}
+		await yieldIfDue();
 	}
 	return resources;
 }

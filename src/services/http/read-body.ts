@@ -1,3 +1,4 @@
+import { concatBytes } from "@noble/hashes/utils.js";
 import { AppError } from "~/models/app-error";
 import { describeRequest, type HttpRequest } from "./http-request";
 
@@ -29,15 +30,5 @@ export async function readBody(
 			);
 		}
 	}
-	return joinChunks(chunks, sizeBytes).subarray(0, maxBodyBytes);
-}
-
-function joinChunks(chunks: Uint8Array[], sizeBytes: number): Uint8Array {
-	const bytes = new Uint8Array(sizeBytes);
-	let offset = 0;
-	for (const chunk of chunks) {
-		bytes.set(chunk, offset);
-		offset += chunk.length;
-	}
-	return bytes;
+	return concatBytes(...chunks).subarray(0, maxBodyBytes);
 }
