@@ -1,5 +1,5 @@
-/** A quarter of a frame at 60 Hz. */
-const TIME_SLICE_MS = 4;
+/** Leaves room for one more unit of work within a frame at 120 Hz. */
+const TIME_SLICE_MS = 3;
 
 /** Returns a function for a long loop to await. It yields to the event loop once per time slice. */
 export function createTimeSlicer(): () => Promise<void> {

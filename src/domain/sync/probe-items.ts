@@ -13,7 +13,7 @@ import type { AppContext } from "../app-context";
 import { requestFromSource } from "../sources/source-requests";
 
 /** Each write refetches the visible lists, so results are stored in batches. */
-const PROBE_BATCH_SIZE = 50;
+const PROBE_BATCH_SIZE = 200;
 
 /** Reads duration and formats for all items that lack them. Ends early if the source fails. */
 export async function probeSourceItems(

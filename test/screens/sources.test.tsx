@@ -1,0 +1,136 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AppState } from "react-native";
+import { updateSource } from "~/database/source-repository";
+import { clearCache } from "~/domain/thumbnails/cache";
+import { AppError } from "~/models/app-error";
+import { createTestContext } from "../factories/context";
+import { createFolderContext } from "../factories/local-folders";
+import { addFakeSource, createSourceItem } from "../factories/sources";
+import { renderApp } from "./render-app";
+
+async function createRemoteContext() {
+	const context = await createTestContext();
+	return { context, ...(await addFakeSource(context, [createSourceItem("Clip")])) };
+}
+
+async function pressButton(name: string | RegExp) {
+	await fireEvent.press(await screen.findByRole("button", { name }));
+}
+
+describe("Sources", () => {
+	it("shows a source's type, size and last sync", async () => {
+		const { context } = await createFolderContext(["A.mp4", "B/C.mp4"]);
+
+		await renderApp(context, "/sources");
+
+		expect(
+			await screen.findByRole("button", { name: /Local folder • 2 videos.*Synced just now/ }),
+		).toBeOnTheScreen();
+	});
+
+	it.each([
+		["unreachable", "Unreachable • synced just now"],
+		["timeout", "Server not responding • synced just now"],
+		["auth_failed", "Sign-in expired"],
+	] as const)("describes a sync that fails with %s", async (errorCode, expectedText) => {
+		const { context, client } = await createRemoteContext();
+		jest
+			.spyOn(client, "testConnection")
+			.mockRejectedValue(new AppError(errorCode, "The test failed"));
+
+		await renderApp(context, "/sources");
+
+		expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+	});
+
+	it("marks a remote source unreachable when the device goes offline", async () => {
+		const { context } = await createRemoteContext();
+		await renderApp(context, "/sources");
+		await screen.findByText("Synced just now");
+
+		await act(() => context.networkMonitor.update({ isConnected: false }));
+
+		expect(await screen.findByText(/^Unreachable/)).toBeOnTheScreen();
+	});
+
+	it("rescans a folder when the app returns to the foreground", async () => {
+		const { context, tree } = await createFolderContext([]);
+		const addListener = jest.mocked(AppState.addEventListener).mockClear();
+		await renderApp(context, "/sources");
+		await screen.findByText("Synced just now");
+		tree.writeFile("New.mp4");
+
+		await act(() => addListener.mock.calls.map(([, listener]) => listener("active")));
+
+		expect(await screen.findByText("Local folder • 1 video")).toBeOnTheScreen();
+	});
+
+	it("stops a scan", async () => {
+		const { context, client } = await createRemoteContext();
+		client.mode = "slow";
+		await renderApp(context, "/sources");
+
+		await pressButton("Stop scanning NAS");
+
+		expect(screen.getByText("Synced just now")).toBeOnTheScreen();
+	});
+
+	it("restores a lost grant through Re-add", async () => {
+		const { context } = await createFolderContext(["A.mp4"]);
+		context.folderAccess.grantedBookmarks.clear();
+		await renderApp(context, "/sources");
+		await screen.findByText("Access lost – re-add folder");
+
+		await pressButton("Re-add");
+
+		expect(await screen.findByText("Synced just now")).toBeOnTheScreen();
+	});
+
+	it("renames a source", async () => {
+		const { context } = await createFolderContext([]);
+		await renderApp(context, "/sources");
+		await pressButton("More options for Videos");
+		await pressButton("Rename");
+
+		await fireEvent.changeText(await screen.findByDisplayValue("Videos"), " Camera ");
+		await pressButton("Save");
+
+		expect(await screen.findByText("Camera")).toBeOnTheScreen();
+	});
+
+	it("removes a source after confirmation", async () => {
+		const { context } = await createFolderContext(["A.mp4"]);
+		await renderApp(context, "/sources");
+		await pressButton("More options for Videos");
+		await pressButton("Remove");
+		await screen.findByText(/The folder and its videos stay where they are/);
+
+		await pressButton("Remove");
+
+		expect(await screen.findByText("No sources yet")).toBeOnTheScreen();
+	});
+});
+
+describe("Artwork", () => {
+	it("is retried once its source is reachable again", async () => {
+		const { context, source } = await createRemoteContext();
+		context.networkMonitor.update({ isConnected: false });
+		await updateSource(context.database, source.id, { status: "unreachable" });
+		await renderApp(context, `/library/${source.id}`);
+		await screen.findByTestId("artwork-placeholder");
+
+		await act(() => context.networkMonitor.update({ isConnected: true }));
+
+		await waitFor(() => expect(context.thumbnailGenerator.requests).toHaveLength(1));
+	});
+
+	it("is generated again after the cache is cleared", async () => {
+		const { context, source } = await createFolderContext(["A.mp4"]);
+		await renderApp(context, `/library/${source.id}`);
+		await waitFor(() => expect(context.fileStorage.files.size).toBe(1));
+
+		await act(() => clearCache(context));
+
+		await waitFor(() => expect(context.thumbnailGenerator.requests).toHaveLength(2));
+	});
+});

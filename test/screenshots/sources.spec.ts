@@ -1,0 +1,27 @@
+import { openApp, restartApp, tapButton, tapTab } from "../e2e/support/app-actions";
+import { test } from "../e2e/support/fixtures";
+import { captureScreen } from "./capture-screen";
+
+test("every source status", async ({ page, host }) => {
+	await openApp(page, "demo");
+	host.updateDevice({ hasFolderGrant: false });
+	await restartApp(page);
+	await tapTab(page, "Sources");
+	await page.getByText("Access lost").waitFor();
+	await captureScreen(page, "sources-statuses");
+	await page.setViewportSize({ width: 320, height: 640 });
+	await captureScreen(page, "sources-statuses-narrow");
+});
+
+test("source sheets", async ({ page }) => {
+	await openApp(page, "demo");
+	await tapTab(page, "Sources");
+	await tapButton(page, "More options for Videos");
+	await captureScreen(page, "source-actions");
+	await tapButton(page, "Rename");
+	await captureScreen(page, "source-rename");
+	await tapButton(page, "Save");
+	await tapButton(page, "More options for Videos");
+	await tapButton(page, "Remove");
+	await captureScreen(page, "source-remove");
+});
