@@ -8,7 +8,12 @@ export async function getSourceClient(
 	context: AppContext,
 	sourceId: string,
 ): Promise<SourceClient> {
+	const existingClient = context.sourceClients.get(sourceId);
+	if (existingClient) {
+		return existingClient;
+	}
 	const source = await getSource(context.database, sourceId);
+	// A concurrent call may have created the client during the query.
 	const client =
 		context.sourceClients.get(sourceId) ?? createSourceClient(source, context, context.database);
 	context.sourceClients.set(sourceId, client);

@@ -11,6 +11,7 @@ import { isVideo } from "~/models/media-item";
 import type { SourceItem, SourcePage } from "~/services/source-client";
 import { createTimeSlicer } from "~/services/time-slicer";
 import type { AppContext } from "../app-context";
+import { createUuidSequence } from "./uuid-sequence";
 
 /** Each takes about 2 ms to process without a JIT compiler. */
 const WRITE_BATCH_SIZE = 100;
@@ -22,6 +23,7 @@ export class ListingWriter {
 	private readonly context: AppContext;
 	private readonly sourceId: string;
 	private readonly signal: AbortSignal;
+	private readonly createItemId: () => string;
 	private readonly storedItemsByKey = new Map<string, StoredItem>();
 	private readonly unlistedItemsByKey = new Map<string, StoredItem>();
 	private readonly unreadableKeyPrefixes: string[] = [];
@@ -31,6 +33,7 @@ export class ListingWriter {
 		this.context = context;
 		this.sourceId = sourceId;
 		this.signal = signal;
+		this.createItemId = createUuidSequence(context.createUuid());
 	}
 
 	async loadStoredItems(): Promise<void> {
@@ -120,7 +123,7 @@ export class ListingWriter {
 	/** Returns the row for `item` and records it, so that later items can refer to it by key. */
 	private registerRow(item: SourceItem): MediaItemRow {
 		const { key, kind, revision } = item;
-		const id = this.findId(key) ?? this.context.createUuid();
+		const id = this.findId(key) ?? this.createItemId();
 		const seriesId = this.findId(item.seriesKey);
 		this.storedItemsByKey.set(key, { id, key, kind, revision, seriesId, deletedAt: null });
 		return {

@@ -81,6 +81,6 @@ function estimateScanFraction(source: SourceSummary, foundCount: number): number
 
 const styles = StyleSheet.create((theme) => ({
 	icon: (isGreyedOut: boolean) => ({ opacity: isGreyedOut ? 0.4 : 1 }),
-	progress: { height: 19, justifyContent: "center" },
+	progress: { paddingVertical: theme.space(1) },
 	stopButton: { marginRight: -theme.space(1) },
 }));
