@@ -10,7 +10,7 @@
 			#root {
 				height: 100%;
 				margin: 0;
-				overflow: hidden;
+				overflow: clip;
 			}
 			#root {
 				display: flex;

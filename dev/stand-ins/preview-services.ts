@@ -3,7 +3,6 @@ import { randomUUID } from "expo-crypto";
 import { asyncPreferenceStore } from "~/adapters/async-preference-store";
 import { expoFilePicker } from "~/adapters/expo-file-picker";
 import { expoHaptics } from "~/adapters/expo-haptics";
-import { openExpoSqlExecutor } from "~/adapters/expo-sql-executor";
 import { systemLocalNetworkPermission } from "~/adapters/system-local-network-permission";
 import { showToast } from "~/primitives/toast";
 import type { AppServices } from "~/services/app-services";
@@ -17,6 +16,7 @@ import { BrowserFileStorage, startStorageWorker } from "./browser-file-storage";
 import { createBrowserFetch, createPreviewNetworkMonitor } from "./browser-network";
 import { openBrowserSecureStore } from "./browser-secure-store";
 import { createBrowserSmbOpener } from "./browser-smb-share";
+import { openBrowserSqlExecutor } from "./browser-sql-executor";
 import { BrowserSystemEngine } from "./browser-system-engine";
 import { createCanvasThumbnailGenerator } from "./canvas-thumbnail-generator";
 import { initializeCanvasKit } from "./canvaskit-loader";
@@ -49,7 +49,7 @@ export async function createPreviewServices(
 		networkMonitor,
 		initializeSkia: initializeCanvasKit,
 		openSmbShare: createBrowserSmbOpener(httpClient),
-		openSqlExecutor: () => openExpoSqlExecutor(`${storageName}.db`),
+		openSqlExecutor: () => openBrowserSqlExecutor(`${storageName}.db`),
 		preferenceStore: asyncPreferenceStore,
 		readClipboardText: getStringAsync,
 		secureStore: await openBrowserSecureStore(storageName),
