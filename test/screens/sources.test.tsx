@@ -7,14 +7,11 @@ import { createTestContext } from "../factories/context";
 import { createFolderContext } from "../factories/local-folders";
 import { addFakeSource, createSourceItem } from "../factories/sources";
 import { renderApp } from "./render-app";
+import { pressByRole } from "./screen-actions";
 
 async function createRemoteContext() {
 	const context = await createTestContext();
 	return { context, ...(await addFakeSource(context, [createSourceItem("Clip")])) };
-}
-
-async function pressButton(name: string | RegExp) {
-	await fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 describe("Sources", () => {
@@ -70,7 +67,7 @@ describe("Sources", () => {
 		client.mode = "slow";
 		await renderApp(context, "/sources");
 
-		await pressButton("Stop scanning NAS");
+		await pressByRole("button", "Stop scanning NAS");
 
 		expect(screen.getByText("Synced just now")).toBeOnTheScreen();
 	});
@@ -81,7 +78,7 @@ describe("Sources", () => {
 		await renderApp(context, "/sources");
 		await screen.findByText("Access lost – re-add folder");
 
-		await pressButton("Re-add");
+		await pressByRole("button", "Re-add");
 
 		expect(await screen.findByText("Synced just now")).toBeOnTheScreen();
 	});
@@ -89,11 +86,11 @@ describe("Sources", () => {
 	it("renames a source", async () => {
 		const { context } = await createFolderContext([]);
 		await renderApp(context, "/sources");
-		await pressButton("More options for Videos");
-		await pressButton("Rename");
+		await pressByRole("button", "More options for Videos");
+		await pressByRole("button", "Rename");
 
 		await fireEvent.changeText(await screen.findByDisplayValue("Videos"), " Camera ");
-		await pressButton("Save");
+		await pressByRole("button", "Save");
 
 		expect(await screen.findByText("Camera")).toBeOnTheScreen();
 	});
@@ -101,11 +98,11 @@ describe("Sources", () => {
 	it("removes a source after confirmation", async () => {
 		const { context } = await createFolderContext(["A.mp4"]);
 		await renderApp(context, "/sources");
-		await pressButton("More options for Videos");
-		await pressButton("Remove");
+		await pressByRole("button", "More options for Videos");
+		await pressByRole("button", "Remove");
 		await screen.findByText(/The folder and its videos stay where they are/);
 
-		await pressButton("Remove");
+		await pressByRole("button", "Remove");
 
 		expect(await screen.findByText("No sources yet")).toBeOnTheScreen();
 	});
