@@ -3,7 +3,8 @@ import { AppState } from "react-native";
 import { updateSource } from "~/database/source-repository";
 import { clearCache } from "~/domain/thumbnails/cache";
 import { AppError } from "~/models/app-error";
-import { createTestContext } from "../factories/context";
+import type { Source } from "~/models/source";
+import { createTestContext, type TestContext } from "../factories/context";
 import { createFolderContext } from "../factories/local-folders";
 import { addFakeSource, createSourceItem } from "../factories/sources";
 import { renderApp } from "./render-app";
@@ -12,6 +13,11 @@ import { pressByRole } from "./screen-actions";
 async function createRemoteContext() {
 	const context = await createTestContext();
 	return { context, ...(await addFakeSource(context, [createSourceItem("Clip")])) };
+}
+
+async function openLibrary(context: TestContext, source: Source) {
+	await renderApp(context, "/sources");
+	await fireEvent.press(await screen.findByText(source.name));
 }
 
 describe("Sources", () => {
@@ -113,7 +119,7 @@ describe("Artwork", () => {
 		const { context, source } = await createRemoteContext();
 		context.networkMonitor.update({ isConnected: false });
 		await updateSource(context.database, source.id, { status: "unreachable" });
-		await renderApp(context, `/library/${source.id}`);
+		await openLibrary(context, source);
 		await screen.findByTestId("artwork-placeholder");
 
 		await act(() => context.networkMonitor.update({ isConnected: true }));
@@ -123,7 +129,7 @@ describe("Artwork", () => {
 
 	it("is generated again after the cache is cleared", async () => {
 		const { context, source } = await createFolderContext(["A.mp4"]);
-		await renderApp(context, `/library/${source.id}`);
+		await openLibrary(context, source);
 		await waitFor(() => expect(context.fileStorage.files.size).toBe(1));
 
 		await act(() => clearCache(context));

@@ -78,7 +78,7 @@ function selectArtworkPath(item: MediaItem, shape: ArtworkShape): string | null 
 	if (shape === "portrait") {
 		return item.posterPath ?? item.backdropPath;
 	}
-	// Extracting a frame from a media server's stream could start a transcode.
+	// A media server may deliver only HLS, which yields no frame.
 	const isVideoFile = isVideo(item) && item.path !== null;
 	return item.backdropPath ?? (isVideoFile ? null : item.posterPath);
 }

@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { createTestContext } from "~test/factories/context";
 import { importVideo } from "~test/factories/imports";
+import { addFakeSource, createSourceItem } from "~test/factories/sources";
 import { getPreviewUri } from "./preview";
 
 describe("getPreviewUri", () => {
@@ -31,6 +32,16 @@ describe("getPreviewUri", () => {
 		await getPreviewUri(context, { ...item, addedAt: new Date(0) });
 
 		expect(context.thumbnailGenerator.requests).toHaveLength(2);
+	});
+
+	it("refuses an HLS stream", async () => {
+		const context = await createTestContext();
+		const { client, itemsByKey } = await addFakeSource(context, [createSourceItem("Film")]);
+		client.getStreamUrl = async () => ({ url: "fake://master.m3u8", contentType: "hls" });
+
+		await expect(getPreviewUri(context, itemsByKey.Film)).rejects.toMatchObject({
+			code: "unsupported_format",
+		});
 	});
 
 	it("generates nothing for an aborted request", async () => {

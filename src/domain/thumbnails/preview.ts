@@ -1,3 +1,4 @@
+import { AppError } from "~/models/app-error";
 import type { MediaItem } from "~/models/media-item";
 import type { StoragePath } from "~/services/file-storage";
 import type { AppContext } from "../app-context";
@@ -37,6 +38,10 @@ async function generatePreview(
 	const stream = await requestFromSource(context, item.sourceId, (client) =>
 		client.getStreamUrl(item),
 	);
+	// The system cannot extract frames from HLS, and requesting it would start a server's transcode.
+	if (stream.contentType === "hls") {
+		throw new AppError("unsupported_format", `Media item id=${item.id} streams only as HLS`);
+	}
 	signal?.throwIfAborted();
 	await context.thumbnailGenerator.generateThumbnail({
 		stream,
