@@ -2,7 +2,7 @@ import { getBoundingRect, type Point, type Rect } from "../geometry";
 import { parseNumber } from "./values";
 
 const COMMAND = /([mnlbspc])([^mnlbspc]*)/g;
-const COORDINATE_PAIR = /([-+.\d]\S*)\s+(\S+)/g;
+const COORDINATE_PAIR = /([-+.\d]\S{0,31})\s+(\S+)/g;
 
 export interface PathCommand {
 	verb: "move" | "line" | "cubic";

@@ -1,6 +1,9 @@
 import { WrapStyle } from "~/formats/subtitles/ass/script";
 import { type Fragment, joinExtents } from "./fragments";
 
+/** Balancing takes quadratic time, and a paragraph with more lines overflows the video anyway. */
+const MAX_BALANCED_LINE_COUNT = 32;
+
 /** The fragments between two spaces. A word has several if its style changes. */
 interface Word {
 	precedingSpaces: Fragment[];
@@ -98,7 +101,7 @@ export function wrapLines(tokens: Fragment[], maxWidth: number, wrapStyle: numbe
 			return [paragraph];
 		}
 		const lines = fillLines(words, wrapStyle === WrapStyle.none ? Infinity : maxWidth);
-		if (wrapStyle !== WrapStyle.greedy) {
+		if (wrapStyle !== WrapStyle.greedy && lines.length <= MAX_BALANCED_LINE_COUNT) {
 			balanceLines(lines);
 		}
 		return lines.map(joinWords);
