@@ -15,11 +15,6 @@ import type { FontLibrary } from "./font-library";
 const SHAPING_EM_SIZE = 512;
 const UNWRAPPED_WIDTH = 1e7;
 const MAX_CACHED_WIDTH_COUNT = 4096;
-/**
- * Skia hints axis-aligned text and snaps it to pixel rows, which makes slow motion jitter. Paragraph
- * has no setting for that, so text is drawn with an invisible skew.
- */
-const PIXEL_GRID_SKEW = 1e-5;
 
 /** Works in script units, before `\fscx` and `\fscy`. */
 export interface TextShaper extends TextMeasurer {
@@ -107,7 +102,6 @@ export function createTextShaper(fonts: FontLibrary, hasKerning: boolean): TextS
 			const paragraph = shapeText(text, createSkiaStyle(style), paint);
 			canvas.save();
 			canvas.scale(scale, scale);
-			canvas.skew(PIXEL_GRID_SKEW, PIXEL_GRID_SKEW);
 			for (const rect of getDecorationRects(style, paragraph.getMaxIntrinsicWidth())) {
 				canvas.drawRect(rect, paint);
 			}
