@@ -41,6 +41,12 @@ describe("parseAssScript", () => {
 		expect(parseAssScript(lines).events).toMatchObject([{ startMs: 1000, markup: "a, b" }]);
 	});
 
+	it("scales outlines by default in a script with a shortened event format", () => {
+		const lines = ["[Events]", "Format: Layer, Start, End, Style, Text"];
+
+		expect(parseAssScript(lines).scalesOutlines).toBe(true);
+	});
+
 	it("restores any bytes from a [Fonts] section", () => {
 		const property = fc.property(fc.uint8Array({ maxLength: 2000, size: "max" }), (bytes) => {
 			const script = parseAssScript(["[Fonts]", "fontname: a.ttf", ...encodeFontLines(bytes)]);

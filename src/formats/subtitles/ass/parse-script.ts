@@ -68,6 +68,18 @@ function readRecords(lines: string[], recordKey: string, defaultFormat: string):
 	return records;
 }
 
+/** Old versions of ffmpeg, recognisable by a shortened event format, expect scaled outlines. */
+function readHeaderFields(sections: Map<string, string[]>): Fields {
+	const entries = (sections.get("script info") ?? []).map(splitEntry);
+	const format = splitEntry(sections.get("events")?.[0] ?? "");
+	const hasShortFormat =
+		format.key === "format" && parseFormat(format.value).length < parseFormat(EVENT_FORMAT).length;
+	return {
+		scaledborderandshadow: hasShortFormat ? "yes" : "no",
+		...Object.fromEntries(entries.map(({ key, value }) => [key, value])),
+	};
+}
+
 function readStyles(sections: Map<string, string[]>): Map<string, AssStyle> {
 	const isSsa = !sections.has("v4+ styles");
 	const lines = sections.get(isSsa ? "v4 styles" : "v4+ styles") ?? [];
@@ -81,10 +93,9 @@ function readStyles(sections: Map<string, string[]>): Map<string, AssStyle> {
  */
 export function parseAssScript(lines: string[]): AssScript {
 	const sections = splitSections(lines);
-	const headerEntries = (sections.get("script info") ?? []).map(splitEntry);
 	const styles = readStyles(sections);
 	return {
-		...parseHeader(Object.fromEntries(headerEntries.map(({ key, value }) => [key, value]))),
+		...parseHeader(readHeaderFields(sections)),
 		styles,
 		defaultStyle: styles.get("Default") ?? parseStyle(DEFAULT_STYLE_FIELDS, false),
 		events: readRecords(sections.get("events") ?? [], "dialogue", EVENT_FORMAT)
