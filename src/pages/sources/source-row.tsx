@@ -74,9 +74,11 @@ export function SourceRow({ source }: { source: SourceSummary }): ReactNode {
 	);
 }
 
-/** The previous sync's count estimates the total. Returns null for a first scan. */
+/** The previous sync's count estimates the total. Returns null for a first scan and before the first video. */
 function estimateScanFraction(source: SourceSummary, foundCount: number): number | null {
-	return source.lastSyncAt && source.videoCount > 0 ? foundCount / source.videoCount : null;
+	return source.lastSyncAt && source.videoCount > 0 && foundCount > 0
+		? foundCount / source.videoCount
+		: null;
 }
 
 const styles = StyleSheet.create((theme) => ({
