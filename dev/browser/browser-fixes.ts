@@ -23,3 +23,9 @@ window.addEventListener("contextmenu", (event) => {
 		event.preventDefault();
 	}
 });
+
+// Focusing a field in a sheet that is still sliding in would scroll the sheet out of position.
+HTMLInputElement.prototype.focus = function focus(options): void {
+	const preventScroll = this.closest("[role=dialog]") !== null;
+	HTMLElement.prototype.focus.call(this, { preventScroll, ...options });
+};
