@@ -12,9 +12,18 @@ import { formatTimecode } from "~/translations/format-text";
 
 const BADGE_RADIUS = 6;
 
+interface ArtworkBadgesProps {
+	entry: MediaEntry;
+	/** For a tile whose caption has no room for the number. */
+	showsEpisodeNumber?: boolean;
+}
+
 /** The state of an entry, drawn over its `Artwork`. */
-export function ArtworkBadges({ entry }: { entry: MediaEntry }): ReactNode {
+export function ArtworkBadges({ entry, showsEpisodeNumber }: ArtworkBadgesProps): ReactNode {
 	const { kind, durationSec } = entry.item;
+	const duration =
+		kind === "home_video" && durationSec !== null ? formatTimecode(durationSec) : null;
+	const badgeText = duration ?? (showsEpisodeNumber ? formatEpisodeNumber(entry.item) : null);
 	const playedFraction = getPlayedFraction(entry);
 	return (
 		<View style={styles.overlay}>
@@ -23,10 +32,10 @@ export function ArtworkBadges({ entry }: { entry: MediaEntry }): ReactNode {
 				{entry.isWatched && <IconBadge icon={CheckIcon} />}
 				{kind === "folder" && <IconBadge icon={FolderIcon} />}
 			</View>
-			{kind === "home_video" && durationSec !== null && (
-				<View style={styles.durationBadge}>
+			{badgeText !== null && (
+				<View style={styles.textBadge}>
 					<Text variant="badge" color="onArtwork" isTabular>
-						{formatTimecode(durationSec)}
+						{badgeText}
 					</Text>
 				</View>
 			)}
@@ -53,7 +62,7 @@ const styles = StyleSheet.create((theme) => ({
 		gap: theme.space(0.5),
 	},
 	iconBadge: { padding: 3, borderRadius: BADGE_RADIUS, backgroundColor: theme.colors.overlay },
-	durationBadge: {
+	textBadge: {
 		alignSelf: "flex-end",
 		paddingHorizontal: theme.space(0.75),
 		paddingVertical: theme.space(0.25),

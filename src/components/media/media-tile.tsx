@@ -46,7 +46,7 @@ export function MediaTile({ entry, shape, onPress }: MediaTileProps): ReactNode 
 			onLongPress={openActionSheet}
 		>
 			<Artwork item={item} shape={shape} isDimmed={isDimmed}>
-				<ArtworkBadges entry={entry} />
+				<ArtworkBadges entry={entry} showsEpisodeNumber={shape === "portrait"} />
 			</Artwork>
 			<View style={styles.lines}>
 				<Text variant="item" color={isDimmed ? "secondaryText" : "text"} numberOfLines={1}>

@@ -6,7 +6,7 @@ import { usePinAction } from "~/components/media/actions/pin-action";
 import type { BrowseOptions, BrowseScope } from "~/models/browse-scope";
 import { StarIcon } from "~/primitives/custom-icons";
 import { IconButton } from "~/primitives/icon-button";
-import { SearchIcon } from "~/primitives/icons";
+import { ClearIcon, SearchIcon } from "~/primitives/icons";
 
 interface LibraryHeaderActionsProps {
 	scope: BrowseScope;
@@ -25,8 +25,7 @@ export function LibraryHeaderActions({
 	return (
 		<View style={styles.actions}>
 			<IconButton
-				icon={SearchIcon}
-				iconVariant={isSearchOpen ? "bold" : "linear"}
+				icon={isSearchOpen ? ClearIcon : SearchIcon}
 				label={t(isSearchOpen ? "library.search.close" : "library.search.folder")}
 				onPress={onSearchToggle}
 			/>

@@ -2,9 +2,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { BookmarksSheet } from "~/components/bookmarks/bookmarks-sheet";
 import { useFavouriteAction } from "~/components/media/actions/favourite-action";
 import { useWatchedAction } from "~/components/media/actions/watched-action";
 import type { MediaEntry } from "~/models/media-item";
+import { BookmarkIcon } from "~/primitives/icons";
+import { useSheet } from "~/state/sheet";
 import { CaptionedButton } from "./captioned-button";
 
 export function MovieActions({ entry }: { entry: MediaEntry }): ReactNode {
@@ -12,6 +15,7 @@ export function MovieActions({ entry }: { entry: MediaEntry }): ReactNode {
 		<View style={styles.row}>
 			<FavouriteButton entry={entry} />
 			<WatchedButton entry={entry} />
+			<BookmarksButton mediaId={entry.item.id} />
 		</View>
 	);
 }
@@ -25,6 +29,20 @@ function WatchedButton({ entry }: { entry: MediaEntry }): ReactNode {
 	const { t } = useTranslation();
 	return (
 		<CaptionedButton {...useWatchedAction(entry, !entry.isWatched)} caption={t("media.watched")} />
+	);
+}
+
+function BookmarksButton({ mediaId }: { mediaId: string }): ReactNode {
+	const { t } = useTranslation();
+	const { openSheet } = useSheet();
+	const label = t("bookmarks.title");
+	return (
+		<CaptionedButton
+			icon={BookmarkIcon}
+			label={label}
+			caption={label}
+			onPress={() => openSheet(<BookmarksSheet mediaId={mediaId} />)}
+		/>
 	);
 }
 

@@ -3,7 +3,9 @@ import { tapButton, tapTab } from "./app-actions";
 
 /** Returns the focused screen's tile whose title is `title`. */
 export function getTile(page: Page, title: string): Locator {
-	return page.getByRole("button", { name: new RegExp(`^${title},`) });
+	// The other tabs stay mounted, as inert elements.
+	const focusedElements = page.locator(":not([inert] *)");
+	return page.getByRole("button", { name: new RegExp(`^${title},`) }).and(focusedElements);
 }
 
 export function tapOption(page: Page, name: string): Promise<void> {
