@@ -38,7 +38,7 @@ const IS_WATCHED = sql`case ${mediaItems.kind}
 	when 'series' then (
 		select min(video_state.completed is true) is true from media_items video
 		left join playback_states video_state on video_state.media_id = video.id
-		where video.series_id = ${mediaItems.id} and video.deleted_at is null
+		where video.series_id = ${mediaItems.id} and ${isVisible(video)}
 	)
 	else ${playbackStates.completed} is true
 end`.mapWith(Boolean);

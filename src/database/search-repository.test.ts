@@ -31,6 +31,7 @@ describe("searchEntries", () => {
 		["vid_00", ["VID_0042"]],
 		["'", ["Ocean's Eleven"]],
 		["  eleven   ocean ", ["Ocean's Eleven"]],
+		["ocean’s", ["Ocean's Eleven"]],
 		["ocean wolf", []],
 		[" ", []],
 	])("for searchText=%j returns %j", async (searchText, expectedTitles) => {

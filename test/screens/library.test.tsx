@@ -1,7 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { listPinnedFolderEntries } from "~/database/pinned-folder-repository";
 import { updateSource } from "~/database/source-repository";
-import { getFolderContentType } from "~/domain/sources/folder-content-type";
 import { createTestContext } from "../factories/context";
 import { addFakeSource, createSourceItem } from "../factories/sources";
 import { renderApp } from "./render-app";
@@ -17,7 +16,7 @@ const ITEMS = [
 async function createLibrary(items = ITEMS) {
 	const context = await createTestContext();
 	const added = await addFakeSource(context, items);
-	return { ...added, context, url: `/library/${added.source.id}` };
+	return { ...added, context, url: `/(sources)/library/${added.source.id}` };
 }
 
 async function renderLibrary(items = ITEMS) {
@@ -92,15 +91,15 @@ describe("Library", () => {
 	});
 
 	it("stores the content type chosen in the folder menu", async () => {
-		const { context, url, source, client, itemsByKey } = await createLibrary();
+		const { context, url, client, itemsByKey } = await createLibrary();
 		client.supportsContentTypes = true;
 		await renderApp(context, `${url}/${itemsByKey.Trip.id}`);
 
 		await pressByRole("button", "More options for Trip");
 		await pressByRole("radio", "Movies");
 
-		const location = { sourceId: source.id, folderPath: "Trip" };
-		await waitFor(async () => expect(await getFolderContentType(context, location)).toBe("movies"));
+		await pressByRole("button", "More options for Trip");
+		expect(await screen.findByRole("radio", { name: "Movies", checked: true })).toBeOnTheScreen();
 	});
 
 	it("lists new videos after Refresh", async () => {

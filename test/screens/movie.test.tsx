@@ -37,7 +37,7 @@ describe("Movie Detail", () => {
 		"MKV • 14.2 GB • English 5.1",
 	])("opens from a poster and shows %j", async (expectedText) => {
 		const { context, source } = await createMovie();
-		await renderApp(context, `/library/${source.id}`);
+		await renderApp(context, `/(sources)/library/${source.id}`);
 
 		await pressByRole("button", /^The Narrows,/);
 
@@ -48,14 +48,14 @@ describe("Movie Detail", () => {
 		const { context, movie } = await createMovie();
 		await saveProgress(context, movie, { positionSec: 3840, durationSec: 4920 });
 
-		await renderApp(context, `/movie/${movie.id}`);
+		await renderApp(context, `/(sources)/movie/${movie.id}`);
 
 		expect(await screen.findByRole("button", { name: "Resume • 18 min left" })).toBeEnabled();
 	});
 
 	it("marks the movie as watched", async () => {
 		const { context, movie } = await createMovie();
-		await renderApp(context, `/movie/${movie.id}`);
+		await renderApp(context, `/(sources)/movie/${movie.id}`);
 
 		await pressByRole("button", "Mark as watched");
 
@@ -67,13 +67,13 @@ describe("Movie Detail", () => {
 		client.mode = "unreachable";
 		await updateSource(context.database, source.id, { status: "unreachable" });
 
-		await renderApp(context, `/movie/${movie.id}`);
+		await renderApp(context, `/(sources)/movie/${movie.id}`);
 
 		expect(await screen.findByRole("button", { name: "Play" })).toBeDisabled();
 	});
 
 	it("shows an error for an unknown mediaId", async () => {
-		await renderApp(await createTestContext(), "/movie/unknown");
+		await renderApp(await createTestContext(), "/(sources)/movie/unknown");
 
 		expect(await screen.findByRole("button", { name: "Retry" })).toBeOnTheScreen();
 	});

@@ -13,7 +13,7 @@ async function renderSeries(episodeKeys: string[], watchedKey?: string) {
 	if (watchedKey) {
 		await saveProgress(context, itemsByKey[watchedKey], { positionSec: 600, durationSec: 600 });
 	}
-	await renderApp(context, `/series/${series.id}`);
+	await renderApp(context, `/(sources)/series/${series.id}`);
 }
 
 describe("Series", () => {

@@ -8,6 +8,7 @@ import { Icon, type IconComponent } from "~/primitives/icon";
 import { CheckIcon, FolderIcon } from "~/primitives/icons";
 import { ProgressBar } from "~/primitives/progress-bar";
 import { Text } from "~/primitives/text";
+import { formatEpisodeNumber } from "~/translations/format-media";
 import { formatTimecode } from "~/translations/format-text";
 
 const BADGE_RADIUS = 6;

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { t } from "i18next";
 import type { AppContext } from "~/domain/app-context";
+import { isAvailable } from "~/domain/library/availability";
 import { listPlayOrderIds } from "~/domain/library/play-order";
 import { storeQueue } from "~/domain/playback/queue";
 import type { PlaybackRequest } from "~/domain/playback/resolve-playback";
@@ -39,14 +40,15 @@ export async function playScope(
 export function useEntryOpener(scope?: BrowseScope): (entry: MediaEntry) => void {
 	const { mutate: startPlayback } = useWorkflow(playScope);
 
-	return function openEntry({ item }) {
+	return function openEntry(entry) {
+		const { item } = entry;
 		if (item.kind === "folder") {
 			openFolder({ sourceId: item.sourceId, folderId: item.id });
 		} else if (item.kind === "movie") {
 			router.navigate(`/movie/${item.id}`);
 		} else if (item.kind === "series") {
 			openSeries(item.id);
-		} else if (item.kind === "home_video" && scope) {
+		} else if (item.kind === "home_video" && scope && isAvailable(entry)) {
 			startPlayback({ scope, firstId: item.id });
 		} else {
 			openPlayer({ mediaId: item.id });

@@ -39,7 +39,7 @@ function ContentTypeOptions({ sourceId, folderPath }: FolderLocation): ReactNode
 	const { t } = useTranslation();
 	const { closeSheet } = useSheet();
 	const { data: selectedType } = useFolderContentType(sourceId, folderPath);
-	const { mutate } = useWorkflow(setFolderContentType, { onSuccess: closeSheet });
+	const { mutate } = useWorkflow(setFolderContentType);
 	if (!selectedType) {
 		return null;
 	}
@@ -54,7 +54,10 @@ function ContentTypeOptions({ sourceId, folderPath }: FolderLocation): ReactNode
 					caption: value === "automatic" ? t("library.contentType.automaticCaption") : undefined,
 				}))}
 				value={selectedType}
-				onChange={(contentType) => mutate({ sourceId, folderPath, contentType })}
+				onChange={(contentType) => {
+					closeSheet();
+					mutate({ sourceId, folderPath, contentType });
+				}}
 			/>
 		</View>
 	);

@@ -6,7 +6,7 @@ import { BookmarksSheet } from "~/components/bookmarks/bookmarks-sheet";
 import { useFavouriteAction } from "~/components/media/actions/favourite-action";
 import { useWatchedAction } from "~/components/media/actions/watched-action";
 import type { MediaEntry } from "~/models/media-item";
-import { BookmarkIcon } from "~/primitives/icons";
+import { BookmarkIcon } from "~/primitives/custom-icons";
 import { useSheet } from "~/state/sheet";
 import { CaptionedButton } from "./captioned-button";
 
