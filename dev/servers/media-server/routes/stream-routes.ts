@@ -22,17 +22,24 @@ export function createStreamRoutes(state: MediaServerState): Hono {
 				audioLanguage: audioTracks[trackIndex]?.language,
 			});
 			const playlist = await readFile(PUBLIC_DIRECTORY + playlistPath, "utf8");
-			const segmentUrl = `segments.mp4${new URL(context.req.url).search}`;
-			return context.body(playlist.replaceAll(/[\w-]+\.m4s/g, segmentUrl), 200, {
+			return context.body(replaceByteRanges(playlist, new URL(context.req.url).search), 200, {
 				"Content-Type": "application/vnd.apple.mpegurl",
 			});
 		})
-		.get("/Videos/:itemId/segments.mp4", requireToken(state), (context) => {
-			const { playlistPath } = requireVersion(state, context);
-			return playlistPath
-				? serveSample(context, playlistPath.replace(".m3u8", ".m4s"))
-				: context.notFound();
-		})
+		.get(
+			"/Videos/:itemId/hls/:offset/:length/segment.mp4",
+			requireToken(state),
+			async (context) => {
+				const { playlistPath } = requireVersion(state, context);
+				if (!playlistPath) {
+					return context.notFound();
+				}
+				const segments = await readFile(PUBLIC_DIRECTORY + playlistPath.replace(".m3u8", ".m4s"));
+				const offset = Number(context.req.param("offset"));
+				const segment = segments.subarray(offset, offset + Number(context.req.param("length")));
+				return context.body(segment, 200, { "Content-Type": "video/mp4" });
+			},
+		)
 		.get("/Videos/:itemId/:fileName{stream\\.\\w+}", requireToken(state), (context) =>
 			getQueryValue(context, "Static") === "true"
 				? serveSample(context, requireVersion(state, context).samplePath)
@@ -51,4 +58,12 @@ function requireVersion(state: MediaServerState, context: Context): CatalogVersi
 		throw new HTTPException(400);
 	}
 	return version;
+}
+
+/** Gives each segment its own URL, as real servers do. */
+function replaceByteRanges(playlist: string, search: string): string {
+	const segmentUrl = `hls/$<offset>/$<length>/segment.mp4${search}`;
+	return playlist
+		.replace(/URI=".+",BYTERANGE="(?<length>\d+)@(?<offset>\d+)"/, `URI="${segmentUrl}"`)
+		.replaceAll(/#EXT-X-BYTERANGE:(?<length>\d+)@(?<offset>\d+)\n.+/g, segmentUrl);
 }
