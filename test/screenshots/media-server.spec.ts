@@ -19,6 +19,7 @@ test("Media server form", async ({ page, host }) => {
 	await page.getByText("Waiting for approval…").waitFor();
 	await captureScreen(page, "server-quick-connect");
 	await tapButton(page, "Cancel");
+	await page.getByRole("dialog").waitFor({ state: "detached" });
 
 	host.setFaultMode("jellyfin", "hanging");
 	await tapButton(page, "Sign in");
@@ -42,7 +43,8 @@ test("server library", async ({ page, host }) => {
 });
 
 test("server library before its posters have loaded", async ({ page, host }) => {
-	await page.context().route("**/Images/**", (route) => route.fulfill({ status: 404 }));
+	// A request whose route is never fulfilled stays pending.
+	await page.context().route("**/Images/**", () => undefined);
 	await signInToServer(page, host, "jellyfin");
 	await captureScreen(page, "server-blurhashes");
 });
