@@ -1,7 +1,9 @@
 /** Files as a Kodi user would arrange them, for the stand-ins that serve a directory tree. */
 import { encodeXML } from "entities";
 import { SAMPLE_MOVIES, SAMPLE_SERIES, type SampleTitle } from "./catalog";
+import { AFTERGLOW_DIALOGUE } from "./dialogue";
 import { getClipPath, getLongVideoPath, getPosterPath, getStillPath } from "./sample-paths";
+import { createEnglishSrt, createFrenchAss, createJapaneseWebVtt } from "./sample-subtitles";
 
 export interface SampleFile {
 	/** Relative to the folder's root. */
@@ -111,6 +113,25 @@ function listHomeVideoFiles(): SampleFile[] {
 	);
 }
 
+function listSubtitleFiles(): SampleFile[] {
+	const name = "Afterglow (2022)";
+	const textsByPath = {
+		[`${name}.en.default.srt`]: createEnglishSrt(AFTERGLOW_DIALOGUE),
+		[`${name}.fr.ass`]: createFrenchAss(AFTERGLOW_DIALOGUE, "Dernières lueurs", "Rubik"),
+		[`Subs/${name}.ja.vtt`]: createJapaneseWebVtt(AFTERGLOW_DIALOGUE),
+	};
+	return Object.entries(textsByPath).map(([path, text]) => ({
+		path: `Films/${name}/${path}`,
+		contentUrl: `data:text/plain,${encodeURIComponent(text)}`,
+		modifiedAtMs: NEWEST_FILE_MS,
+	}));
+}
+
 export function listSampleFolderFiles(): SampleFile[] {
-	return [...listMovieFiles(MOVIE_TITLES), ...listHomeVideoFiles(), ...listSeriesFiles()];
+	return [
+		...listMovieFiles(MOVIE_TITLES),
+		...listSubtitleFiles(),
+		...listHomeVideoFiles(),
+		...listSeriesFiles(),
+	];
 }

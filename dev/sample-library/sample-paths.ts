@@ -21,3 +21,6 @@ export function getClipPath(scene: SceneName): string {
 export function getLongVideoPath(name: LongVideoName): string {
 	return `${SAMPLE_DIRECTORY}/${name}.mp4`;
 }
+
+/** The English dialogue of "Low Tide" as PGS. */
+export const IMAGE_SUBTITLE_PATH = `${SAMPLE_DIRECTORY}/low-tide.sup`;

@@ -17,6 +17,8 @@ interface ListRowProps {
 	/** Controls with their own touch targets. */
 	actions?: ReactNode;
 	hasDivider?: boolean;
+	/** Reduces the height, for a panel that shares the screen with the video. */
+	isCompact?: boolean;
 	onPress?(): void;
 	onLongPress?(): void;
 }
@@ -30,9 +32,11 @@ export function ListRow({
 	trailing,
 	actions,
 	hasDivider = true,
+	isCompact,
 	onPress,
 	onLongPress,
 }: ListRowProps): ReactNode {
+	const contentStyle = [styles.content, isCompact && styles.compactContent];
 	const content = (
 		<>
 			{leading}
@@ -54,11 +58,11 @@ export function ListRow({
 	return (
 		<View style={[styles.row, hasDivider && styles.divider]}>
 			{onPress ? (
-				<Pressable onPress={() => onPress()} onLongPress={onLongPress} style={styles.content}>
+				<Pressable onPress={() => onPress()} onLongPress={onLongPress} style={contentStyle}>
 					{content}
 				</Pressable>
 			) : (
-				<View style={styles.content}>{content}</View>
+				<View style={contentStyle}>{content}</View>
 			)}
 			{actions}
 		</View>
@@ -76,5 +80,6 @@ const styles = StyleSheet.create((theme) => ({
 		gap: theme.space(1.5),
 		paddingVertical: theme.space(1.5),
 	},
+	compactContent: { minHeight: 46, paddingVertical: theme.space(0.5) },
 	lines: { flex: 1 },
 }));

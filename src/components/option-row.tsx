@@ -10,11 +10,12 @@ import { OptionSheet, type OptionSheetProps } from "./sheet/option-sheet";
 interface ValueRowProps {
 	title: string;
 	value?: string;
+	isCompact?: boolean;
 	onPress(): void;
 }
 
 /** A row that shows a value and leads to where it is changed. */
-export function ValueRow({ title, value, onPress }: ValueRowProps): ReactNode {
+export function ValueRow({ value, ...rowProps }: ValueRowProps): ReactNode {
 	const trailing = (
 		<>
 			<Text color="secondaryText" numberOfLines={1} style={styles.value}>
@@ -23,7 +24,7 @@ export function ValueRow({ title, value, onPress }: ValueRowProps): ReactNode {
 			<Icon icon={ChevronIcon} size={16} />
 		</>
 	);
-	return <ListRow title={title} trailing={trailing} onPress={onPress} />;
+	return <ListRow {...rowProps} trailing={trailing} />;
 }
 
 /** A row that shows the selected option and opens a sheet with the others. */

@@ -24,3 +24,12 @@ export function findLanguage(tag: string): Language | null {
 		englishName: record.name.replace(NAME_QUALIFIER, ""),
 	};
 }
+
+/** Looks up the English name of a language that has an ISO 639-1 code, ignoring case. */
+export function findLanguageByName(englishName: string): Language | null {
+	const record = iso6392.find(
+		({ iso6391, name }) =>
+			iso6391 && name.replace(NAME_QUALIFIER, "").toLowerCase() === englishName.toLowerCase(),
+	);
+	return record ? findLanguage(record.iso6392B) : null;
+}

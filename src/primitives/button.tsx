@@ -41,10 +41,10 @@ export function Button({
 			<View style={styles.body}>
 				{isBusy && <Spinner color={color} />}
 				{icon && !isBusy && (
-					<Icon icon={icon} variant={iconVariant} color={color} size={size === "small" ? 16 : 20} />
+					<Icon icon={icon} variant={iconVariant} color={color} size={size === "large" ? 20 : 16} />
 				)}
 				<Text
-					variant={size === "small" ? "label" : "item"}
+					variant={size === "large" ? "item" : "label"}
 					color={color}
 					numberOfLines={1}
 					style={styles.label}
@@ -71,6 +71,7 @@ const styles = StyleSheet.create((theme) => ({
 			},
 			size: {
 				large: { minHeight: 48, gap: theme.space(1), paddingHorizontal: theme.space(2) },
+				medium: { minHeight: 44, gap: theme.space(0.75), paddingHorizontal: theme.space(1) },
 				small: { minHeight: 32, gap: theme.space(0.75), paddingHorizontal: theme.space(1.25) },
 			},
 			iconPosition: {

@@ -43,3 +43,5 @@ export const PictureInPictureIcon = createPathIcon(
 export const BookmarkIcon = createPathIcon(
 	"M8 2.5h8a4 4 0 0 1 4 4v13.3c0 1.3-1.1 1.9-2.2 1.3l-5-2.8a1.7 1.7 0 0 0-1.6 0l-5 2.8c-1.1.6-2.2 0-2.2-1.3V6.5a4 4 0 0 1 4-4z",
 );
+
+export const CloseIcon = createPathIcon("M6 6l12 12M18 6L6 18");

@@ -12,6 +12,8 @@ export interface StreamOptions {
 	versionId?: string;
 	/** A `ServerAudioTrack.id` of that version. */
 	audioTrackId?: string;
+	/** The id of a `SubtitleTrack` of that version whose `renderer` is `server`. */
+	burnedSubtitleId?: string;
 	/** Excludes the deliveries before this one in `DELIVERIES`, after one of them has failed. */
 	bestDelivery?: Delivery;
 }
@@ -41,6 +43,8 @@ export interface ServerSession {
 
 export interface MediaStream extends StreamLocation {
 	contentType?: "hls";
+	/** Repeats `StreamOptions.burnedSubtitleId` if the server has agreed to burn that track in. */
+	burnedSubtitleId?: string;
 	/** Present if a media server delivers the stream. */
 	session?: ServerSession;
 }

@@ -34,3 +34,28 @@ export function createObservableStore<State extends object>(
 		},
 	};
 }
+
+/** Resolves once the state satisfies `predicate`. Aborting rejects with the signal's reason. */
+export function waitForState<State>(
+	store: ObservableStore<State>,
+	predicate: (state: State) => boolean,
+	signal: AbortSignal,
+): Promise<void> {
+	return new Promise((resolve, reject) => {
+		function checkState(): void {
+			if (signal.aborted) {
+				reject(signal.reason);
+			} else if (predicate(store.getSnapshot())) {
+				resolve();
+			} else {
+				return;
+			}
+			unsubscribe();
+			signal.removeEventListener("abort", checkState);
+		}
+
+		const unsubscribe = store.subscribe(checkState);
+		signal.addEventListener("abort", checkState);
+		checkState();
+	});
+}

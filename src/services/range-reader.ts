@@ -1,3 +1,5 @@
+import { AppError } from "~/models/app-error";
+
 /** Random access to one file. */
 export interface RangeReader {
 	readonly sizeBytes: number;
@@ -17,4 +19,17 @@ export async function readAndClose<Result>(
 	} finally {
 		await reader.close();
 	}
+}
+
+/** Reads the whole file and closes it. Throws `too_large`, before reading, past `maxSizeBytes`. */
+export function readWholeFile(
+	pendingReader: Promise<RangeReader>,
+	maxSizeBytes = Number.POSITIVE_INFINITY,
+): Promise<Uint8Array> {
+	return readAndClose(pendingReader, (reader) => {
+		if (reader.sizeBytes > maxSizeBytes) {
+			throw new AppError("too_large", `sizeBytes=${reader.sizeBytes} exceeds ${maxSizeBytes}`);
+		}
+		return reader.readRange(0, reader.sizeBytes);
+	});
 }

@@ -3,6 +3,7 @@ import type { MediaItem } from "~/models/media-item";
 import type { PlaybackProgress } from "~/models/playback-state";
 import type { Timeline } from "~/models/timeline";
 import type { MediaStream, StreamOptions } from "./media-stream";
+import type { SubtitleProvider } from "./subtitle-provider";
 import type { TimeThumbs } from "./time-thumbs";
 
 export type MediaMetadata = Pick<MediaItem, "durationSec" | "formats">;
@@ -59,6 +60,7 @@ export interface SourceClient {
 	/** Returns null if the source has no time thumbnails for `item`. */
 	getTimeThumbs?(item: MediaItem, signal?: AbortSignal): Promise<TimeThumbs | null>;
 	getTimeline?(item: MediaItem, signal?: AbortSignal): Promise<Timeline>;
+	readonly subtitles?: SubtitleProvider;
 	/** Reads the metadata that the listing lacks from the video file. */
 	probeItem?(item: MediaItem, signal?: AbortSignal): Promise<MediaMetadata>;
 	/** Returns the encoded image for an item's `posterPath` or `backdropPath`. */

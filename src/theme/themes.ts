@@ -12,6 +12,7 @@ const sharedTokens = {
 	fonts: {
 		regular: "Rubik_400Regular",
 		medium: "Rubik_500Medium",
+		mediumItalic: "Rubik_500Medium_Italic",
 		semibold: "Rubik_600SemiBold",
 	},
 };
@@ -21,6 +22,8 @@ const overlayColors = {
 	onArtwork: "#ffffff",
 	overlay: "rgba(23, 21, 20, 0.72)",
 	overlayTrack: "rgba(255, 255, 255, 0.32)",
+	subtitleBackground: "rgba(0, 0, 0, 0.45)",
+	secondarySubtitle: "#ffe9a8",
 };
 
 const darkTheme = {

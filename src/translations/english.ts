@@ -12,6 +12,7 @@ import settings from "./en/settings.json";
 import smb from "./en/smb.json";
 import sourceForm from "./en/source-form.json";
 import sources from "./en/sources.json";
+import subtitles from "./en/subtitles.json";
 
 export const english = {
 	bookmarks,
@@ -28,4 +29,5 @@ export const english = {
 	smb,
 	sourceForm,
 	sources,
+	subtitles,
 };

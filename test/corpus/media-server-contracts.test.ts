@@ -90,6 +90,18 @@ async function runPlaybackRequests({ context, client, getEntry }: SignedInServer
 	}
 }
 
+async function runSubtitleRequests({ client, getEntry }: SignedInServer): Promise<void> {
+	const { item } = await getEntry("Low Tide");
+	const { subtitles } = client;
+	const { tracks, fonts } = await subtitles.listSubtitles({ item });
+	await subtitles.readFont(fonts[0], { item });
+	for (const track of tracks) {
+		await (track.renderer === "app"
+			? subtitles.openTrack(track, { item })
+			: client.getStreamUrl(item, { burnedSubtitleId: track.id }));
+	}
+}
+
 async function runProgressRequests({ state, client, getEntry }: SignedInServer): Promise<void> {
 	const { item } = await getEntry("Departure");
 	await client.getProgress?.(item);
@@ -139,6 +151,7 @@ describe("the client and the stand-in", () => {
 		for (const runRequests of [
 			runLibraryRequests,
 			runPlaybackRequests,
+			runSubtitleRequests,
 			runProgressRequests,
 			runAccountRequests,
 		]) {

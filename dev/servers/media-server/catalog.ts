@@ -8,6 +8,13 @@ export interface CatalogAudioTrack {
 	channelCount: number;
 }
 
+export interface CatalogSubtitleTrack {
+	codec: string;
+	language: string;
+	title?: string;
+	file: Uint8Array<ArrayBuffer>;
+}
+
 /** The formats are what the server declares. Whatever they are, it sends the file at `samplePath`. */
 export interface CatalogVersion {
 	id: string;
@@ -18,6 +25,8 @@ export interface CatalogVersion {
 	height: number;
 	/** Their stream indexes start at 1, after the video. */
 	audioTracks: CatalogAudioTrack[];
+	subtitleTracks?: CatalogSubtitleTrack[];
+	fonts?: { fileName: string; file: Uint8Array<ArrayBuffer> }[];
 	samplePath: string;
 	sizeBytes: number;
 	/** The HLS playlist that stands for every conversion. Without it, the server offers none. */

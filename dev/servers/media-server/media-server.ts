@@ -9,6 +9,7 @@ import { createPlaybackInfoRoutes } from "./routes/playback-info-routes";
 import { createQuickConnectRoutes } from "./routes/quick-connect-routes";
 import { createReportRoutes } from "./routes/report-routes";
 import { createStreamRoutes } from "./routes/stream-routes";
+import { createSubtitleRoutes } from "./routes/subtitle-routes";
 import { createTimelineRoutes } from "./routes/timeline-routes";
 import { createUserDataRoutes } from "./routes/user-data-routes";
 import { addSampleItems } from "./sample-catalog";
@@ -23,6 +24,7 @@ const ROUTE_FACTORIES: ((state: MediaServerState) => Hono)[] = [
 	createPlaybackInfoRoutes,
 	createReportRoutes,
 	createStreamRoutes,
+	createSubtitleRoutes,
 	createTimelineRoutes,
 	createUserDataRoutes,
 ];

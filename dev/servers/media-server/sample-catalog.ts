@@ -16,6 +16,7 @@ import {
 } from "../../sample-library/sample-paths";
 import { PUBLIC_DIRECTORY } from "../serve-sample";
 import type { Catalog, CatalogVersion, NewCatalogItem } from "./catalog";
+import { createSampleSubtitles } from "./sample-subtitle-tracks";
 
 const MOVIE_TITLES = ["The Keeper", "Re-entry", "Low Tide"];
 const MULTI_VERSION_TITLE = "Low Tide";
@@ -134,8 +135,9 @@ function createVersion(samplePath: string): Omit<CatalogVersion, "id"> {
 
 function createEditions(version: Omit<CatalogVersion, "id">): Omit<CatalogVersion, "id">[] {
 	const audioTracks = [ENGLISH_AUDIO, GERMAN_AUDIO];
+	const edition = { ...version, ...createSampleSubtitles(), audioTracks };
 	return [
-		{ ...version, name: "Theatrical", audioTracks },
-		{ ...version, name: "Restored", audioTracks, container: "mkv", width: 3840, height: 2160 },
+		{ ...edition, name: "Theatrical" },
+		{ ...edition, name: "Restored", container: "mkv", width: 3840, height: 2160 },
 	];
 }

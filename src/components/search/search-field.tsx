@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Icon } from "~/primitives/icon";
 import { IconButton } from "~/primitives/icon-button";
 import { ClearIcon, SearchIcon } from "~/primitives/icons";
+import { Text } from "~/primitives/text";
 import { TextField, type TextFieldProps } from "~/primitives/text-field";
 
 /** Each word becomes one SQL term, and SQLite limits an expression's depth to 1,000. */
@@ -12,10 +13,12 @@ const MAX_SEARCH_LENGTH = 200;
 
 interface SearchFieldProps extends Pick<TextFieldProps, "label" | "autoFocus" | "isInSheet"> {
 	value: string;
+	/** Shown at the end of the field, such as the number of results. */
+	summary?: string;
 	onChangeText(text: string): void;
 }
 
-export function SearchField(props: SearchFieldProps): ReactNode {
+export function SearchField({ summary, ...props }: SearchFieldProps): ReactNode {
 	const { t } = useTranslation();
 	const clearButton = (
 		<IconButton
@@ -39,7 +42,18 @@ export function SearchField(props: SearchFieldProps): ReactNode {
 						<Icon icon={SearchIcon} color="secondaryText" size={18} />
 					</View>
 				}
-				trailing={props.value !== "" && clearButton}
+				trailing={
+					props.value !== "" && (
+						<>
+							{summary !== undefined && (
+								<Text variant="caption" color="secondaryText" aria-live="polite">
+									{summary}
+								</Text>
+							)}
+							{clearButton}
+						</>
+					)
+				}
 			/>
 		</View>
 	);

@@ -14,7 +14,7 @@ import { focusedBlurTargetAtom } from "~/state/blur-target";
 import { type SheetState, sheetAtom, useSheet } from "~/state/sheet";
 import { useTheme } from "~/theme/use-theme";
 
-const ANIMATION = { duration: 250 };
+export const SHEET_ANIMATION = { duration: 250 };
 
 /** Renders the sheet that `useSheet` opened, above every screen. */
 export function SheetHost(): ReactNode {
@@ -35,7 +35,7 @@ function OpenSheet({ content, isDismissible, isClosing }: SheetState): ReactNode
 			Keyboard.dismiss();
 			sheetRef.current?.close();
 			// The library ignores `close` until the sheet is laid out, so a timer unmounts it.
-			const timer = setTimeout(() => setSheet(null), ANIMATION.duration);
+			const timer = setTimeout(() => setSheet(null), SHEET_ANIMATION.duration);
 			return () => clearTimeout(timer);
 		}
 	}, [isClosing, setSheet]);
@@ -57,7 +57,7 @@ function OpenSheet({ content, isDismissible, isClosing }: SheetState): ReactNode
 				accessible={false}
 				accessibilityRole="none"
 				accessibilityLabel={null}
-				animationConfigs={ANIMATION}
+				animationConfigs={SHEET_ANIMATION}
 				enablePanDownToClose={isDismissible}
 				topInset={insets.top + theme.space(1)}
 				keyboardBlurBehavior="restore"
@@ -96,7 +96,7 @@ function SheetBackground(_props: BottomSheetBackgroundProps): ReactNode {
 	);
 }
 
-function SheetHandle(): ReactNode {
+export function SheetHandle(): ReactNode {
 	return <View style={styles.handle} />;
 }
 

@@ -3,14 +3,14 @@ import { deleteMediaItem } from "~/database/media-item-repository";
 import { findSourceByType } from "~/database/source-repository";
 import type { MediaEntry, MediaItem } from "~/models/media-item";
 import type { AppContext } from "../app-context";
-import { getItemCacheDirectory } from "../sources/source-directories";
+import { getAddedSubtitleDirectory, getItemCacheDirectory } from "../sources/source-directories";
 import { getImportDirectory } from "./copy-picked-video";
 
 export function isImportedVideo({ item, source }: MediaEntry): boolean {
 	return source.type === "imported" && item.path !== null;
 }
 
-/** Deletes the app's copy of an imported video, with its history and cache. */
+/** Deletes the app's copy of an imported video, with its history, added subtitles and cache. */
 export async function deleteImportedVideo(context: AppContext, item: MediaItem): Promise<void> {
 	const file = await context.database.runTransaction(async (transaction) => {
 		await deleteMediaItem(transaction, item.id);
@@ -19,6 +19,7 @@ export async function deleteImportedVideo(context: AppContext, item: MediaItem):
 	if (file) {
 		await context.fileStorage.deletePath(file.storagePath);
 	}
+	await context.fileStorage.deletePath(getAddedSubtitleDirectory(item));
 	await context.fileStorage.deletePath(getItemCacheDirectory(item));
 }
 

@@ -4,6 +4,9 @@ import { createObservableStore } from "~/services/observable-store";
 import type { MediaTrack, PlaybackEngine, PlaybackSnapshot } from "~/services/playback-engine";
 import type { AppContext } from "../app-context";
 import { isOnDevice } from "../library/availability";
+import { SubtitleSession } from "../subtitles/subtitle-session";
+import type { SubtitleNotice } from "../subtitles/subtitle-state";
+import { LoopController } from "./loop-controller";
 import { findAdjacentEntries, findFirstEntry } from "./queue";
 import type { PlaybackRequest } from "./resolve-playback";
 import { type EngineKind, getAutoplayEntry, INITIAL_SESSION_STATE } from "./session-state";
@@ -24,6 +27,8 @@ export class PlaybackSession {
 	private chosenAudioTrack: TrackPreference | null = null;
 	private isClosed = false;
 
+	readonly loop: LoopController;
+	readonly subtitles: SubtitleSession;
 	readonly getSnapshot = this.store.getSnapshot;
 	readonly subscribe = this.store.subscribe;
 
@@ -31,7 +36,10 @@ export class PlaybackSession {
 		private readonly context: AppContext,
 		private readonly request: PlaybackRequest,
 		onSaveError: (error: unknown) => void,
+		onSubtitleNotice: (notice: SubtitleNotice) => void,
 	) {
+		this.loop = new LoopController(context, this.store, onSaveError);
+		this.subtitles = new SubtitleSession(context, this, onSubtitleNotice);
 		this.queue = request.queueId ? context.playbackQueues.get(request.queueId) : undefined;
 		this.loader = new VideoLoader(context, this.store, {
 			createEngine: (kind) => this.createEngine(kind),
@@ -84,7 +92,17 @@ export class PlaybackSession {
 	}
 
 	selectVersion(versionId: string): Promise<void> {
-		return this.loader.reload({ versionId, audioTrackId: undefined, bestDelivery: undefined });
+		return this.loader.reload({
+			versionId,
+			audioTrackId: undefined,
+			burnedSubtitleId: undefined,
+			bestDelivery: undefined,
+		});
+	}
+
+	setBurnedSubtitles(burnedSubtitleId: string | undefined): Promise<void> {
+		const versionId = this.getSnapshot().video?.stream.session?.versionId;
+		return this.loader.reload({ versionId, burnedSubtitleId });
 	}
 
 	/** `track` is one of the server's tracks if the stream has a session, else one of the engine's. */
@@ -116,7 +134,9 @@ export class PlaybackSession {
 
 	close(): void {
 		this.isClosed = true;
+		this.loop.release();
 		this.loader.release();
+		this.subtitles.reset();
 	}
 
 	private createEngine(kind: EngineKind): PlaybackEngine {

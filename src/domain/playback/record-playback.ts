@@ -9,9 +9,10 @@ export function recordPlayback(
 	context: AppContext,
 	{ entry: { item }, stream: { session }, engine }: Omit<LoadedVideo, "engineKind">,
 	onSaveError: (error: unknown) => void,
+	canComplete = (): boolean => true,
 ): ProgressTracker {
 	const tracker = trackProgress(engine, (position) =>
-		saveProgress(context, item, position).catch(onSaveError),
+		saveProgress(context, item, position, canComplete()).catch(onSaveError),
 	);
 	const stopReporting = session && reportPlayback(context, { item, session, engine });
 	return {

@@ -22,11 +22,18 @@ export interface ResolvedPlayback {
 /** Finds what to play for `request`, and where to start. */
 export async function resolvePlayback(
 	context: AppContext,
-	{ mediaId, startPositionSec, versionId, audioTrackId, bestDelivery }: PlaybackRequest,
+	{
+		mediaId,
+		startPositionSec,
+		versionId,
+		audioTrackId,
+		burnedSubtitleId,
+		bestDelivery,
+	}: PlaybackRequest,
 ): Promise<ResolvedPlayback> {
 	const { item, playbackState } = await getMediaEntry(context.database, mediaId);
 	const stream = await requestFromSource(context, item.sourceId, (client) =>
-		client.getStreamUrl(item, { versionId, audioTrackId, bestDelivery }),
+		client.getStreamUrl(item, { versionId, audioTrackId, burnedSubtitleId, bestDelivery }),
 	);
 	return { item, stream, startPositionSec: startPositionSec ?? getStartPositionSec(playbackState) };
 }

@@ -14,10 +14,11 @@ export async function saveProgress(
 	context: AppContext,
 	item: MediaItem,
 	{ positionSec, durationSec }: PlaybackPosition,
+	canComplete = true,
 ): Promise<void> {
 	await recordProgress(context, [item], {
 		positionSec,
-		completed: isCompletedAt(positionSec, durationSec),
+		completed: canComplete && isCompletedAt(positionSec, durationSec),
 		lastPlayedAt: new Date(),
 	});
 	if (item.durationSec === null) {

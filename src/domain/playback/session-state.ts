@@ -2,6 +2,7 @@ import type { Settings } from "~/database/settings-repository";
 import type { MediaEntry } from "~/models/media-item";
 import type { MediaStream } from "~/services/media-stream";
 import type { PlaybackEngine } from "~/services/playback-engine";
+import { isActiveLoop, type LoopPoints, NO_LOOP } from "./loop-rules";
 import type { SleepTimer } from "./sleep-timer";
 
 export type EngineKind = Settings["defaultPlayer"];
@@ -24,6 +25,7 @@ export interface SessionState {
 	nextEntry: MediaEntry | null;
 	isAutoplayEnabled: boolean;
 	sleepTimer: SleepTimer | null;
+	loop: LoopPoints;
 }
 
 export const INITIAL_SESSION_STATE: SessionState = {
@@ -35,11 +37,19 @@ export const INITIAL_SESSION_STATE: SessionState = {
 	nextEntry: null,
 	isAutoplayEnabled: false,
 	sleepTimer: null,
+	loop: NO_LOOP,
 };
 
 /** Returns the entry that starts when the current video ends, or null if playback stops there. */
 export function getAutoplayEntry(state: SessionState): MediaEntry | null {
-	return state.isAutoplayEnabled && state.sleepTimer?.duration !== "endOfVideo"
-		? state.nextEntry
-		: null;
+	const isSuspended = isActiveLoop(state.loop) || state.sleepTimer?.duration === "endOfVideo";
+	return state.isAutoplayEnabled && !isSuspended ? state.nextEntry : null;
+}
+
+/** True if both play the same version of the same item, whatever their engine and delivery. */
+export function isSameFile(first: LoadedVideo, second: LoadedVideo): boolean {
+	return (
+		first.entry === second.entry &&
+		first.stream.session?.versionId === second.stream.session?.versionId
+	);
 }

@@ -9,6 +9,14 @@ function normalizeLanguage(language: string | null): string | null {
 	return language && (findLanguage(language)?.englishName ?? language);
 }
 
+export function filterByLanguage<Track extends TrackPreference>(
+	tracks: Track[],
+	language: string | null,
+): Track[] {
+	const normalizedLanguage = normalizeLanguage(language);
+	return tracks.filter((track) => normalizeLanguage(track.language) === normalizedLanguage);
+}
+
 /** Returns the track with the preferred language and title, else the first in that language. */
 export function findMatchingTrack<Track extends TrackPreference>(
 	tracks: Track[],
@@ -17,8 +25,7 @@ export function findMatchingTrack<Track extends TrackPreference>(
 	if (!preference) {
 		return undefined;
 	}
-	const language = normalizeLanguage(preference.language);
-	const candidates = tracks.filter((track) => normalizeLanguage(track.language) === language);
+	const candidates = filterByLanguage(tracks, preference.language);
 	return candidates.find((track) => track.title === preference.title) ?? candidates[0];
 }
 

@@ -3,6 +3,8 @@ import type { WritableStore } from "~/services/observable-store";
 import type { PlaybackEngine, PlaybackSnapshot } from "~/services/playback-engine";
 import type { AppContext } from "../app-context";
 import { checkSourceAccess, createEngineError, getFallbackDelivery } from "./diagnose-failure";
+import { loadSavedLoop } from "./loop-controller";
+import { applySavedLoop, isActiveLoop, type LoopPoints } from "./loop-rules";
 import { recordPlayback } from "./record-playback";
 import { type PlaybackRequest, type ResolvedPlayback, resolvePlayback } from "./resolve-playback";
 import type { EngineKind, LoadedVideo, SessionState } from "./session-state";
@@ -14,6 +16,10 @@ export interface LoadTarget extends Omit<PlaybackRequest, "mediaId" | "queueId">
 	entry: MediaEntry;
 	engineKind: EngineKind;
 	isPaused: boolean;
+}
+
+interface LoopedPlayback extends ResolvedPlayback {
+	loop: LoopPoints;
 }
 
 interface VideoLoaderDelegate {
@@ -43,7 +49,7 @@ export class VideoLoader {
 		this.store.getSnapshot().video?.engine.pause();
 		this.store.update({ requestedEntry: target.entry, isResolving: true, error: null });
 		try {
-			const playback = await this.resolveTarget(target);
+			const playback = await this.addLoop(target, await this.resolveTarget(target));
 			if (target === this.target) {
 				this.startEngine(target, playback);
 			}
@@ -92,13 +98,30 @@ export class VideoLoader {
 			: playback;
 	}
 
-	private startEngine(target: LoadTarget, { stream, startPositionSec }: ResolvedPlayback): void {
+	/** A reload keeps the current loop. Another entry brings its saved one. */
+	private async addLoop(target: LoadTarget, playback: ResolvedPlayback): Promise<LoopedPlayback> {
+		const { video, loop } = this.store.getSnapshot();
+		if (target.entry === video?.entry) {
+			return { ...playback, loop };
+		}
+		const savedLoop = await loadSavedLoop(this.context, playback.item.id);
+		const isPositionRequested = target.startPositionSec !== undefined;
+		return {
+			...playback,
+			...applySavedLoop(savedLoop, playback.startPositionSec, isPositionRequested),
+		};
+	}
+
+	private startEngine(
+		target: LoadTarget,
+		{ stream, startPositionSec, loop }: LoopedPlayback,
+	): void {
 		const { entry, engineKind, isPaused } = target;
 		const video = { entry, stream, engineKind, engine: this.acquireEngine(engineKind) };
 		const metadata = { title: entry.item.title, artist: entry.seriesTitle ?? undefined };
 		video.engine.load({ stream, startPositionSec, isPaused, metadata });
 		this.observeVideo(target, video);
-		this.store.update({ video, isResolving: false });
+		this.store.update({ video, loop, isResolving: false });
 	}
 
 	/** Returns the current engine if it is of `kind`, else replaces it with one that is. */
@@ -122,7 +145,8 @@ export class VideoLoader {
 		const serverTrack = session?.audioTracks.find(({ id }) => id === session.audioTrackId);
 		let latestSnapshot = video.engine.getSnapshot();
 
-		this.tracker = recordPlayback(this.context, video, this.delegate.onSaveError);
+		const canComplete = (): boolean => !isActiveLoop(this.store.getSnapshot().loop);
+		this.tracker = recordPlayback(this.context, video, this.delegate.onSaveError, canComplete);
 		this.unsubscribeCallbacks = [
 			applyAudioPreference(video.engine, serverTrack ?? this.delegate.getAudioPreference()),
 			video.engine.subscribe((snapshot) => {

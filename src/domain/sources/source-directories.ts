@@ -14,3 +14,7 @@ export function getSourceCacheDirectory(sourceId: string): StoragePath {
 export function getItemCacheDirectory(item: { id: string; sourceId: string }): StoragePath {
 	return `${getSourceCacheDirectory(item.sourceId)}/${item.id}`;
 }
+
+export function getAddedSubtitleDirectory(item: { id: string; sourceId: string }): StoragePath {
+	return `${getSourceDocumentDirectory(item.sourceId)}/subtitles/${item.id}`;
+}

@@ -8,7 +8,10 @@ const FONT_EXTENSIONS = ["otc", "otf", "ttc", "ttf"];
 const FONT_MIME_TYPE = /font|opentype/i;
 
 /** Checks the extension too, because some muxers label fonts `application/octet-stream`. */
-export function isFontAttachment({ fileName, mimeType }: ContainerAttachment): boolean {
+export function isFontAttachment({
+	fileName,
+	mimeType,
+}: Pick<ContainerAttachment, "fileName" | "mimeType">): boolean {
 	return (
 		FONT_MIME_TYPE.test(mimeType) || FONT_EXTENSIONS.includes(splitFileName(fileName).extension)
 	);

@@ -10,25 +10,41 @@ import { GestureLayer } from "./gestures/gesture-layer";
 import { TouchLock } from "./gestures/touch-lock";
 import { useBrightness } from "./gestures/use-brightness";
 import { PlaybackStatus } from "./playback-status";
+import type { PlayerLayout } from "./player-layout";
 import type { ContentFitProps, PlayerProps } from "./player-props";
+import { SubtitleOverlay } from "./subtitles/overlay/subtitle-overlay";
+import { SubtitlePanel } from "./subtitles/panel/subtitle-panel";
 
-/** Everything above a loaded video: its controls and gestures, the touch lock or the Content Map. */
+interface PlayerOverlayProps extends PlayerProps, ContentFitProps {
+	layout: PlayerLayout;
+	onPanelOpenChange(isPanelOpen: boolean): void;
+}
+
+/** Everything above a loaded video: its subtitles and controls, or the Content Map. */
 export function PlayerOverlay({
 	session,
 	video,
+	layout: { videoArea, panelArea },
+	onPanelOpenChange,
 	...contentFitProps
-}: PlayerProps & ContentFitProps): ReactNode {
+}: PlayerOverlayProps): ReactNode {
 	const { haptics } = useAppContext();
 	const [mode, setMode] = useState<"controls" | "locked" | "contentMap">("controls");
 	const visibility = useControlsVisibility(video.engine);
 	const brightness = useBrightness();
 	const frameProviderQuery = useFrameProvider(video);
+	const hasControls = mode === "controls" && !panelArea;
 	useSheetDismissal(video.entry.item.id);
 
 	function setLocked(isLocked: boolean): void {
 		void haptics.playImpact();
 		visibility.setIsShown(!isLocked);
 		setMode(isLocked ? "locked" : "controls");
+	}
+
+	function closePanel(): void {
+		visibility.setIsShown(true);
+		onPanelOpenChange(false);
 	}
 
 	if (mode === "contentMap") {
@@ -42,11 +58,20 @@ export function PlayerOverlay({
 	}
 	return (
 		<>
-			<StatusBar hidden={!visibility.isVisible} style="light" />
+			<StatusBar hidden={!visibility.isVisible && !panelArea} style="light" />
+			<SubtitleOverlay
+				session={session}
+				video={video}
+				videoArea={videoArea}
+				contentFit={contentFitProps.contentFit}
+				areControlsVisible={hasControls && visibility.isVisible}
+			/>
 			<PlaybackStatus session={session} video={video} />
-			{mode === "locked" ? (
-				<TouchLock onUnlock={() => setLocked(false)} />
-			) : (
+			{panelArea && (
+				<SubtitlePanel session={session} video={video} area={panelArea} onClose={closePanel} />
+			)}
+			{mode === "locked" && <TouchLock onUnlock={() => setLocked(false)} />}
+			{hasControls && (
 				<>
 					<GestureLayer
 						engine={video.engine}
@@ -61,6 +86,7 @@ export function PlayerOverlay({
 						visibility={visibility}
 						frameProvider={frameProviderQuery.data}
 						onLock={() => setLocked(true)}
+						onOpenSubtitles={() => onPanelOpenChange(true)}
 						onOpenContentMap={() => setMode("contentMap")}
 					/>
 				</>

@@ -1,5 +1,6 @@
 import { BlurTargetView } from "expo-blur";
 import { type ReactNode, useDeferredValue, useState } from "react";
+import { View } from "react-native";
 import { useDarkScreen } from "~/components/screen/use-dark-screen";
 import { useFreeOrientation } from "~/components/screen/use-orientation";
 import { useScreenBlurTarget } from "~/components/screen/use-screen-blur-target";
@@ -9,6 +10,7 @@ import { useBackgroundWorkPause } from "~/queries/background-work";
 import type { ContentFit } from "~/services/playback-engine";
 import { PlaybackFailure } from "./playback-failure";
 import { PlayerLoading } from "./playback-status";
+import { createRectStyle, usePlayerLayout } from "./player-layout";
 import { PlayerOverlay } from "./player-overlay";
 import { usePlaybackSession, useSessionState } from "./use-playback-session";
 
@@ -31,6 +33,8 @@ export function PlayerPage({ request }: { request: PlaybackRequest }): ReactNode
 function Player({ session }: { session: PlaybackSession }): ReactNode {
 	const { video, requestedEntry, error } = useSessionState(session);
 	const [contentFit, setContentFit] = useState<ContentFit>("contain");
+	const [isPanelOpen, setIsPanelOpen] = useState(false);
+	const layout = usePlayerLayout(isPanelOpen);
 	// The surface mounts first, so that rendering the controls does not delay the video.
 	const hasSurface = useDeferredValue(video !== null);
 
@@ -47,13 +51,17 @@ function Player({ session }: { session: PlaybackSession }): ReactNode {
 				video={video}
 				contentFit={contentFit}
 				onContentFitChange={setContentFit}
+				layout={layout}
+				onPanelOpenChange={setIsPanelOpen}
 			/>
 		);
 	}
 
 	return (
 		<>
-			{video && <video.engine.VideoSurface contentFit={contentFit} />}
+			<View style={createRectStyle(layout.videoArea)}>
+				{video && <video.engine.VideoSurface contentFit={contentFit} />}
+			</View>
 			{renderOverlay()}
 		</>
 	);

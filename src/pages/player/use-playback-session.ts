@@ -5,6 +5,7 @@ import type { PlaybackRequest } from "~/domain/playback/resolve-playback";
 import type { SessionState } from "~/domain/playback/session-state";
 import { showErrorToast } from "~/primitives/toast";
 import { useAppContext } from "~/state/app-context";
+import { showSubtitleNotice } from "./subtitles/subtitle-text";
 
 /** Plays `request` until the caller unmounts. Returns null on the first render. */
 export function usePlaybackSession({
@@ -18,7 +19,12 @@ export function usePlaybackSession({
 
 	useEffect(() => {
 		const request = { mediaId, startPositionSec, versionId, queueId };
-		const createdSession = new PlaybackSession(context, request, showErrorToast);
+		const createdSession = new PlaybackSession(
+			context,
+			request,
+			showErrorToast,
+			showSubtitleNotice,
+		);
 		const subscription = AppState.addEventListener("change", () => createdSession.flushProgress());
 		void createdSession.start();
 		setSession(createdSession);

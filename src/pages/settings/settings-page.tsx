@@ -4,6 +4,7 @@ import { Screen } from "~/components/screen/screen";
 import { ScreenScrollView } from "~/components/screen/screen-scroll";
 import { AppearanceSection } from "./sections/appearance-section";
 import { PlaybackSection } from "./sections/playback-section";
+import { SubtitlesSection } from "./sections/subtitles-section";
 
 export function SettingsPage(): ReactNode {
 	const { t } = useTranslation();
@@ -12,6 +13,7 @@ export function SettingsPage(): ReactNode {
 			<ScreenScrollView>
 				<AppearanceSection />
 				<PlaybackSection />
+				<SubtitlesSection />
 			</ScreenScrollView>
 		</Screen>
 	);

@@ -1,13 +1,12 @@
 import { readStrm } from "~/formats/strm/read-strm";
-import { AppError } from "~/models/app-error";
-import type { MediaItem } from "~/models/media-item";
 import type { FileTree } from "~/services/file-tree";
-import { type RangeReader, readAndClose } from "~/services/range-reader";
+import { readAndClose, readWholeFile } from "~/services/range-reader";
 import type { SourceClient } from "~/services/source-client";
 import { probeFile, readChapters } from "./probe-file";
 import { scanFileTree } from "./scan-file-tree";
 import { getReferencedPath } from "./sidecars";
-import { isStrmPath } from "./tree-path";
+import { createFileSubtitleProvider } from "./subtitles/file-subtitle-provider";
+import { getFilePath, isStrmPath } from "./tree-path";
 
 const MAX_IMAGE_BYTES = 32 * 1024 * 1024;
 
@@ -42,23 +41,7 @@ export function createFileSourceClient(fileTree: FileTree): SourceClient {
 			return readAndClose(fileTree.openReader(path, signal), (reader) => probeFile(reader, path));
 		},
 		readArtwork: (artworkPath, signal) =>
-			readAndClose(fileTree.openReader(getReferencedPath(artworkPath), signal), readImage),
+			readWholeFile(fileTree.openReader(getReferencedPath(artworkPath), signal), MAX_IMAGE_BYTES),
+		subtitles: createFileSubtitleProvider(fileTree),
 	};
-}
-
-function readImage(reader: RangeReader): Promise<Uint8Array> {
-	if (reader.sizeBytes > MAX_IMAGE_BYTES) {
-		throw new AppError(
-			"too_large",
-			`Image sizeBytes=${reader.sizeBytes} exceeds ${MAX_IMAGE_BYTES}`,
-		);
-	}
-	return reader.readRange(0, reader.sizeBytes);
-}
-
-function getFilePath(item: MediaItem): string {
-	if (item.path === null) {
-		throw new Error(`Media item id=${item.id} has no path`);
-	}
-	return item.path;
 }

@@ -1,3 +1,5 @@
+import type { MediaItem } from "~/models/media-item";
+
 /** Returns the `FileTree` path of the entry `name` in `directoryPath`. */
 export function joinTreePath(directoryPath: string, name: string): string {
 	return directoryPath === "" ? name : `${directoryPath}/${name}`;
@@ -14,4 +16,11 @@ export function splitTreePath(path: string): { directoryPath: string; name: stri
 		directoryPath: path.slice(0, Math.max(0, slashIndex)),
 		name: path.slice(slashIndex + 1),
 	};
+}
+
+export function getFilePath(item: MediaItem): string {
+	if (item.path === null) {
+		throw new Error(`Media item id=${item.id} has no path`);
+	}
+	return item.path;
 }

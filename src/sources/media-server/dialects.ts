@@ -25,6 +25,10 @@ export interface Dialect {
 	hasProgressEventName: boolean;
 	markerSource: "media_segments" | "chapters";
 	timeThumbFormat: "trickplay" | "bif";
+	/** Whether a PGS track can be requested as a `.sup` file. */
+	extractsPgs: boolean;
+	/** Follows the index in the route of an attachment. */
+	attachmentRouteSuffix: string;
 }
 
 const JELLYFIN: Dialect = {
@@ -49,6 +53,8 @@ const JELLYFIN: Dialect = {
 	hasProgressEventName: false,
 	markerSource: "media_segments",
 	timeThumbFormat: "trickplay",
+	extractsPgs: true,
+	attachmentRouteSuffix: "",
 };
 
 const EMBY: Dialect = {
@@ -74,6 +80,8 @@ const EMBY: Dialect = {
 	hasProgressEventName: true,
 	markerSource: "chapters",
 	timeThumbFormat: "bif",
+	extractsPgs: false,
+	attachmentRouteSuffix: "/Stream",
 };
 
 export const DIALECTS: Record<ServerType, Dialect> = { server_a: JELLYFIN, server_b: EMBY };

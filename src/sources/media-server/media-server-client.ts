@@ -9,6 +9,7 @@ import { openStream } from "./playback/open-stream";
 import { stopStalePlayback } from "./playback/stale-playback";
 import { getProgress, pushProgress } from "./progress";
 import { ServerApi } from "./server-api";
+import { createServerSubtitleProvider } from "./subtitles/server-subtitle-provider";
 import { getBifThumbs } from "./time-thumbs/bif";
 import { getTrickplayThumbs } from "./time-thumbs/trickplay";
 import { getTimeline } from "./timeline";
@@ -47,6 +48,7 @@ export function createMediaServerClient(
 			const response = await api.sendRequest({ route: artworkPath, signal });
 			return response.body;
 		},
+		subtitles: createServerSubtitleProvider(getApi),
 		revokeAccess: async () => revokeToken(await getApi()),
 	};
 }

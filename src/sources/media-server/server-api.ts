@@ -22,7 +22,7 @@ export interface ServerConnection {
 	account?: { userId: string; accessToken: string };
 }
 
-export interface ApiRequest extends Pick<HttpRequest, "method" | "signal"> {
+export interface ApiRequest extends Pick<HttpRequest, "method" | "signal" | "maxBodyBytes"> {
 	/** Relative to `baseUrl`. It may contain `{userId}` and `{itemId}`. */
 	route: string;
 	itemId?: string | null;
@@ -44,7 +44,7 @@ export class ServerApi {
 	}
 
 	sendRequest(request: ApiRequest): Promise<HttpResponse> {
-		const { method, body, signal } = request;
+		const { method, body, signal, maxBodyBytes } = request;
 		const { url, headers } = this.getLocation(request);
 		return this.services.httpClient.sendRequest({
 			url,
@@ -52,6 +52,7 @@ export class ServerApi {
 			headers: { ...headers, ...(body && { "Content-Type": "application/json" }) },
 			body: body && JSON.stringify(body),
 			signal,
+			maxBodyBytes,
 		});
 	}
 

@@ -69,7 +69,7 @@ function createOptionalFields(
 		Path: versions[0] && `/media/${item.name}.${versions[0].container}`,
 		Overview: item.overview,
 		DateCreated: formatDate(state, CREATED_AT),
-		MediaSources: versions.map(createMediaSourceDto),
+		MediaSources: versions.map((version) => createMediaSourceDto(state, version)),
 		Chapters: createChapterDtos(state, item),
 		Trickplay: state.isJellyfin() ? createTrickplayDto(item) : undefined,
 	};

@@ -1,8 +1,10 @@
 import type { CatalogVersion } from "../catalog";
+import type { MediaServerState } from "../server-state";
+import { createAttachmentDtos, createSubtitleStreamDtos } from "./subtitle-dto";
 
 export const FIRST_AUDIO_STREAM_INDEX = 1;
 
-export function createMediaSourceDto(version: CatalogVersion): object {
+export function createMediaSourceDto(state: MediaServerState, version: CatalogVersion): object {
 	return {
 		Id: version.id,
 		Name: version.name,
@@ -25,6 +27,8 @@ export function createMediaSourceDto(version: CatalogVersion): object {
 				Language: language,
 				Channels: channelCount,
 			})),
+			...createSubtitleStreamDtos(state, version),
 		],
+		MediaAttachments: state.isJellyfin() ? createAttachmentDtos(version) : undefined,
 	};
 }

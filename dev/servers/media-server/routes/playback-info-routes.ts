@@ -18,6 +18,7 @@ const requestSchema = z.object({
 	UserId: z.literal(USER_ID),
 	MediaSourceId: z.string().optional(),
 	AudioStreamIndex: z.int().default(FIRST_AUDIO_STREAM_INDEX),
+	SubtitleStreamIndex: z.int().default(-1),
 	MaxStreamingBitrate: z.int32().default(DEFAULT_MAX_BITRATE),
 	EnableDirectPlay: z.boolean().default(true),
 	EnableDirectStream: z.boolean().default(true),
@@ -57,7 +58,7 @@ export function createPlaybackInfoRoutes(state: MediaServerState): Hono {
 		return context.json({
 			PlaySessionId: query.PlaySessionId,
 			MediaSources: versions.map((version) => ({
-				...createMediaSourceDto(version),
+				...createMediaSourceDto(state, version),
 				...createDeliveryFields(state, request, version, { itemId: item.id, query }),
 			})),
 		});
@@ -86,6 +87,11 @@ function createDeliveryFields(
 
 	const transcodingUrl = createUrl("master.m3u8", {
 		AudioStreamIndex: String(audioStreamIndex),
+		// The stand-in has no encoder, so its picture stays the same.
+		...(request.SubtitleStreamIndex >= 0 && {
+			SubtitleStreamIndex: String(request.SubtitleStreamIndex),
+			SubtitleMethod: "Encode",
+		}),
 		TranscodeReasons: reasons.join() || "DirectPlayError",
 		allowVideoStreamCopy: String(request.AllowVideoStreamCopy),
 	});
@@ -120,6 +126,7 @@ function listTranscodeReasons(
 		AudioCodecNotSupported: !profiles.some(({ AudioCodec }) => AudioCodec.includes(audioCodec)),
 		SecondaryAudioNotSupported:
 			rejectsSecondaryAudio && audioStreamIndex !== FIRST_AUDIO_STREAM_INDEX,
+		SubtitleCodecNotSupported: request.SubtitleStreamIndex >= 0,
 		ContainerBitrateExceedsLimit: request.MaxStreamingBitrate < VERSION_BITRATE,
 	};
 	return Object.entries(failures)

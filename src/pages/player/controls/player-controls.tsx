@@ -8,6 +8,7 @@ import { FadingView, OverlayLayer } from "../overlay-layer";
 import type { ContentFitProps } from "../player-props";
 import { SkipButton } from "../prompts/skip-button";
 import { UpNextCard } from "../prompts/up-next-card";
+import { LoopChip } from "../subtitles/loop-chip";
 import { useIsLandscape } from "../use-is-landscape";
 import { useTimeline } from "../use-timeline";
 import { TimeLabels } from "./time-labels";
@@ -58,6 +59,7 @@ export function PlayerControls({
 						<TopBar video={video} contentFit={contentFit} onContentFitChange={onContentFitChange} />
 					</FadingView>
 				)}
+				<LoopChip session={session} />
 				<View pointerEvents="box-none" style={styles.prompts}>
 					{!isScrubbing && (
 						<UpNextCard session={session} video={video} fallback={<SkipButton video={video} />} />

@@ -14,6 +14,7 @@ import {
 	OptionsIcon,
 	RotateIcon,
 	SpeedIcon,
+	SubtitlesIcon,
 	SwitchIcon,
 	VolumeIcon,
 } from "~/primitives/icons";
@@ -26,11 +27,13 @@ import { ChaptersSheet } from "../sheets/chapters-sheet";
 import { EngineSheet } from "../sheets/engine-sheet";
 import { MoreSheet } from "../sheets/more-sheet";
 import { SpeedSheet } from "../sheets/speed-sheet";
+import { useSubtitleState } from "../subtitles/use-subtitle-state";
 import { useIsLandscape } from "../use-is-landscape";
 import { ToolButton, type ToolButtonProps } from "./tool-button";
 
 export interface ToolbarProps extends PlayerProps {
 	onLock(): void;
+	onOpenSubtitles(): void;
 	onOpenContentMap(): void;
 }
 
@@ -51,12 +54,18 @@ export function Toolbar(props: ToolbarProps): ReactNode {
 	);
 }
 
-function usePlaybackTools({ session, video, onLock }: ToolbarProps): ToolButtonProps[] {
+function usePlaybackTools({
+	session,
+	video,
+	onLock,
+	onOpenSubtitles,
+}: ToolbarProps): ToolButtonProps[] {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const { display } = useAppContext();
 	const isLandscape = useIsLandscape();
 	const rate = useEngineState(video.engine, (snapshot) => snapshot.rate);
+	const hasSubtitles = useSubtitleState(session, "primary") !== null;
 	return [
 		{
 			icon: SpeedIcon,
@@ -68,6 +77,12 @@ function usePlaybackTools({ session, video, onLock }: ToolbarProps): ToolButtonP
 			icon: VolumeIcon,
 			label: t("player.audio.title"),
 			onPress: () => openSheet(<AudioSheet session={session} video={video} />),
+		},
+		{
+			icon: SubtitlesIcon,
+			iconVariant: hasSubtitles ? "bold" : "linear",
+			label: t("subtitles.title"),
+			onPress: onOpenSubtitles,
 		},
 		{
 			icon: RotateIcon,

@@ -6,7 +6,6 @@ import { getIntervalOptions } from "~/components/playback/interval-options";
 import { Section } from "~/components/section";
 import { SwitchRow } from "~/components/switch-row";
 import { useSettings, useSettingsUpdate } from "~/queries/settings";
-import { LanguageRow } from "./language-row";
 import { SkipLengthRow } from "./skip-length-row";
 
 const PREVIEW_INTERVALS_SEC = [2, 5, 10, 30, 60];
@@ -25,12 +24,6 @@ export function PlaybackSection(): ReactNode {
 			/>
 			<SkipLengthRow kind="intro" lengthSec={settings.introSec} />
 			<SkipLengthRow kind="outro" lengthSec={settings.outroSec} />
-			<LanguageRow
-				title={t("player.settings.audioLanguage")}
-				noPreferenceLabel={t("player.settings.defaultLanguage")}
-				value={settings.preferredAudioLanguage}
-				onChange={(preferredAudioLanguage) => updateSettings({ preferredAudioLanguage })}
-			/>
 			<OptionRow
 				title={t("player.settings.previewInterval")}
 				options={getIntervalOptions(PREVIEW_INTERVALS_SEC)}

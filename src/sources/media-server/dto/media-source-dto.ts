@@ -2,16 +2,26 @@ import { z } from "zod";
 import type { AudioFormat } from "~/models/media-item";
 import { createListSchema, createOptionalSchema } from "./values";
 
-const mediaStreamSchema = z.object({
+const attachmentSchema = z.object({
 	Index: z.number(),
-	Type: z.string(),
 	Codec: createOptionalSchema(z.string().toLowerCase()),
+	FileName: createOptionalSchema(z.string()),
+	Path: createOptionalSchema(z.string()),
+	MimeType: createOptionalSchema(z.string()),
+});
+
+const mediaStreamSchema = attachmentSchema.extend({
+	Type: z.string(),
 	Language: createOptionalSchema(z.string()),
 	Title: createOptionalSchema(z.string()),
 	Channels: createOptionalSchema(z.number()),
 	Width: createOptionalSchema(z.number()),
 	Height: createOptionalSchema(z.number()),
 	Rotation: createOptionalSchema(z.number()),
+	IsDefault: createOptionalSchema(z.boolean()),
+	IsForced: createOptionalSchema(z.boolean()),
+	IsTextSubtitleStream: createOptionalSchema(z.boolean()),
+	SupportsExternalStream: createOptionalSchema(z.boolean()),
 });
 
 /** One version of a video. The last four fields are meaningful only in a `PlaybackInfo` response. */
@@ -21,6 +31,7 @@ export const mediaSourceSchema = z.object({
 	Container: createOptionalSchema(z.string().toLowerCase()),
 	Size: createOptionalSchema(z.number()),
 	MediaStreams: createListSchema(mediaStreamSchema).catch([]),
+	MediaAttachments: createListSchema(attachmentSchema).default([]).catch([]),
 	DefaultAudioStreamIndex: createOptionalSchema(z.number()),
 	SupportsDirectPlay: z.boolean().catch(false),
 	SupportsDirectStream: z.boolean().catch(false),
@@ -29,11 +40,11 @@ export const mediaSourceSchema = z.object({
 });
 
 export type MediaSourceDto = z.infer<typeof mediaSourceSchema>;
-type MediaStreamDto = z.infer<typeof mediaStreamSchema>;
+export type MediaStreamDto = z.infer<typeof mediaStreamSchema>;
 
 export function listStreams(
 	mediaSource: MediaSourceDto,
-	type: "Video" | "Audio",
+	type: "Video" | "Audio" | "Subtitle" | "Attachment",
 ): MediaStreamDto[] {
 	return mediaSource.MediaStreams.filter((stream) => stream.Type === type);
 }

@@ -7,6 +7,8 @@ export const MAX_STREAMING_BITRATE = 400_000_000;
 /** Video that a phone failed to decode must come back in a form that every phone decodes. */
 const FALLBACK_CODECS: CodecSupport = { videoCodecs: ["h264"], audioCodecs: ["aac"] };
 const FALLBACK_MAX_WIDTH = 1920;
+/** The server burns one of these in only if the request names its stream. */
+const IMAGE_SUBTITLE_FORMATS = ["pgssub", "dvdsub", "dvbsub"];
 
 interface CodecProfile {
 	Type: "Video" | "VideoAudio";
@@ -47,6 +49,7 @@ export function createDeviceProfile(
 			},
 		],
 		CodecProfiles: [...listDecoderLimits(dialect, player), ...listRequestLimits(options)],
+		SubtitleProfiles: IMAGE_SUBTITLE_FORMATS.map((Format) => ({ Format, Method: "Encode" })),
 	};
 }
 

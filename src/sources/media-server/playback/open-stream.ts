@@ -16,7 +16,7 @@ export async function openStream(
 	item: MediaItem,
 	options: StreamOptions = {},
 ): Promise<MediaStream> {
-	const { bestDelivery = "original" } = options;
+	const { bestDelivery = "original", burnedSubtitleId } = options;
 	const info = await requestPlaybackInfo(api, item, options);
 	const { TranscodingUrl, [api.dialect.originalFlag]: supportsOriginal } = info.mediaSource;
 
@@ -28,9 +28,10 @@ export async function openStream(
 		throw new AppError("unsupported_format", `No ${bestDelivery} exists for itemId=${info.itemId}`);
 	}
 	const url = api.resolveMediaUrl(TranscodingUrl);
-	const delivery =
-		bestDelivery !== "transcode" && isVideoCopied(api, info, url) ? "remux" : "transcode";
-	return { url, contentType: "hls", session: createServerSession(api, info, delivery) };
+	const canCopyVideo = bestDelivery !== "transcode" && burnedSubtitleId === undefined;
+	const delivery = canCopyVideo && isVideoCopied(api, info, url) ? "remux" : "transcode";
+	const session = createServerSession(api, info, delivery);
+	return { url, contentType: "hls", burnedSubtitleId, session };
 }
 
 function getOriginalUrl(

@@ -7,7 +7,7 @@ import { createListSchema, createOptionalSchema } from "../dto/values";
 import type { ServerApi } from "../server-api";
 import { createDeviceProfile, MAX_STREAMING_BITRATE } from "./device-profile";
 
-/** The app draws subtitles itself. Any other index can make the server burn them in. */
+/** Any other index can make the server burn in a track that the app draws itself. */
 const NO_SUBTITLE_INDEX = -1;
 
 const ERROR_CODES: Record<string, ErrorCode> = {
@@ -49,17 +49,18 @@ export async function requestPlaybackInfo(
 }
 
 function createRequestBody(api: ServerApi, item: MediaItem, options: StreamOptions): object {
-	const { audioTrackId, bestDelivery = "original" } = options;
+	const { audioTrackId, burnedSubtitleId, bestDelivery = "original" } = options;
+	const allowsOriginal = bestDelivery === "original" && burnedSubtitleId === undefined;
 	const firstVersionId = api.dialect.usesItemIdAsVersionId ? item.remoteId : undefined;
 	return {
 		UserId: api.connection.account?.userId,
 		// Jellyfin ignores both stream indexes unless the version is named.
 		MediaSourceId: options.versionId ?? item.formats[0]?.versionId ?? firstVersionId,
 		AudioStreamIndex: audioTrackId === undefined ? undefined : Number(audioTrackId),
-		SubtitleStreamIndex: NO_SUBTITLE_INDEX,
+		SubtitleStreamIndex: Number(burnedSubtitleId ?? NO_SUBTITLE_INDEX),
 		MaxStreamingBitrate: MAX_STREAMING_BITRATE,
-		EnableDirectPlay: bestDelivery === "original",
-		EnableDirectStream: bestDelivery === "original",
+		EnableDirectPlay: allowsOriginal,
+		EnableDirectStream: allowsOriginal,
 		EnableTranscoding: true,
 		AllowVideoStreamCopy: bestDelivery !== "transcode",
 		AllowAudioStreamCopy: bestDelivery !== "transcode",

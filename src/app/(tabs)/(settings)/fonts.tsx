@@ -1,0 +1,1 @@
+export { FontsPage as default } from "~/pages/fonts/fonts-page";

@@ -1,0 +1,30 @@
+import { AppError } from "~/models/app-error";
+import type { PickedFile } from "~/services/file-picker";
+import type { StoragePath } from "~/services/file-storage";
+import type { AppContext } from "../app-context";
+
+interface StoreRequest {
+	file: PickedFile;
+	path: StoragePath;
+	maxSizeBytes: number;
+}
+
+/** Copies `file` to `path` and runs `register`, which validates the copy. A failure leaves no file. */
+export async function storePickedFile<Result>(
+	{ fileStorage }: AppContext,
+	{ file, path, maxSizeBytes }: StoreRequest,
+	register: () => Promise<Result>,
+): Promise<Result> {
+	if ((file.sizeBytes ?? 0) > maxSizeBytes) {
+		throw new AppError("too_large", `sizeBytes=${file.sizeBytes} exceeds ${maxSizeBytes}`);
+	}
+	try {
+		await fileStorage.importFile(file.uri, path).catch((cause) => {
+			throw new AppError("unreadable_file", `Copying file name=${file.name} failed`, { cause });
+		});
+		return await register();
+	} catch (error) {
+		await fileStorage.deletePath(path);
+		throw error;
+	}
+}

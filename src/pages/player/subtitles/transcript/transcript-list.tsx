@@ -1,0 +1,101 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactNode, useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
+import { useEngineState } from "~/components/playback/use-engine-state";
+import { playLine } from "~/domain/subtitles/line-playback";
+import { findCurrentLineIndex, type TranscriptLine } from "~/domain/subtitles/transcript";
+import { Button } from "~/primitives/button";
+import type { PlayerProps } from "../../player-props";
+import { useSubtitleState } from "../use-subtitle-state";
+import { TranscriptRow } from "./transcript-row";
+
+/** Keeps the previous line in view above the current one. */
+const CURRENT_LINE_VIEW_POSITION = 0.3;
+
+interface TranscriptListProps extends PlayerProps {
+	/** `allLines`, or the matches of `pattern`. */
+	lines: TranscriptLine[];
+	allLines: TranscriptLine[];
+	pattern: RegExp | null;
+}
+
+/** Follows the current line, except during a search and after the user has scrolled. */
+export function TranscriptList({
+	session,
+	video,
+	lines,
+	allLines,
+	pattern,
+}: TranscriptListProps): ReactNode {
+	const { t } = useTranslation();
+	const listRef = useRef<FlashListRef<TranscriptLine>>(null);
+	const insets = useSafeAreaInsets();
+	const keyboardHeight = useKeyboardState(({ height }) => height);
+	const isMotionReduced = useReducedMotion();
+	const offsetMs = useSubtitleState(session, "offsetMs");
+	const currentIndex = useEngineState(video.engine, ({ positionSec }) =>
+		findCurrentLineIndex(allLines, positionSec, offsetMs),
+	);
+	const [isLaidOut, setIsLaidOut] = useState(false);
+	const [hasScrolled, setHasScrolled] = useState(false);
+	const [initialIndex] = useState(pattern ? 0 : Math.max(0, currentIndex - 1));
+	const isFollowing = isLaidOut && !hasScrolled && !pattern && lines.length > 0;
+
+	useEffect(() => {
+		if (isFollowing) {
+			void listRef.current?.scrollToIndex({
+				index: Math.max(0, currentIndex),
+				viewPosition: CURRENT_LINE_VIEW_POSITION,
+				animated: !isMotionReduced,
+			});
+		}
+	}, [isFollowing, currentIndex, isMotionReduced]);
+
+	function selectLine(line: TranscriptLine): void {
+		Keyboard.dismiss();
+		setHasScrolled(false);
+		playLine(session, line);
+	}
+
+	return (
+		<View style={styles.list} onTouchMove={() => setHasScrolled(true)}>
+			<FlashList
+				ref={listRef}
+				data={lines}
+				renderItem={({ item }) => (
+					<TranscriptRow
+						line={item}
+						offsetMs={offsetMs}
+						pattern={pattern}
+						isCurrent={item === allLines[currentIndex]}
+						onPress={selectLine}
+					/>
+				)}
+				initialScrollIndex={initialIndex}
+				keyboardShouldPersistTaps="handled"
+				contentContainerStyle={{ paddingBottom: Math.max(insets.bottom, keyboardHeight) }}
+				onLoad={() => setIsLaidOut(true)}
+				onScrollBeginDrag={() => setHasScrolled(true)}
+			/>
+			{hasScrolled && !pattern && (
+				<View style={styles.followButton(insets.bottom)}>
+					<Button
+						size="small"
+						label={t("subtitles.transcript.follow")}
+						onPress={() => setHasScrolled(false)}
+					/>
+				</View>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	list: { flex: 1 },
+	followButton: (bottom: number) => ({ position: "absolute", bottom, alignSelf: "center" }),
+});

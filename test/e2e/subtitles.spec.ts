@@ -1,0 +1,97 @@
+import type { Page } from "@playwright/test";
+import { IMAGE_SUBTITLE_PATH } from "~dev/sample-library/sample-paths";
+import { createSrt } from "../factories/subtitle-files";
+import { createAssText } from "../factories/subtitles";
+import { createUpload, tapButton } from "./support/app-actions";
+import { expect, test } from "./support/fixtures";
+import { openPausedFilm, setVideoPosition, waitUntilLoaded } from "./support/player-actions";
+import { addSubtitleFile, createFile, listRowsWithColor } from "./support/subtitle-actions";
+
+const GREEN = [0, 255, 0];
+const WHITE = [255, 255, 255];
+
+async function markLoopPoint(page: Page, buttonName: string, positionSec: number): Promise<void> {
+	await setVideoPosition(page, positionSec);
+	await tapButton(page, "Subtitles");
+	await tapButton(page, buttonName);
+	await tapButton(page, "Close subtitles");
+}
+
+/** Samples the position on every frame, until it has jumped back or passed 17 s. */
+function recordOnePass(page: Page): Promise<number[]> {
+	return page.locator("video").evaluate(async (video: HTMLVideoElement) => {
+		const positionsSec = [video.currentTime];
+		while (positionsSec.at(-1) >= Math.max(...positionsSec) && positionsSec.at(-1) < 17) {
+			await new Promise(requestAnimationFrame);
+			positionsSec.push(video.currentTime);
+		}
+		return positionsSec;
+	});
+}
+
+test.beforeEach(({ page, touch }) => openPausedFilm(page, touch));
+
+for (const engineName of ["System", "Compatibility"]) {
+	test(`acceptance 11: playback loops within 10–15 s (${engineName} player)`, async ({ page }) => {
+		await tapButton(page, "Player");
+		await page.getByRole("radio", { name: new RegExp(`^${engineName}`) }).tap();
+		await page.getByRole("dialog").waitFor({ state: "detached" });
+		await waitUntilLoaded(page);
+		await markLoopPoint(page, "Set A", 10);
+		await markLoopPoint(page, "Set B", 15);
+
+		await tapButton(page, "Play");
+		const positionsSec = await recordOnePass(page);
+
+		expect(Math.min(...positionsSec)).toBeGreaterThanOrEqual(10);
+		expect(Math.max(...positionsSec)).toBeCloseTo(15, 0);
+		expect(positionsSec.at(-1)).toBeCloseTo(10, 0);
+		await tapButton(page, "Looping 0:10–0:15");
+		await expect(page.getByText(/^Looping/)).toBeHidden();
+	});
+}
+
+test("styled ASS is drawn in its colour above a secondary track, and its missing font is named", async ({
+	page,
+}) => {
+	const script = createAssText([
+		String.raw`Dialogue: 0,0:00:10.00,0:00:12.00,Default,,0,0,0,,{\c&H00FF00&\fnGandhi Sans}The tide`,
+	]);
+	await setVideoPosition(page, 11);
+	await tapButton(page, "Subtitles");
+	await addSubtitleFile(page, "Secondary", createFile("Holiday.fr.srt", createSrt("La\nmarée")));
+
+	await addSubtitleFile(page, "Primary", createFile("Holiday.en.ass", script));
+
+	await expect(page.getByText("Missing font: Gandhi Sans")).toBeVisible();
+	await expect.poll(async () => (await listRowsWithColor(page, GREEN)).length).toBeGreaterThan(10);
+	const secondaryBox = await page.getByTestId("secondary-cue").boundingBox();
+	expect(Math.max(...(await listRowsWithColor(page, GREEN)))).toBeLessThan(secondaryBox.y);
+});
+
+test("PGS is drawn over the video once the offset reaches its time", async ({ page }) => {
+	await setVideoPosition(page, 10);
+	await tapButton(page, "Subtitles");
+	await tapButton(page, "Show later");
+	await addSubtitleFile(page, "Primary", createUpload("Holiday.sup", IMAGE_SUBTITLE_PATH));
+	await page.getByTestId("pgs-overlay").waitFor();
+	const initialRowCount = (await listRowsWithColor(page, WHITE)).length;
+
+	await tapButton(page, "Show earlier");
+
+	await expect
+		.poll(async () => (await listRowsWithColor(page, WHITE)).length)
+		.toBeGreaterThan(initialRowCount + 4);
+});
+
+test("the transcript scrolls to the current line", async ({ page }) => {
+	const texts = Array.from({ length: 300 }, (_, index) => `Line ${index + 1}.`);
+	await tapButton(page, "Subtitles");
+	await addSubtitleFile(page, "Primary", createFile("Holiday.srt", createSrt(...texts)));
+
+	await page.locator("video").evaluate((video: HTMLVideoElement) => {
+		video.currentTime = 2001;
+	});
+
+	await expect(page.getByRole("button", { name: /Line 200\./ })).toBeInViewport({ ratio: 1 });
+});

@@ -1,0 +1,53 @@
+import type { Page } from "@playwright/test";
+import sharp from "sharp";
+import { tapButton } from "./app-actions";
+
+export function createFile(name: string, content: string | Uint8Array) {
+	return { name, mimeType: "application/octet-stream", buffer: Buffer.from(content) };
+}
+
+/** Answers the picker that the button named `buttonName` opens. */
+export async function pickFiles(
+	page: Page,
+	buttonName: string,
+	files: ReturnType<typeof createFile>[],
+): Promise<void> {
+	const fileChooser = page.waitForEvent("filechooser");
+	await tapButton(page, buttonName);
+	await (await fileChooser).setFiles(files);
+}
+
+/** Needs the open Subtitle Panel. */
+export async function addSubtitleFile(
+	page: Page,
+	role: "Primary" | "Secondary",
+	file: ReturnType<typeof createFile>,
+): Promise<void> {
+	await tapButton(page, new RegExp(`^${role}`));
+	await pickFiles(page, "Add subtitle file", [file]);
+	await page.getByRole("button", { name: "Replay line" }).waitFor();
+}
+
+/** Needs the open Subtitle Panel. */
+export async function chooseTrack(
+	page: Page,
+	role: "Primary" | "Secondary",
+	name: RegExp,
+): Promise<void> {
+	await tapButton(page, new RegExp(`^${role}`));
+	await page.getByRole("radio", { name }).tap();
+}
+
+/** Returns the page's y coordinates of the rows of the video that show a pixel of exactly `color`. */
+export async function listRowsWithColor(page: Page, color: number[]): Promise<number[]> {
+	const clip = await page.locator("video").boundingBox();
+	const screenshot = await page.screenshot({ clip: clip ?? undefined, scale: "css" });
+	const { data, info } = await sharp(screenshot).raw().toBuffer({ resolveWithObject: true });
+	const rows = new Set<number>();
+	for (let pixelIndex = 0; pixelIndex < info.width * info.height; pixelIndex++) {
+		if (color.every((value, channel) => data[pixelIndex * info.channels + channel] === value)) {
+			rows.add((clip?.y ?? 0) + Math.floor(pixelIndex / info.width));
+		}
+	}
+	return [...rows];
+}
