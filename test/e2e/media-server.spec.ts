@@ -1,4 +1,4 @@
-import { tapButton } from "./support/app-actions";
+import { openApp, tapButton } from "./support/app-actions";
 import { expect, test } from "./support/fixtures";
 import { getTile, tapOption } from "./support/library-actions";
 import { openPausedEpisode, signInToServer } from "./support/media-server-actions";
@@ -54,6 +54,18 @@ for (const product of ["jellyfin", "emby"] as const) {
 	});
 }
 
+test("an episode half watched on another device appears in Continue", async ({ page, host }) => {
+	const { state } = host.servers.jellyfin;
+	state.updateUserData(state.catalog.getItemByName("End of the Line"), {
+		positionSec: 540,
+		lastPlayedAt: new Date(),
+	});
+
+	await openApp(page, "demo");
+
+	await expect(getTile(page, "End of the Line")).toHaveAccessibleName(/9 min left/);
+});
+
 test("choosing German streams German from the same position", async ({ page, host }) => {
 	const { activeEncodings } = host.servers.jellyfin.state;
 	await signInToServer(page, host, "jellyfin");
@@ -67,6 +79,7 @@ test("choosing German streams German from the same position", async ({ page, hos
 	await page.getByRole("radio", { name: /^German/ }).tap();
 
 	await expect.poll(() => [...activeEncodings.values()]).toMatchObject([{ audioLanguage: "ger" }]);
+	await expect(page.locator("video")).toHaveJSProperty("duration", 1800);
 	await expect.poll(() => getVideoPositionSec(page)).toBeCloseTo(400, 0);
 });
 

@@ -4,14 +4,14 @@ import { getTile, tapOption } from "../e2e/support/library-actions";
 import {
 	fillServerForm,
 	openPausedEpisode,
-	openServerForm,
 	signInToServer,
 } from "../e2e/support/media-server-actions";
 import { setVideoPosition } from "../e2e/support/player-actions";
+import { openNewSourceForm } from "../e2e/support/source-form-actions";
 import { captureScreen } from "./capture-screen";
 
 test("Media server form", async ({ page, host }) => {
-	await openServerForm(page);
+	await openNewSourceForm(page, "Media server");
 	await captureScreen(page, "server-form");
 
 	await fillServerForm(page, host, "jellyfin");

@@ -1,8 +1,8 @@
-import { AppError } from "~/models/app-error";
 import type { ServerType } from "~/models/server-type";
 import type { Source } from "~/models/source";
 import type { AppServices } from "~/services/app-services";
 import type { SourceClient } from "~/services/source-client";
+import { loadSourceLogin } from "../source-login";
 import { revokeToken, verifyToken } from "./auth/authenticate";
 import { listItems } from "./listing/list-items";
 import { openStream } from "./playback/open-stream";
@@ -54,14 +54,11 @@ export function createMediaServerClient(
 }
 
 async function createSignedInApi(
-	{ id, baseUrl, serverUserId, keychainKey }: Source,
+	source: Source,
 	type: ServerType,
 	services: AppServices,
 ): Promise<ServerApi> {
-	const accessToken = keychainKey && (await services.secureStore.getSecret(keychainKey));
-	if (!baseUrl || !serverUserId || !accessToken) {
-		throw new AppError("auth_failed", `No sign-in is stored for sourceId=${id}`);
-	}
-	const account = { userId: serverUserId, accessToken };
-	return new ServerApi(services, { type, baseUrl, deviceId: id, account });
+	const { baseUrl, password: accessToken } = await loadSourceLogin(source, services.secureStore);
+	const account = { userId: source.serverUserId ?? "", accessToken };
+	return new ServerApi(services, { type, baseUrl, deviceId: source.id, account });
 }

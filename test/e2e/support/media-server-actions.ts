@@ -1,16 +1,10 @@
 import type { Page } from "@playwright/test";
 import type { Product } from "~dev/servers/media-server/catalog";
 import type { StandInHost } from "~dev/servers/stand-in-host";
-import { openApp, tapButton, tapTab } from "./app-actions";
+import { tapButton } from "./app-actions";
 import { getTile } from "./library-actions";
 import { waitUntilLoaded } from "./player-actions";
-
-export async function openServerForm(page: Page): Promise<void> {
-	await openApp(page, "empty");
-	await tapTab(page, "Sources");
-	await tapButton(page, "Add");
-	await tapButton(page, /^Media server/);
-}
+import { fillFields, openNewSourceForm } from "./source-form-actions";
 
 export async function fillServerForm(
 	page: Page,
@@ -18,9 +12,11 @@ export async function fillServerForm(
 	product: Product,
 ): Promise<void> {
 	const { username, password } = host.servers[product].login;
-	await page.getByLabel("Server address").fill(host.getUrl(product));
-	await page.getByLabel("Username").fill(username);
-	await page.getByLabel("Password", { exact: true }).fill(password);
+	await fillFields(page, {
+		"Server address": host.getUrl(product),
+		Username: username,
+		Password: password,
+	});
 }
 
 /** Adds the stand-in as the only source, and ends on its Library. */
@@ -29,7 +25,7 @@ export async function signInToServer(
 	host: StandInHost,
 	product: Product,
 ): Promise<void> {
-	await openServerForm(page);
+	await openNewSourceForm(page, "Media server");
 	await fillServerForm(page, host, product);
 	await tapButton(page, "Sign in");
 	await getTile(page, "Up early").waitFor();

@@ -79,7 +79,6 @@ function createEpisodeFields({ parent, season, episode }: CatalogItem): object {
 	return {
 		SeriesId: parent?.id,
 		SeriesName: parent?.name,
-		SeriesPrimaryImageTag: parent?.primaryImagePath && getImageTag(parent),
 		ParentIndexNumber: season,
 		IndexNumber: episode,
 	};

@@ -27,7 +27,6 @@ export const itemSchema = z.object({
 	RunTimeTicks: createOptionalSchema(z.number().positive()),
 	SeriesId: createOptionalSchema(z.string()),
 	SeriesName: createOptionalSchema(z.string()),
-	SeriesPrimaryImageTag: createOptionalSchema(z.string()),
 	ParentIndexNumber: createOptionalSchema(z.int()),
 	IndexNumber: createOptionalSchema(z.int()),
 	ImageTags: createOptionalSchema(stringMapSchema),

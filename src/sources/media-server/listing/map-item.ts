@@ -84,22 +84,16 @@ function mapArtwork(
 	}
 	// The primary image of an episode or a home video is one of its frames.
 	const stillPath = getImagePath(item.Id, "Primary", primaryTag, STILL_WIDTH);
-	const seriesPosterPath = getImagePath(
-		item.SeriesId,
-		"Primary",
-		item.SeriesPrimaryImageTag,
-		POSTER_WIDTH,
-	);
-	return { posterPath: seriesPosterPath ?? stillPath, backdropPath: stillPath, blurhash };
+	return { posterPath: stillPath, backdropPath: stillPath, blurhash };
 }
 
 function getImagePath(
-	itemId: string | undefined,
+	itemId: string,
 	imageType: "Primary" | "Backdrop",
 	tag: string | undefined,
 	maxWidth: number,
 ): string | null {
-	if (itemId === undefined || tag === undefined) {
+	if (tag === undefined) {
 		return null;
 	}
 	const path = `/Items/${encodeURIComponent(itemId)}/Images/${imageType}`;
