@@ -71,6 +71,11 @@ export class BrowserFileStorage implements FileStorage {
 		return this.writeBlob(path, new Blob([bytes.slice()]));
 	}
 
+	async appendFile(path: StoragePath, bytes: Uint8Array): Promise<void> {
+		const file = await this.openFile(path).catch(ignoreNotFound);
+		await this.writeBlob(path, new Blob([file ?? "", bytes.slice()]));
+	}
+
 	async importFile(pickedUri: string, path: StoragePath): Promise<void> {
 		await this.writeBlob(path, await (await fetch(pickedUri)).blob());
 	}

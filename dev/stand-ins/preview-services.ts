@@ -12,6 +12,7 @@ import type { DeviceState } from "../servers/host-state";
 import { BrowserCompatEngine } from "./browser-compat-engine";
 import { browserDeviceInfo } from "./browser-device-info";
 import { createBrowserDisplay } from "./browser-display";
+import { createBrowserDownloadTransport } from "./browser-download-transport";
 import { BrowserFileStorage, startStorageWorker } from "./browser-file-storage";
 import { createBrowserFetch, createPreviewNetworkMonitor } from "./browser-network";
 import { openBrowserSecureStore } from "./browser-secure-store";
@@ -40,6 +41,7 @@ export async function createPreviewServices(
 		createUuid: randomUUID,
 		deviceInfo: browserDeviceInfo,
 		display: createBrowserDisplay(),
+		downloadTransport: createBrowserDownloadTransport(httpClient, fileStorage),
 		filePicker: expoFilePicker,
 		fileStorage,
 		folderAccess: createBrowserFolderAccess(() => device.getSnapshot().hasFolderGrant),

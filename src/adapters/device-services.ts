@@ -6,6 +6,7 @@ import { createHttpClient } from "~/services/http/http-client";
 import { asyncPreferenceStore } from "./async-preference-store";
 import { expoDeviceInfo } from "./expo-device-info";
 import { createExpoDisplay } from "./expo-display";
+import { ExpoDownloadTransport } from "./expo-download-transport";
 import { expoFilePicker } from "./expo-file-picker";
 import { expoFileStorage } from "./expo-file-storage";
 import { expoFolderAccess } from "./expo-folder-access";
@@ -28,6 +29,7 @@ export function createDeviceServices(): Omit<AppServices, "openSmbShare"> {
 		createUuid: randomUUID,
 		deviceInfo: expoDeviceInfo,
 		display: createExpoDisplay(),
+		downloadTransport: new ExpoDownloadTransport(),
 		filePicker: expoFilePicker,
 		fileStorage: expoFileStorage,
 		folderAccess: expoFolderAccess,

@@ -39,6 +39,7 @@ export const expoFileStorage: FileStorage = {
 	listFiles,
 	openReader: async (path) => openExpoFileReader(getUri(path)),
 	writeFile: async (path, bytes) => prepareDestination(path).write(bytes),
+	appendFile: async (path, bytes) => prepareDestination(path).write(bytes, { append: true }),
 	async importFile(pickedUri, path) {
 		const pickedFile = new File(pickedUri);
 		// The iOS picker returns a temporary copy; the Android picker returns the original.

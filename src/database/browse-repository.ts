@@ -18,6 +18,8 @@ const LARGE_FOLDER_ITEM_COUNT = 2000;
 const HASH_MULTIPLIER = 1_103_515_245;
 const HASH_MODULUS = 2 ** 31 - 1;
 
+const IS_DOWNLOADED = sql`${mediaItems.id} in (select media_id from downloads where state = 'done')`;
+
 const episodes = alias(mediaItems, "episodes");
 
 /** Lists one page of the entries that a Library shows for `scope`. */
@@ -72,6 +74,7 @@ async function getScopeCondition(
 		matchesSearchText(scope.searchText),
 		scope.view === "media" ? getMediaCondition(scope) : getSubfolderCondition(scope),
 		scope.onlyFavourites ? sql`${mediaItems.id} in (select media_id from favourites)` : undefined,
+		scope.onlyDownloaded && scope.view === "media" ? IS_DOWNLOADED : undefined,
 		isVisible(mediaItems),
 	);
 }
@@ -97,13 +100,13 @@ function getSubfolderCondition({ folderId }: BrowseScope): SQL | undefined {
 	);
 }
 
-function isFiltered({ onlyFavourites, searchText }: BrowseScope): boolean {
-	return onlyFavourites || searchText.trim() !== "";
+function isFiltered({ onlyFavourites, onlyDownloaded, searchText }: BrowseScope): boolean {
+	return onlyFavourites || onlyDownloaded || searchText.trim() !== "";
 }
 
 function getMediaCondition(scope: BrowseScope): SQL | undefined {
 	const { folderId } = scope;
-	// A search or the favourites filter also finds single episodes.
+	// A search or a filter also finds single episodes.
 	const isMedia = isFiltered(scope) ? ne(mediaItems.kind, "folder") : IS_MEDIA_TILE;
 	if (folderId === null) {
 		return isMedia;

@@ -1,6 +1,7 @@
 import { eq, inArray, isNotNull, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/sqlite-core";
 import { AppError } from "~/models/app-error";
+import type { DownloadState } from "~/models/download";
 import { type MediaEntry, VIDEO_KINDS } from "~/models/media-item";
 import type { Queryable } from "./database";
 import { isVisible, MEDIA_ROW_ID, selectFolderTreeIds } from "./media-conditions";
@@ -43,6 +44,16 @@ const IS_WATCHED = sql`case ${mediaItems.kind}
 	else ${playbackStates.completed} is true
 end`.mapWith(Boolean);
 
+const DOWNLOAD_STATE = sql<DownloadState | null>`case ${mediaItems.kind}
+	when 'series' then (
+		select video_download.state from media_items video
+		cross join downloads video_download on video_download.media_id = video.id
+		where video.series_id = ${mediaItems.id} and video_download.state = 'done'
+		limit 1
+	)
+	else ${downloads.state}
+end`;
+
 /** Starts a query whose rows are `MediaEntry` objects. Its builder type is inferred. */
 export function selectMediaEntries(database: Queryable) {
 	return database
@@ -54,7 +65,7 @@ export function selectMediaEntries(database: Queryable) {
 			videoCount: VIDEO_COUNT,
 			isWatched: IS_WATCHED,
 			isFavourite: isNotNull(favourites.mediaId).mapWith(Boolean),
-			downloadState: downloads.state,
+			downloadState: DOWNLOAD_STATE,
 		})
 		.from(mediaItems)
 		.innerJoin(sources, eq(sources.id, mediaItems.sourceId))

@@ -2,7 +2,6 @@ import { and, desc, eq, isNotNull, or } from "drizzle-orm";
 import type { MediaItem } from "~/models/media-item";
 import type { StoragePath } from "~/services/file-storage";
 import type { Queryable } from "./database";
-import { downloads } from "./schema/downloads";
 import { mediaItems } from "./schema/media-items";
 import { addedSubtitles, subtitlePrefs } from "./schema/subtitles";
 
@@ -71,17 +70,4 @@ export async function deleteAddedSubtitle(
 	filePath: StoragePath,
 ): Promise<void> {
 	await database.delete(addedSubtitles).where(eq(addedSubtitles.filePath, filePath));
-}
-
-/** Returns the video file of the item's finished download, or null if it has none. */
-export async function findDownloadedVideoPath(
-	database: Queryable,
-	mediaId: string,
-): Promise<StoragePath | null> {
-	const download = await database
-		.select({ localPath: downloads.localPath })
-		.from(downloads)
-		.where(and(eq(downloads.mediaId, mediaId), eq(downloads.state, "done")))
-		.get();
-	return download?.localPath ?? null;
 }

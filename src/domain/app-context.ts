@@ -1,6 +1,7 @@
 import { type Database, openDatabase } from "~/database/database";
 import type { AppServices } from "~/services/app-services";
 import type { SourceClient } from "~/services/source-client";
+import { createDownloadQueueState, type DownloadQueueState } from "./downloads/queue-state";
 import {
 	createProgressSyncState,
 	type ProgressSyncState,
@@ -12,6 +13,7 @@ import { WorkQueues } from "./work-queues";
 /** The first argument of every workflow: the services and the state that lasts until the app exits. */
 export interface AppContext extends AppServices {
 	database: Database;
+	downloadQueue: DownloadQueueState;
 	/** Media ids by queue id; see `storeQueue`. */
 	playbackQueues: Map<string, string[]>;
 	progressSync: ProgressSyncState;
@@ -27,6 +29,7 @@ export async function createAppContext(services: AppServices): Promise<AppContex
 		...services,
 		database: await openDatabase(await services.openSqlExecutor()),
 		cache: createCacheState(),
+		downloadQueue: createDownloadQueueState(),
 		syncs: createSyncRegistry(),
 		workQueues: new WorkQueues(),
 		progressSync: createProgressSyncState(),

@@ -1,4 +1,5 @@
 import type { AppContext } from "./app-context";
+import { restoreDownloadQueue } from "./downloads/restore-queue";
 import { deleteIncompleteImports } from "./imports/delete-imports";
 import { syncAllSources } from "./sync/automatic-sync";
 import { trimCache } from "./thumbnails/cache";
@@ -6,6 +7,6 @@ import { trimCache } from "./thumbnails/cache";
 /** Finishes the work that a terminated process left behind. No screen waits for it. */
 export async function runLaunchTasks(context: AppContext): Promise<void> {
 	await deleteIncompleteImports(context);
-	await syncAllSources(context);
+	await Promise.all([restoreDownloadQueue(context), syncAllSources(context)]);
 	await trimCache(context);
 }

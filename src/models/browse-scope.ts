@@ -20,6 +20,8 @@ export interface BrowseOptions {
 	/** Determines the `random` sort. An integer from 0 to below 2³¹. */
 	shuffleSeed: number;
 	onlyFavourites: boolean;
+	/** Applies to the Media view. */
+	onlyDownloaded: boolean;
 }
 
 /** Determines which entries a Library shows, and their order. */
@@ -35,4 +37,5 @@ export const DEFAULT_BROWSE_OPTIONS: BrowseOptions = {
 	playOrder: "sequential",
 	shuffleSeed: 0,
 	onlyFavourites: false,
+	onlyDownloaded: false,
 };

@@ -1,4 +1,4 @@
-import type { DownloadState } from "./download";
+import type { Download, DownloadState } from "./download";
 import type { PlaybackState } from "./playback-state";
 import type { Source } from "./source";
 
@@ -71,5 +71,10 @@ export interface MediaEntry {
 	/** True for a completed video, and for a series whose episodes are all completed. */
 	isWatched: boolean;
 	isFavourite: boolean;
+	/** For a series, `done` if any of its episodes is. */
 	downloadState: DownloadState | null;
+}
+
+export interface DownloadEntry extends MediaEntry {
+	download: Download;
 }

@@ -1,16 +1,21 @@
 // One import per icon: the package's index would bundle about a thousand modules.
 export { default as AddIcon } from "iconsax-react-nativejs/dist/esm/Add";
 export { default as AddBookmarkIcon } from "iconsax-react-nativejs/dist/esm/ArchiveAdd";
+export { default as DownloadedIcon } from "iconsax-react-nativejs/dist/esm/ArrowCircleDown2";
+export { default as ExpandIcon } from "iconsax-react-nativejs/dist/esm/ArrowDown2";
 export { default as BackIcon } from "iconsax-react-nativejs/dist/esm/ArrowLeft2";
 export { default as InOrderIcon } from "iconsax-react-nativejs/dist/esm/ArrowRight";
 export { default as ChevronIcon } from "iconsax-react-nativejs/dist/esm/ArrowRight2";
 export { default as RestartIcon } from "iconsax-react-nativejs/dist/esm/ArrowRotateLeft";
 export { default as SwitchIcon } from "iconsax-react-nativejs/dist/esm/ArrowSwapHorizontal";
+export { default as CollapseIcon } from "iconsax-react-nativejs/dist/esm/ArrowUp2";
 export { default as SeekBackwardIcon } from "iconsax-react-nativejs/dist/esm/Backward10Seconds";
 export { default as ContentMapIcon } from "iconsax-react-nativejs/dist/esm/Category";
 export { default as PasteIcon } from "iconsax-react-nativejs/dist/esm/ClipboardText";
+export { default as QueuedIcon } from "iconsax-react-nativejs/dist/esm/Clock";
 export { default as ClearIcon } from "iconsax-react-nativejs/dist/esm/CloseCircle";
 export { default as CloudIcon } from "iconsax-react-nativejs/dist/esm/Cloud";
+export { default as OfflineIcon } from "iconsax-react-nativejs/dist/esm/CloudCross";
 export { default as ErrorIcon } from "iconsax-react-nativejs/dist/esm/Danger";
 export { default as ImportIcon } from "iconsax-react-nativejs/dist/esm/DocumentDownload";
 export { default as ServerIcon } from "iconsax-react-nativejs/dist/esm/Driver";
@@ -22,6 +27,7 @@ export { default as NetworkShareIcon } from "iconsax-react-nativejs/dist/esm/Fol
 export { default as FastForwardIcon } from "iconsax-react-nativejs/dist/esm/Forward";
 export { default as SeekForwardIcon } from "iconsax-react-nativejs/dist/esm/Forward10Seconds";
 export { default as HomeIcon } from "iconsax-react-nativejs/dist/esm/Home2";
+export { default as DownloadIcon } from "iconsax-react-nativejs/dist/esm/Import";
 export { default as LinkIcon } from "iconsax-react-nativejs/dist/esm/Link21";
 export { default as LockIcon } from "iconsax-react-nativejs/dist/esm/Lock1";
 export { default as FillScreenIcon } from "iconsax-react-nativejs/dist/esm/Maximize3";

@@ -1,6 +1,7 @@
 import type { CastPicker } from "./cast-picker";
 import type { DeviceInfo } from "./device-info";
 import type { Display } from "./display";
+import type { DownloadTransport } from "./download-transport";
 import type { FilePicker } from "./file-picker";
 import type { FileStorage } from "./file-storage";
 import type { FolderAccess } from "./folder-access";
@@ -24,6 +25,7 @@ export interface AppServices {
 	createUuid(): string;
 	deviceInfo: DeviceInfo;
 	display: Display;
+	downloadTransport: DownloadTransport;
 	filePicker: FilePicker;
 	fileStorage: FileStorage;
 	folderAccess: FolderAccess;

@@ -22,6 +22,8 @@ export interface FileStorage {
 	listFiles(directoryPath: StoragePath): Promise<StoredFile[]>;
 	openReader(path: StoragePath): Promise<RangeReader>;
 	writeFile(path: StoragePath, bytes: Uint8Array): Promise<void>;
+	/** Creates the file if it is missing. */
+	appendFile(path: StoragePath, bytes: Uint8Array): Promise<void>;
 	/** Stores the file that `FilePicker` returned as `pickedUri`; the user's original stays. */
 	importFile(pickedUri: string, path: StoragePath): Promise<void>;
 	/** Sets the file's modification time to now. */

@@ -1,7 +1,9 @@
+import type { DownloadChoice, DownloadOption } from "~/models/download";
 import type { FolderContentType } from "~/models/folder-content-type";
 import type { MediaItem } from "~/models/media-item";
 import type { PlaybackProgress } from "~/models/playback-state";
 import type { Timeline } from "~/models/timeline";
+import type { DownloadTarget } from "./download-target";
 import type { MediaStream, StreamOptions } from "./media-stream";
 import type { SubtitleProvider } from "./subtitle-provider";
 import type { TimeThumbs } from "./time-thumbs";
@@ -61,6 +63,14 @@ export interface SourceClient {
 	getTimeThumbs?(item: MediaItem, signal?: AbortSignal): Promise<TimeThumbs | null>;
 	getTimeline?(item: MediaItem, signal?: AbortSignal): Promise<Timeline>;
 	readonly subtitles?: SubtitleProvider;
+	/** Lists the files that a download can choose from. Rejects if the account may not download. */
+	listDownloadOptions?(item: MediaItem, signal: AbortSignal): Promise<DownloadOption[]>;
+	/** Without it, or if it returns null, a download fetches the result of `getStreamUrl`. */
+	getDownloadTarget?(
+		item: MediaItem,
+		choice: DownloadChoice,
+		signal: AbortSignal,
+	): Promise<DownloadTarget | null>;
 	/** Reads the metadata that the listing lacks from the video file. */
 	probeItem?(item: MediaItem, signal?: AbortSignal): Promise<MediaMetadata>;
 	/** Returns the encoded image for an item's `posterPath` or `backdropPath`. */

@@ -20,6 +20,7 @@ const browseOptionsSchema = z
 		playOrder: z.enum(PLAY_ORDERS),
 		shuffleSeed: z.int32().nonnegative(),
 		onlyFavourites: z.boolean(),
+		onlyDownloaded: z.boolean(),
 	})
 	.catch(DEFAULT_BROWSE_OPTIONS);
 

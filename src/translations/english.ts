@@ -1,5 +1,6 @@
 import bookmarks from "./en/bookmarks.json";
 import common from "./en/common.json";
+import downloads from "./en/downloads.json";
 import errors from "./en/errors.json";
 import home from "./en/home.json";
 import imports from "./en/imports.json";
@@ -17,6 +18,7 @@ import subtitles from "./en/subtitles.json";
 export const english = {
 	bookmarks,
 	common,
+	downloads,
 	errors,
 	home,
 	imports,

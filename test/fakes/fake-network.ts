@@ -11,7 +11,7 @@ export function createFakeNetworkServices() {
 	const secrets = new Map<string, string>();
 	const networkMonitor = createObservableStore<NetworkState>({ isConnected: true, isWifi: true });
 
-	const httpClient = createHttpClient(async (url, options) => {
+	async function fetchResponse(url: string, options: RequestInit): Promise<Response> {
 		const { origin, hostname } = new URL(url);
 		const request = new Request(url, options);
 		const handleRequest = handlersByOrigin.get(origin) ?? (hostname === "127.0.0.1" ? fetch : null);
@@ -20,15 +20,16 @@ export function createFakeNetworkServices() {
 			throw new TypeError("fetch failed");
 		}
 		return handleRequest(request);
-	});
+	}
 
 	return {
-		httpClient,
+		httpClient: createHttpClient(fetchResponse),
 		localNetworkPermission: {
 			requestPermission: async (): Promise<boolean> => true,
 			waitForOpenPrompt: async (): Promise<boolean> => false,
 		},
 		network: {
+			fetchResponse,
 			/** Every request so far, in order. */
 			requests,
 			mountServer(origin: string, handler: RequestHandler): void {

@@ -4,6 +4,7 @@ import type { AppServices } from "~/services/app-services";
 import type { PickedFile } from "~/services/file-picker";
 import type { ThumbnailRequest } from "~/services/thumbnail-generator";
 import { createSystemFonts } from "../factories/subtitles";
+import { createFakeDownloadTransport } from "./fake-download-transport";
 import { FakeFolderAccess } from "./fake-folder-access";
 import { createFakeNetworkServices } from "./fake-network";
 import { createFakePlaybackServices } from "./fake-playback-services";
@@ -16,17 +17,22 @@ export type FakeServices = ReturnType<typeof createFakeServices>;
 /** In-memory services. Their extra members let a test arrange input and inspect output. */
 export function createFakeServices() {
 	const fileStorage = new MemoryFileStorage();
+	const networkServices = createFakeNetworkServices();
 	const selectedFiles: PickedFile[] = [];
 	const preferences: Record<string, string> = {};
 	const sqlExecutor = createNodeSqlExecutor();
 	const thumbnailRequests: ThumbnailRequest[] = [];
 
 	const services = {
-		...createFakeNetworkServices(),
+		...networkServices,
 		...createFakePlaybackServices(),
 		...createFakeSmbServices(),
 		createUuid: (): string => randomUUID(),
 		deviceInfo: { appVersion: "1.0.0", modelName: "Test phone", playerProfile: AV_PLAYER_PROFILE },
+		downloadTransport: createFakeDownloadTransport(
+			networkServices.network.fetchResponse,
+			fileStorage,
+		),
 		filePicker: { selectedFiles, pickFiles: async () => selectedFiles.splice(0) },
 		fileStorage,
 		folderAccess: new FakeFolderAccess(),

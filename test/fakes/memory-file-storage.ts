@@ -33,6 +33,11 @@ export class MemoryFileStorage implements FileStorage {
 		this.files.set(path, { path, bytes, sizeBytes: bytes.length, modifiedAtMs: Date.now() });
 	}
 
+	appendFile(path: StoragePath, bytes: Uint8Array): Promise<void> {
+		const existingBytes = this.files.get(path)?.bytes ?? new Uint8Array();
+		return this.writeFile(path, new Uint8Array(Buffer.concat([existingBytes, bytes])));
+	}
+
 	async importFile(pickedUri: string, path: StoragePath): Promise<void> {
 		const bytes = this.pickedFiles.get(pickedUri);
 		if (!bytes) {

@@ -31,6 +31,8 @@ export interface CatalogVersion {
 	sizeBytes: number;
 	/** The HLS playlist that stands for every conversion. Without it, the server offers none. */
 	playlistPath?: string;
+	/** Makes the version a STRM file with this content. Its streams deliver `samplePath`. */
+	strmUrl?: string;
 }
 
 export interface CatalogItem {

@@ -3,6 +3,7 @@ import { Hono } from "hono";
 import type { Login } from "../host-state";
 import type { Product } from "./catalog";
 import { createAuthRoutes } from "./routes/auth-routes";
+import { createDownloadRoutes } from "./routes/download-routes";
 import { createImageRoutes } from "./routes/image-routes";
 import { createLibraryRoutes } from "./routes/library-routes";
 import { createPlaybackInfoRoutes } from "./routes/playback-info-routes";
@@ -19,6 +20,7 @@ const CURRENT_VERSIONS: Record<Product, string> = { jellyfin: "12.4.0", emby: "4
 
 const ROUTE_FACTORIES: ((state: MediaServerState) => Hono)[] = [
 	createAuthRoutes,
+	createDownloadRoutes,
 	createImageRoutes,
 	createLibraryRoutes,
 	createPlaybackInfoRoutes,

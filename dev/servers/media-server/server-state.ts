@@ -21,6 +21,7 @@ export class MediaServerState {
 	readonly policy = {
 		canSignIn: true,
 		canConvert: true,
+		canDownload: true,
 		canWriteUserData: true,
 		isQuickConnectEnabled: true,
 	};

@@ -10,6 +10,7 @@ import { ProgressBar } from "~/primitives/progress-bar";
 import { Text } from "~/primitives/text";
 import { formatEpisodeNumber } from "~/translations/format-media";
 import { formatTimecode } from "~/translations/format-text";
+import { DOWNLOAD_STATE_ICONS } from "../downloads/download-icons";
 
 const BADGE_RADIUS = 6;
 
@@ -29,6 +30,7 @@ export function ArtworkBadges({ entry, showsEpisodeNumber }: ArtworkBadgesProps)
 	return (
 		<View style={styles.overlay}>
 			<View style={styles.iconBadges}>
+				{entry.downloadState && <IconBadge icon={DOWNLOAD_STATE_ICONS[entry.downloadState]} />}
 				{entry.isFavourite && <IconBadge icon={StarIcon} />}
 				{entry.isWatched && <IconBadge icon={CheckIcon} />}
 				{kind === "folder" && <IconBadge icon={FolderIcon} />}

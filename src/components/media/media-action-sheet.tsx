@@ -6,6 +6,7 @@ import { BookmarksAction } from "../bookmarks/bookmarks-action";
 import { ListRow } from "../list-row";
 import { SheetBody } from "../sheet/sheet-body";
 import { DeleteImportAction } from "./actions/delete-import-action";
+import { DownloadActions } from "./actions/download-actions";
 import { FavouriteAction } from "./actions/favourite-action";
 import { LinkActions } from "./actions/link-actions";
 import { OpenSeriesAction } from "./actions/open-series-action";
@@ -34,6 +35,7 @@ export function MediaActionSheet({ entry }: { entry: MediaEntry }): ReactNode {
 			{item.kind === "series" && <PlaySeriesActions seriesId={item.id} />}
 			{item.kind === "folder" && <PlayFolderAction folder={item} />}
 			{item.kind === "folder" && <PinAction folderId={item.id} />}
+			<DownloadActions entry={entry} />
 			<FavouriteAction entry={entry} />
 			{item.kind !== "folder" && <WatchedActions entry={entry} />}
 			{isVideo(item) && <BookmarksAction item={item} />}

@@ -43,6 +43,7 @@ export function getAccessibleLabel(entry: MediaEntry, lines: string[]): string {
 	const states = [
 		entry.isWatched && t("media.watched"),
 		entry.isFavourite && t("media.favourite"),
+		entry.downloadState && t(`downloads.state.${entry.downloadState}`),
 		!isAvailable(entry) && t("media.unavailable"),
 	];
 	return [...lines, ...states].filter(Boolean).join(", ");

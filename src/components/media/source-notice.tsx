@@ -3,10 +3,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { syncSource } from "~/domain/sync/sync-source";
+import { isRemoteSource } from "~/models/source";
 import { Button } from "~/primitives/button";
 import { Icon } from "~/primitives/icon";
 import { ErrorIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
+import { useNetworkState } from "~/queries/network";
 import { useSource, useSyncState } from "~/queries/sources";
 import { useWorkflow } from "~/queries/use-workflow";
 import { getSourceProblemText, SourceRecoveryButton } from "../source-status";
@@ -17,7 +19,9 @@ export function SourceNotice({ sourceId }: { sourceId: string }): ReactNode {
 	const { data: source } = useSource(sourceId);
 	const sync = useWorkflow(syncSource);
 	const { errorCode } = useSyncState(sourceId);
-	if (!source) {
+	const { isConnected } = useNetworkState();
+	// The offline banner explains every remote source at once.
+	if (!source || (!isConnected && isRemoteSource(source))) {
 		return null;
 	}
 	return (

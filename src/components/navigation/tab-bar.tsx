@@ -6,10 +6,12 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { BlurFill } from "~/primitives/blur-fill";
 import { Icon } from "~/primitives/icon";
-import { FolderIcon, HomeIcon, SearchIcon, SettingsIcon } from "~/primitives/icons";
+import { DownloadIcon, FolderIcon, HomeIcon, SearchIcon, SettingsIcon } from "~/primitives/icons";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
+import { useNetworkState } from "~/queries/network";
 import { focusedBlurTargetAtom } from "~/state/blur-target";
+import { OfflineBanner } from "./offline-banner";
 import { TAB_BAR_HEIGHT } from "./tab-bar-height";
 
 /** Each tab is the route group of the same name. */
@@ -17,12 +19,14 @@ export const TABS = [
 	{ name: "home", icon: HomeIcon },
 	{ name: "sources", icon: FolderIcon },
 	{ name: "search", icon: SearchIcon },
+	{ name: "downloads", icon: DownloadIcon },
 	{ name: "settings", icon: SettingsIcon },
 ] as const;
 
 export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarProps): ReactNode {
 	const { t } = useTranslation();
 	const blurTarget = useAtomValue(focusedBlurTargetAtom);
+	const { isConnected } = useNetworkState();
 	const selectedRoute = state.routes[state.index];
 
 	function selectTab(routeName: string): void {
@@ -35,26 +39,29 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
 	}
 
 	return (
-		<View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+		<View style={[styles.bar, { paddingBottom: insets.bottom }]}>
 			<BlurFill target={blurTarget} />
-			{TABS.map(({ name, icon }) => {
-				const isSelected = selectedRoute?.name === `(${name})`;
-				const color = isSelected ? "text" : "secondaryText";
-				return (
-					<Pressable
-						key={name}
-						role="tab"
-						aria-selected={isSelected}
-						onPress={() => selectTab(`(${name})`)}
-						style={styles.tab}
-					>
-						<Icon icon={icon} size={24} color={color} variant={isSelected ? "bold" : "linear"} />
-						<Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
-							{t(`common.tabs.${name}`)}
-						</Text>
-					</Pressable>
-				);
-			})}
+			{!isConnected && <OfflineBanner />}
+			<View role="tablist" style={styles.tabs}>
+				{TABS.map(({ name, icon }) => {
+					const isSelected = selectedRoute?.name === `(${name})`;
+					const color = isSelected ? "text" : "secondaryText";
+					return (
+						<Pressable
+							key={name}
+							role="tab"
+							aria-selected={isSelected}
+							onPress={() => selectTab(`(${name})`)}
+							style={styles.tab}
+						>
+							<Icon icon={icon} size={24} color={color} variant={isSelected ? "bold" : "linear"} />
+							<Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+								{t(`common.tabs.${name}`)}
+							</Text>
+						</Pressable>
+					);
+				})}
+			</View>
 		</View>
 	);
 }
@@ -65,12 +72,11 @@ const styles = StyleSheet.create((theme) => ({
 		left: 0,
 		right: 0,
 		bottom: 0,
-		flexDirection: "row",
-		justifyContent: "center",
 		overflow: "hidden",
 		borderTopLeftRadius: theme.radius.control,
 		borderTopRightRadius: theme.radius.control,
 	},
+	tabs: { flexDirection: "row", justifyContent: "center" },
 	tab: {
 		flex: 1,
 		maxWidth: 140,

@@ -1,5 +1,5 @@
 import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
-import type { DownloadState } from "~/models/download";
+import type { DownloadChoice, DownloadErrorCode, DownloadState } from "~/models/download";
 import type { StoragePath } from "~/services/file-storage";
 import { createMediaIdColumn } from "./media-items";
 
@@ -11,5 +11,9 @@ export const downloads = sqliteTable("downloads", {
 	/** Null while the server has not stated a length. */
 	bytesTotal: integer(),
 	localPath: text().$type<StoragePath>(),
-	error: text(),
+	error: text().$type<DownloadErrorCode>(),
+	isPausedByUser: integer({ mode: "boolean" }).notNull().default(false),
+	versionId: text(),
+	delivery: text().$type<DownloadChoice["delivery"]>().notNull().default("original"),
+	revision: text(),
 });

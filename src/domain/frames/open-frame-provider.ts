@@ -1,9 +1,8 @@
 import type { MediaItem } from "~/models/media-item";
 import type { AppContext } from "../app-context";
-import { isOnDevice } from "../library/availability";
+import { requestFromItem } from "../downloads/item-requests";
 import type { LoadedVideo } from "../playback/session-state";
 import { getItemCacheDirectory } from "../sources/source-directories";
-import { requestFromSource } from "../sources/source-requests";
 import { FrameProvider, type FrameSource } from "./frame-provider";
 
 const FRAME_SIZE_PX = 480;
@@ -30,13 +29,9 @@ export async function openFrameProvider(
 
 async function findServerFrames(
 	context: AppContext,
-	{ entry }: FrameRequest,
+	{ entry: { item } }: FrameRequest,
 ): Promise<FrameSource | null> {
-	if (isOnDevice(entry)) {
-		return null;
-	}
-	const { item } = entry;
-	const thumbs = await requestFromSource(context, item.sourceId, async (client) =>
+	const thumbs = await requestFromItem(context, item, async (client) =>
 		client.getTimeThumbs?.(item),
 	);
 	if (!thumbs) {

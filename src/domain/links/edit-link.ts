@@ -5,6 +5,7 @@ import type { MediaEntry, MediaItem } from "~/models/media-item";
 import { deleteLinkStream } from "~/sources/link/link-secrets";
 import { getLinkId } from "~/sources/link/link-source-client";
 import type { AppContext } from "../app-context";
+import { deleteDownloads } from "../downloads/download-queue";
 import { getItemCacheDirectory } from "../sources/source-directories";
 import { restartSync } from "../sync/sync-source";
 
@@ -25,9 +26,10 @@ export async function renameLink(
 	await restartSync(context, item.sourceId);
 }
 
-/** Deletes the link with its address, history and cache. */
+/** Deletes the link with its address, download, history and cache. */
 export async function removeLink(context: AppContext, item: MediaItem): Promise<void> {
 	const linkId = getLinkId(item);
+	await deleteDownloads(context, { mediaId: item.id });
 	await deleteLinkStream(context.secureStore, linkId);
 	await context.fileStorage.deletePath(getItemCacheDirectory(item));
 	await context.database.runTransaction(async (transaction) => {

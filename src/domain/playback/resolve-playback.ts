@@ -2,7 +2,7 @@ import { getMediaEntry } from "~/database/media-entry-repository";
 import type { MediaItem } from "~/models/media-item";
 import type { MediaStream, StreamOptions } from "~/services/media-stream";
 import type { AppContext } from "../app-context";
-import { requestFromSource } from "../sources/source-requests";
+import { requestFromItem } from "../downloads/item-requests";
 import { getStartPositionSec } from "./progress-rules";
 
 export interface PlaybackRequest extends StreamOptions {
@@ -32,7 +32,7 @@ export async function resolvePlayback(
 	}: PlaybackRequest,
 ): Promise<ResolvedPlayback> {
 	const { item, playbackState } = await getMediaEntry(context.database, mediaId);
-	const stream = await requestFromSource(context, item.sourceId, (client) =>
+	const stream = await requestFromItem(context, item, (client) =>
 		client.getStreamUrl(item, { versionId, audioTrackId, burnedSubtitleId, bestDelivery }),
 	);
 	return { item, stream, startPositionSec: startPositionSec ?? getStartPositionSec(playbackState) };

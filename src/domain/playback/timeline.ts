@@ -2,7 +2,7 @@ import type { Settings } from "~/database/settings-repository";
 import type { MediaItem } from "~/models/media-item";
 import type { Chapter, SkipRange, Timeline } from "~/models/timeline";
 import type { AppContext } from "../app-context";
-import { requestFromSource } from "../sources/source-requests";
+import { requestFromItem } from "../downloads/item-requests";
 
 export const EMPTY_TIMELINE: Timeline = { chapters: [], skipRanges: [] };
 
@@ -20,7 +20,7 @@ export async function loadTimeline(
 	item: MediaItem,
 	signal?: AbortSignal,
 ): Promise<Timeline> {
-	const timeline = await requestFromSource(context, item.sourceId, async (client) =>
+	const timeline = await requestFromItem(context, item, async (client) =>
 		client.getTimeline?.(item, signal),
 	);
 	return timeline ?? EMPTY_TIMELINE;

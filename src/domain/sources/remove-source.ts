@@ -1,6 +1,7 @@
 import { deleteSource, getSource } from "~/database/source-repository";
 import type { SourceClient } from "~/services/source-client";
 import type { AppContext } from "../app-context";
+import { deleteDownloads } from "../downloads/download-queue";
 import { cancelSync } from "../sync/sync-source";
 import { closeSourceClient, getSourceClient } from "./source-clients";
 import { getSourceCacheDirectory, getSourceDocumentDirectory } from "./source-directories";
@@ -11,6 +12,7 @@ const REVOKE_TIMEOUT_MS = 2000;
 export async function removeSource(context: AppContext, sourceId: string): Promise<void> {
 	const { keychainKey } = await getSource(context.database, sourceId);
 	cancelSync(context, sourceId);
+	await deleteDownloads(context, { sourceId });
 	await tryRevokeAccess(await getSourceClient(context, sourceId));
 	if (keychainKey !== null) {
 		await context.secureStore.deleteSecret(keychainKey);

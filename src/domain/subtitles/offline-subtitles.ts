@@ -1,21 +1,21 @@
 import { isSourceFailure } from "~/models/app-error";
 import type { MediaItem } from "~/models/media-item";
 import type { StoragePath } from "~/services/file-storage";
-import { readWholeFile } from "~/services/range-reader";
+import { readJsonFile, writeJsonFile } from "~/services/stored-files";
 import type {
 	SubtitleListing,
 	SubtitleRequest,
 	SubtitleResource,
 } from "~/services/subtitle-provider";
 import type { AppContext } from "../app-context";
-import { getSourceDocumentDirectory } from "../sources/source-directories";
+import { getDownloadDirectory } from "../downloads/download-paths";
 import { requestFromSource } from "../sources/source-requests";
 import { readStorableTrack } from "./subtitle-files";
 
 const LISTING_FILE_NAME = "listing.json";
 
 function getOfflineDirectory(item: MediaItem): StoragePath {
-	return `${getSourceDocumentDirectory(item.sourceId)}/downloads/${item.id}/subtitles`;
+	return `${getDownloadDirectory(item.sourceId, item.id)}/subtitles`;
 }
 
 /**
@@ -24,7 +24,7 @@ function getOfflineDirectory(item: MediaItem): StoragePath {
  */
 export function saveOfflineSubtitles(context: AppContext, request: SubtitleRequest): Promise<void> {
 	return requestFromSource(context, request.item.sourceId, async ({ subtitles: provider }) => {
-		if (!provider) {
+		if (!provider || (await readOfflineListing(context, request.item))) {
 			return;
 		}
 		const directory = getOfflineDirectory(request.item);
@@ -41,8 +41,7 @@ export function saveOfflineSubtitles(context: AppContext, request: SubtitleReque
 				read: (font) => provider.readFont(font, request),
 			}),
 		};
-		const bytes = new TextEncoder().encode(JSON.stringify(listing));
-		await context.fileStorage.writeFile(`${directory}/${LISTING_FILE_NAME}`, bytes);
+		await writeJsonFile(context.fileStorage, `${directory}/${LISTING_FILE_NAME}`, listing);
 	});
 }
 
@@ -51,13 +50,7 @@ export async function readOfflineListing(
 	{ fileStorage }: AppContext,
 	item: MediaItem,
 ): Promise<SubtitleListing | null> {
-	const file = await fileStorage.getFile(`${getOfflineDirectory(item)}/${LISTING_FILE_NAME}`);
-	if (!file?.sizeBytes) {
-		return null;
-	}
-	return JSON.parse(
-		new TextDecoder().decode(await readWholeFile(fileStorage.openReader(file.path))),
-	);
+	return readJsonFile(fileStorage, `${getOfflineDirectory(item)}/${LISTING_FILE_NAME}`);
 }
 
 interface ResourceGroup<Resource> {

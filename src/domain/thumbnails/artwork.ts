@@ -1,19 +1,16 @@
-import { sha256 } from "@noble/hashes/sha2.js";
-import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 import { getMediaEntry } from "~/database/media-entry-repository";
 import { findFirstDescendant, findFirstEpisode } from "~/database/media-item-repository";
 import { AppError, isSourceFailure } from "~/models/app-error";
 import { isVideo, type MediaItem } from "~/models/media-item";
 import type { StoragePath } from "~/services/file-storage";
 import type { AppContext } from "../app-context";
+import { requestFromItem } from "../downloads/item-requests";
 import { getItemCacheDirectory } from "../sources/source-directories";
-import { assertSourceAvailable, requestFromSource } from "../sources/source-requests";
+import { getArtworkFileName } from "./artwork-file-name";
 import { getCachedFileUri } from "./cache";
 import { getPreviewUri } from "./preview";
 
 export type ArtworkShape = "portrait" | "landscape";
-
-const DIGEST_LENGTH_BYTES = 8;
 
 /** True for a folder or series without an image of its own. */
 export function borrowsArtwork(item: MediaItem): boolean {
@@ -89,14 +86,14 @@ function getImageUri(
 	artworkPath: string,
 	signal?: AbortSignal,
 ): Promise<string> {
-	// `artworkPath` includes the image's version, so a changed image gets a new file.
-	const digest = bytesToHex(sha256(utf8ToBytes(artworkPath)).subarray(0, DIGEST_LENGTH_BYTES));
-	const path: StoragePath = `${getItemCacheDirectory(item)}/artwork-${digest}.jpg`;
+	const path: StoragePath = `${getItemCacheDirectory(item)}/${getArtworkFileName(artworkPath)}`;
 
 	async function downloadImage(): Promise<void> {
-		await assertSourceAvailable(context, item.sourceId);
-		const bytes = await requestFromSource(context, item.sourceId, (client) =>
-			client.readArtwork?.(artworkPath, signal),
+		const bytes = await requestFromItem(
+			context,
+			item,
+			(client) => client.readArtwork?.(artworkPath, signal),
+			{ isOptional: true },
 		);
 		if (!bytes?.length) {
 			throw new AppError("not_found", `The source has no image for media item id=${item.id}`);

@@ -2,8 +2,8 @@ import { AppError } from "~/models/app-error";
 import type { MediaItem } from "~/models/media-item";
 import type { StoragePath } from "~/services/file-storage";
 import type { AppContext } from "../app-context";
+import { requestFromItem } from "../downloads/item-requests";
 import { getItemCacheDirectory } from "../sources/source-directories";
-import { assertSourceAvailable, requestFromSource } from "../sources/source-requests";
 import { ensureItemProbed } from "../sync/probe-items";
 import { getCachedFileUri } from "./cache";
 
@@ -33,15 +33,14 @@ async function generatePreview(
 	outputPath: StoragePath,
 	signal?: AbortSignal,
 ): Promise<void> {
-	await assertSourceAvailable(context, item.sourceId);
-	const { durationSec } = await ensureItemProbed(context, item, signal);
-	const stream = await requestFromSource(context, item.sourceId, (client) =>
-		client.getStreamUrl(item),
-	);
+	const stream = await requestFromItem(context, item, (client) => client.getStreamUrl(item), {
+		isOptional: true,
+	});
 	// The system cannot extract frames from HLS, and requesting it would start a server's transcode.
 	if (stream.contentType === "hls") {
 		throw new AppError("unsupported_format", `Media item id=${item.id} streams only as HLS`);
 	}
+	const { durationSec } = await ensureItemProbed(context, item, signal);
 	signal?.throwIfAborted();
 	await context.thumbnailGenerator.generateThumbnail({
 		stream,

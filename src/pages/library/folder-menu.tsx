@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { DownloadActions } from "~/components/media/actions/download-actions";
 import { FavouriteAction } from "~/components/media/actions/favourite-action";
 import { SectionHeader } from "~/components/section-header";
 import { ActionRow } from "~/components/sheet/action-row";
@@ -29,6 +30,7 @@ export function FolderMenu({ title, sourceId, folder, onRefresh }: FolderMenuPro
 		<SheetBody title={title}>
 			<ActionRow icon={SyncIcon} label={t("library.refresh")} onPress={onRefresh} />
 			{folder && <FavouriteAction entry={folder} />}
+			{folder && <DownloadActions entry={folder} />}
 			<ContentTypeOptions sourceId={sourceId} folderPath={folder?.item.path ?? ""} />
 		</SheetBody>
 	);

@@ -5,7 +5,7 @@ import { NoResults } from "~/components/search/no-results";
 import type { BrowseOptions, BrowseScope } from "~/models/browse-scope";
 import { Button } from "~/primitives/button";
 import { StarIcon } from "~/primitives/custom-icons";
-import { FolderIcon, VideoIcon } from "~/primitives/icons";
+import { DownloadedIcon, FolderIcon, VideoIcon } from "~/primitives/icons";
 import { useSyncState } from "~/queries/sources";
 
 interface LibraryEmptyStateProps {
@@ -23,7 +23,7 @@ export function LibraryEmptyState({
 	const { t } = useTranslation();
 	const { isScanning } = useSyncState(scope.sourceId);
 
-	function getTexts(reason: "favourites" | "scanning" | "subfolders" | "media"): {
+	function getTexts(reason: "downloaded" | "favourites" | "scanning" | "subfolders" | "media"): {
 		title: string;
 		message: string;
 	} {
@@ -35,6 +35,13 @@ export function LibraryEmptyState({
 
 	if (scope.searchText !== "") {
 		return <NoResults searchText={scope.searchText} />;
+	}
+	if (scope.onlyDownloaded && scope.view === "media") {
+		return (
+			<EmptyState icon={DownloadedIcon} {...getTexts("downloaded")}>
+				<Button label={t("library.showAll")} onPress={() => onChange({ onlyDownloaded: false })} />
+			</EmptyState>
+		);
 	}
 	if (scope.onlyFavourites) {
 		return (

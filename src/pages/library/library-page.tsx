@@ -9,6 +9,7 @@ import { useSearchText } from "~/components/search/use-search-text";
 import { SyncRefreshControl } from "~/components/sync-refresh-control";
 import { syncSource } from "~/domain/sync/sync-source";
 import type { BrowseLocation, BrowseScope } from "~/models/browse-scope";
+import { isRemoteSource } from "~/models/source";
 import { useFolderPriority } from "~/queries/folders";
 import { useFolderEntry, useScopeEntries } from "~/queries/library";
 import { useSource } from "~/queries/sources";
@@ -76,6 +77,7 @@ export function LibraryPage({ location }: { location: BrowseLocation }): ReactNo
 					)}
 					<LibraryToolbar
 						scope={scope}
+						hasDownloadedFilter={source !== undefined && isRemoteSource(source)}
 						menuButton={<MoreButton name={title} onPress={openMenu} />}
 						onChange={updateOptions}
 					/>

@@ -6,7 +6,8 @@ import { playScope } from "~/components/media/media-navigation";
 import { BROWSE_VIEWS, type BrowseOptions, type BrowseScope } from "~/models/browse-scope";
 import { Button } from "~/primitives/button";
 import { PlayIcon } from "~/primitives/custom-icons";
-import { InOrderIcon, ShuffleIcon, SortIcon } from "~/primitives/icons";
+import { IconButton } from "~/primitives/icon-button";
+import { DownloadedIcon, InOrderIcon, ShuffleIcon, SortIcon } from "~/primitives/icons";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import { useWorkflow } from "~/queries/use-workflow";
 import { useSheet } from "~/state/sheet";
@@ -17,11 +18,17 @@ const ROW_BASE_WIDTH = 320;
 
 interface LibraryToolbarProps {
 	scope: BrowseScope;
+	hasDownloadedFilter: boolean;
 	menuButton: ReactNode;
 	onChange(changes: Partial<BrowseOptions>): void;
 }
 
-export function LibraryToolbar({ scope, menuButton, onChange }: LibraryToolbarProps): ReactNode {
+export function LibraryToolbar({
+	scope,
+	hasDownloadedFilter,
+	menuButton,
+	onChange,
+}: LibraryToolbarProps): ReactNode {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const playback = useWorkflow(playScope);
@@ -37,6 +44,15 @@ export function LibraryToolbar({ scope, menuButton, onChange }: LibraryToolbarPr
 						onChange={(view) => onChange({ view })}
 					/>
 				</View>
+				{hasDownloadedFilter && (
+					<IconButton
+						icon={DownloadedIcon}
+						iconVariant={scope.onlyDownloaded ? "bold" : "linear"}
+						label={t(scope.onlyDownloaded ? "library.showAll" : "library.showDownloaded")}
+						isDisabled={scope.view !== "media"}
+						onPress={() => onChange({ onlyDownloaded: !scope.onlyDownloaded })}
+					/>
+				)}
 				{menuButton}
 			</View>
 			<View style={[styles.row, styles.buttons]}>

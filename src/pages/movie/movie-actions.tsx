@@ -6,13 +6,16 @@ import { BookmarksSheet } from "~/components/bookmarks/bookmarks-sheet";
 import { useFavouriteAction } from "~/components/media/actions/favourite-action";
 import { useWatchedAction } from "~/components/media/actions/watched-action";
 import type { MediaEntry } from "~/models/media-item";
+import { isRemoteSource } from "~/models/source";
 import { BookmarkIcon } from "~/primitives/custom-icons";
 import { useSheet } from "~/state/sheet";
 import { CaptionedButton } from "./captioned-button";
+import { DownloadButton } from "./download-button";
 
 export function MovieActions({ entry }: { entry: MediaEntry }): ReactNode {
 	return (
 		<View style={styles.row}>
+			{isRemoteSource(entry.source) && <DownloadButton entry={entry} />}
 			<FavouriteButton entry={entry} />
 			<WatchedButton entry={entry} />
 			<BookmarksButton mediaId={entry.item.id} />

@@ -13,6 +13,7 @@ import { Button } from "~/primitives/button";
 import { ErrorIcon, UnplayableIcon } from "~/primitives/icons";
 import { getErrorText } from "~/translations/error-text";
 import { formatCodecName } from "~/translations/format-media";
+import { DownloadToPlay } from "./download-to-play";
 import type { PlayerProps } from "./player-props";
 import { useSessionState } from "./use-playback-session";
 
@@ -31,11 +32,7 @@ export function PlaybackFailure({ session }: { session: PlaybackSession }): Reac
 						title={title}
 						message={(unsupportedVideo && getFormatHint(unsupportedVideo)) ?? hint}
 					>
-						{unsupportedVideo && isOnDevice(unsupportedVideo.entry) ? (
-							<OtherEngineButton session={session} video={unsupportedVideo} />
-						) : (
-							<Button label={t("common.retry")} onPress={() => session.retry()} />
-						)}
+						<RecoveryAction session={session} unsupportedVideo={unsupportedVideo} />
 						{nextEntry && (
 							<Button
 								variant="tonal"
@@ -47,6 +44,27 @@ export function PlaybackFailure({ session }: { session: PlaybackSession }): Reac
 				</ScreenScrollView>
 			</Screen>
 		</View>
+	);
+}
+
+interface RecoveryActionProps {
+	session: PlaybackSession;
+	unsupportedVideo: LoadedVideo | null;
+}
+
+function RecoveryAction({ session, unsupportedVideo: video }: RecoveryActionProps): ReactNode {
+	const isHlsLink = video?.stream.contentType === "hls" && !video.stream.session;
+	if (!video || isHlsLink) {
+		return <Button label={t("common.retry")} onPress={() => session.retry()} />;
+	}
+	return isOnDevice(video.entry) ? (
+		<OtherEngineButton session={session} video={video} />
+	) : (
+		<DownloadToPlay
+			session={session}
+			entry={video.entry}
+			versionId={video.stream.session?.versionId ?? null}
+		/>
 	);
 }
 

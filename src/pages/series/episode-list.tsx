@@ -5,10 +5,12 @@ import { EmptyState } from "~/components/empty-state";
 import { DetailColumn } from "~/components/media/detail/detail-column";
 import { useScreenScrollProps } from "~/components/screen/screen-scroll";
 import type { SeriesDetail } from "~/domain/library/series";
+import { isRemoteSource } from "~/models/source";
 import { Button } from "~/primitives/button";
 import { SeriesIcon } from "~/primitives/icons";
 import { EpisodeRow } from "./episode-row";
 import { SeasonChips } from "./season-chips";
+import { SeasonDownloadRow } from "./season-download-row";
 import { SeriesHeader } from "./series-header";
 import { useSeasonSelection } from "./use-season-selection";
 
@@ -23,6 +25,9 @@ export function EpisodeList({ detail }: { detail: SeriesDetail }): ReactNode {
 			<SeriesHeader detail={detail} />
 			{hasSeasons && (
 				<SeasonChips seasons={detail.seasons} selectedSeason={season} onSelect={selectSeason} />
+			)}
+			{isRemoteSource(detail.series.source) && (
+				<SeasonDownloadRow detail={detail} season={season} />
 			)}
 			{collapsedCount > 0 && (
 				<DetailColumn hasMargins>

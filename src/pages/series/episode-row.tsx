@@ -29,7 +29,7 @@ export function EpisodeRow({
 	const caption = joinCaptionParts(
 		getTimeLeftText(entry) ?? getRunningTimeText(entry),
 		entry.isWatched && t("media.watched"),
-		entry.downloadState === "done" && t("media.downloaded"),
+		entry.downloadState && t(`downloads.state.${entry.downloadState}`),
 		isDimmed && t("media.unavailable"),
 	);
 	const openActionSheet = (): void => openSheet(<MediaActionSheet entry={entry} />);

@@ -4,6 +4,7 @@ import { Screen } from "~/components/screen/screen";
 import { ScreenScrollView } from "~/components/screen/screen-scroll";
 import { AppearanceSection } from "./sections/appearance-section";
 import { PlaybackSection } from "./sections/playback-section";
+import { StorageSection } from "./sections/storage-section";
 import { SubtitlesSection } from "./sections/subtitles-section";
 
 export function SettingsPage(): ReactNode {
@@ -14,6 +15,7 @@ export function SettingsPage(): ReactNode {
 				<AppearanceSection />
 				<PlaybackSection />
 				<SubtitlesSection />
+				<StorageSection />
 			</ScreenScrollView>
 		</Screen>
 	);

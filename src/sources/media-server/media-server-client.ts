@@ -4,6 +4,7 @@ import type { AppServices } from "~/services/app-services";
 import type { SourceClient } from "~/services/source-client";
 import { loadSourceLogin } from "../source-login";
 import { revokeToken, verifyToken } from "./auth/authenticate";
+import { getDownloadTarget, listDownloadOptions } from "./downloads";
 import { listItems } from "./listing/list-items";
 import { openStream } from "./playback/open-stream";
 import { stopStalePlayback } from "./playback/stale-playback";
@@ -33,6 +34,9 @@ export function createMediaServerClient(
 			yield* listItems(await getApi(), request);
 		},
 		getStreamUrl: async (item, options) => openStream(await getApi(), item, options),
+		listDownloadOptions: async (item, signal) => listDownloadOptions(await getApi(), item, signal),
+		getDownloadTarget: async (item, choice, signal) =>
+			getDownloadTarget(await getApi(), item, choice, signal),
 		getProgress: async (item) => getProgress(await getApi(), item),
 		pushProgress: async (item, progress) => pushProgress(await getApi(), item, progress),
 		stopStalePlayback: async () => stopStalePlayback(await getApi()),

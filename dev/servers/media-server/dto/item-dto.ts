@@ -65,6 +65,7 @@ function createOptionalFields(
 	const versions = hasAlternates ? item.versions : item.versions.slice(0, 1);
 	return {
 		Etag: String(item.etag),
+		CanDownload: state.policy.canDownload,
 		ParentId: item.parent?.id,
 		Path: versions[0] && `/media/${item.name}.${versions[0].container}`,
 		Overview: item.overview,

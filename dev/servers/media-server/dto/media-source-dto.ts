@@ -8,7 +8,8 @@ export function createMediaSourceDto(state: MediaServerState, version: CatalogVe
 	return {
 		Id: version.id,
 		Name: version.name,
-		Protocol: "File",
+		Protocol: version.strmUrl ? "Http" : "File",
+		IsRemote: version.strmUrl !== undefined,
 		Container: version.container,
 		Size: version.sizeBytes,
 		DefaultAudioStreamIndex: FIRST_AUDIO_STREAM_INDEX,

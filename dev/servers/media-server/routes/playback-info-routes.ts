@@ -31,6 +31,7 @@ const requestSchema = z.object({
 				AudioCodec: nameListSchema,
 			}),
 		),
+		TranscodingProfiles: z.array(z.object({ Protocol: z.enum(["hls", "http"]) })).default([]),
 		CodecProfiles: z.array(codecProfileSchema).default([]),
 	}),
 });
@@ -85,7 +86,8 @@ function createDeliveryFields(
 		return `/Videos/${itemId}/${fileName}?${new URLSearchParams({ MediaSourceId: version.id, ...query, ...parameters })}`;
 	}
 
-	const transcodingUrl = createUrl("master.m3u8", {
+	const isProgressive = request.DeviceProfile.TranscodingProfiles[0]?.Protocol === "http";
+	const transcodingUrl = createUrl(isProgressive ? "stream.mp4" : "master.m3u8", {
 		AudioStreamIndex: String(audioStreamIndex),
 		// The stand-in has no encoder, so its picture stays the same.
 		...(request.SubtitleStreamIndex >= 0 && {

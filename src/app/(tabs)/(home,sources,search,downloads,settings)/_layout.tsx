@@ -6,6 +6,7 @@ export const unstable_settings = {
 	home: { anchor: "index" },
 	sources: { anchor: "sources" },
 	search: { anchor: "search" },
+	downloads: { anchor: "downloads" },
 	settings: { anchor: "settings" },
 };
 

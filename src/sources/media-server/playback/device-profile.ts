@@ -10,6 +10,11 @@ const FALLBACK_MAX_WIDTH = 1920;
 /** The server burns one of these in only if the request names its stream. */
 const IMAGE_SUBTITLE_FORMATS = ["pgssub", "dvdsub", "dvbsub"];
 
+export interface ProfileOptions extends StreamOptions {
+	/** Requests a conversion as one file in this container, in place of HLS. */
+	progressiveContainer?: string;
+}
+
 interface CodecProfile {
 	Type: "Video" | "VideoAudio";
 	Codec?: string;
@@ -28,7 +33,7 @@ interface ProfileCondition {
 export function createDeviceProfile(
 	dialect: Dialect,
 	player: PlayerProfile,
-	options: StreamOptions,
+	options: ProfileOptions,
 ): object {
 	const isFallback = options.bestDelivery === "transcode";
 	return {
@@ -42,8 +47,10 @@ export function createDeviceProfile(
 			{
 				Type: "Video",
 				Context: "Streaming",
-				Protocol: "hls",
-				Container: dialect.segmentContainers[isFallback ? "ts" : player.hls.segmentFormat],
+				Protocol: options.progressiveContainer ? "http" : "hls",
+				Container:
+					options.progressiveContainer ??
+					dialect.segmentContainers[isFallback ? "ts" : player.hls.segmentFormat],
 				...formatCodecs(isFallback ? FALLBACK_CODECS : player.hls),
 				MaxAudioChannels: isFallback ? "2" : "6",
 			},

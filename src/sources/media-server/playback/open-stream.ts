@@ -34,7 +34,7 @@ export async function openStream(
 	return { url, contentType: "hls", burnedSubtitleId, session };
 }
 
-function getOriginalUrl(
+export function getOriginalUrl(
 	api: ServerApi,
 	{ itemId, mediaSource, playSessionId }: PlaybackInfo,
 ): string {
@@ -50,7 +50,7 @@ function getOriginalUrl(
 }
 
 /** Neither server states whether it copies the video, so this infers it from `transcodingUrl`. */
-function isVideoCopied(
+export function isVideoCopied(
 	api: ServerApi,
 	{ mediaSource }: PlaybackInfo,
 	transcodingUrl: string,

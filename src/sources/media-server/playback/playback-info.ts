@@ -1,11 +1,10 @@
 import { z } from "zod";
 import { AppError, type ErrorCode } from "~/models/app-error";
 import type { MediaItem } from "~/models/media-item";
-import type { StreamOptions } from "~/services/media-stream";
 import { type MediaSourceDto, mediaSourceSchema } from "../dto/media-source-dto";
 import { createListSchema, createOptionalSchema } from "../dto/values";
 import type { ServerApi } from "../server-api";
-import { createDeviceProfile, MAX_STREAMING_BITRATE } from "./device-profile";
+import { createDeviceProfile, MAX_STREAMING_BITRATE, type ProfileOptions } from "./device-profile";
 
 /** Any other index can make the server burn in a track that the app draws itself. */
 const NO_SUBTITLE_INDEX = -1;
@@ -32,7 +31,7 @@ export interface PlaybackInfo {
 export async function requestPlaybackInfo(
 	api: ServerApi,
 	item: MediaItem,
-	options: StreamOptions,
+	options: ProfileOptions,
 ): Promise<PlaybackInfo> {
 	const itemId = item.remoteId;
 	const body = createRequestBody(api, item, options);
@@ -48,7 +47,7 @@ export async function requestPlaybackInfo(
 	return { itemId, mediaSource, playSessionId: PlaySessionId };
 }
 
-function createRequestBody(api: ServerApi, item: MediaItem, options: StreamOptions): object {
+function createRequestBody(api: ServerApi, item: MediaItem, options: ProfileOptions): object {
 	const { audioTrackId, burnedSubtitleId, bestDelivery = "original" } = options;
 	const allowsOriginal = bestDelivery === "original" && burnedSubtitleId === undefined;
 	const firstVersionId = api.dialect.usesItemIdAsVersionId ? item.remoteId : undefined;

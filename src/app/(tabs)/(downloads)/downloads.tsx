@@ -1,0 +1,1 @@
+export { DownloadsPage as default } from "~/pages/downloads/downloads-page";

@@ -1,0 +1,29 @@
+import { Mutex } from "async-mutex";
+import { createObservableStore, type WritableStore } from "~/services/observable-store";
+import type { TransferProgress } from "./transfer-progress";
+
+interface RunningTransfer {
+	controller: AbortController;
+	/** Resolves once the transfer has stopped writing and has stored its outcome. */
+	settled: Promise<unknown>;
+}
+
+/** The part of the queue that is not stored. Every key is a media id. */
+export interface DownloadQueueState {
+	/** Runs one command at a time. */
+	mutex: Mutex;
+	transfers: Map<string, RunningTransfer>;
+	/** Consecutive attempts that ended without adding to the partial file. */
+	stalledAttemptCounts: Map<string, number>;
+	/** Kept out of the database, where each write would refetch every list of media. */
+	progress: WritableStore<Record<string, TransferProgress | undefined>>;
+}
+
+export function createDownloadQueueState(): DownloadQueueState {
+	return {
+		mutex: new Mutex(),
+		transfers: new Map(),
+		stalledAttemptCounts: new Map(),
+		progress: createObservableStore({}),
+	};
+}

@@ -1,0 +1,62 @@
+import {
+	type DownloadFilter,
+	listDownloads,
+	listNextDownloads,
+	type StoredDownload,
+} from "~/database/download-repository";
+import { getSettings } from "~/database/settings-repository";
+import type { AppContext } from "../app-context";
+import { applyEvent } from "./apply-event";
+import { getAwaitedNetwork } from "./download-rules";
+import { runDownload } from "./run-download";
+
+const MAX_CONCURRENT_TRANSFERS = 2;
+
+/** Runs `command` while no transfer can start, then starts or stops transfers to match its result. */
+export function runQueueCommand(context: AppContext, command?: () => Promise<void>): Promise<void> {
+	return context.downloadQueue.mutex.runExclusive(async () => {
+		await command?.();
+		if (await isNetworkAllowed(context)) {
+			await startNextTransfers(context);
+		} else {
+			await stopTransfers(context, {});
+			await applyEvent(context, { states: ["queued"] }, { type: "interrupt", error: null });
+		}
+	});
+}
+
+export async function isNetworkAllowed({ database, networkMonitor }: AppContext): Promise<boolean> {
+	const settings = await getSettings(database);
+	return getAwaitedNetwork(networkMonitor.getSnapshot(), settings) === null;
+}
+
+/** Interrupts the running transfers of `filter` and waits for them. Call it inside a command. */
+export async function stopTransfers(context: AppContext, filter: DownloadFilter): Promise<void> {
+	const downloads = await listDownloads(context.database, filter);
+	await Promise.all(
+		downloads.map(({ mediaId }) => {
+			const transfer = context.downloadQueue.transfers.get(mediaId);
+			transfer?.controller.abort();
+			return transfer?.settled;
+		}),
+	);
+}
+
+async function startNextTransfers(context: AppContext): Promise<void> {
+	const freeSlotCount = MAX_CONCURRENT_TRANSFERS - context.downloadQueue.transfers.size;
+	for (const download of await listNextDownloads(context.database, freeSlotCount)) {
+		await applyEvent(context, { mediaId: download.mediaId }, { type: "start" });
+		startTransfer(context, download);
+	}
+}
+
+function startTransfer(context: AppContext, download: StoredDownload): void {
+	const { transfers } = context.downloadQueue;
+	const controller = new AbortController();
+	// Only the database can reject either promise. The next launch repairs a row that stays `downloading`.
+	const settled = Promise.allSettled([runDownload(context, download, controller)]).then(() => {
+		transfers.delete(download.mediaId);
+		void Promise.allSettled([runQueueCommand(context)]);
+	});
+	transfers.set(download.mediaId, { controller, settled });
+}

@@ -1,0 +1,28 @@
+import type { FileStorage, StoragePath } from "./file-storage";
+import { readWholeFile } from "./range-reader";
+
+/** Returns null for a missing file, and for the empty one that an interrupted write leaves. */
+export async function readOptionalFile(
+	fileStorage: FileStorage,
+	path: StoragePath,
+): Promise<Uint8Array | null> {
+	const file = await fileStorage.getFile(path);
+	return file?.sizeBytes ? readWholeFile(fileStorage.openReader(path)) : null;
+}
+
+/** Returns the value that `writeJsonFile` stored, or null. The app wrote it, so it is not validated. */
+export async function readJsonFile<Value>(
+	fileStorage: FileStorage,
+	path: StoragePath,
+): Promise<Value | null> {
+	const bytes = await readOptionalFile(fileStorage, path);
+	return bytes && JSON.parse(new TextDecoder().decode(bytes));
+}
+
+export function writeJsonFile(
+	fileStorage: FileStorage,
+	path: StoragePath,
+	value: object,
+): Promise<void> {
+	return fileStorage.writeFile(path, new TextEncoder().encode(JSON.stringify(value)));
+}
