@@ -1,8 +1,8 @@
 import { readFileSync } from "node:fs";
 import { describe, expect, it } from "vitest";
 import { readContainer } from "~/formats/containers/read-container";
+import { createMemoryReader } from "~/services/memory-reader";
 import { extractCues } from "~test/factories/embedded-subtitles";
-import { createMemoryReader } from "~test/fakes/memory-reader";
 import { getDataPath } from "./data-directory";
 
 const TRACK_TYPES = ["video", "audio", "subtitle"];

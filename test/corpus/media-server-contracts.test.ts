@@ -92,7 +92,7 @@ async function runPlaybackRequests({ context, client, getEntry }: SignedInServer
 
 async function runSubtitleRequests({ client, getEntry }: SignedInServer): Promise<void> {
 	const { item } = await getEntry("Low Tide");
-	const { subtitles } = client;
+	const { subtitles = expect.unreachable("client.subtitles is undefined") } = client;
 	const { tracks, fonts } = await subtitles.listSubtitles({ item });
 	await subtitles.readFont(fonts[0], { item });
 	for (const track of tracks) {

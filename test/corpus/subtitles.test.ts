@@ -8,7 +8,7 @@ import { decodeDisplaySet, type PgsBitmap } from "~/formats/subtitles/pgs/decode
 import { indexDisplaySets } from "~/formats/subtitles/pgs/index-display-sets";
 import { decodeText } from "~/formats/text/decode-text";
 import { getErrorCode } from "~/models/app-error";
-import { createMemoryReader } from "../fakes/memory-reader";
+import { createMemoryReader } from "~/services/memory-reader";
 import { getDataPath } from "./data-directory";
 
 /** The parser accepts malformed timings that the WebVTT specification rejects. */

@@ -3,7 +3,7 @@ import type { SubtitleFile } from "~/formats/containers/embedded-subtitles/seria
 import type { TimedText } from "~/formats/containers/embedded-subtitles/timed-text";
 import type { TimeRange } from "~/formats/containers/subtitle-packet";
 import { parseSubtitles } from "~/formats/subtitles/parse-subtitles";
-import { createMemoryReader } from "~test/fakes/memory-reader";
+import { createMemoryReader } from "~/services/memory-reader";
 
 export async function extractFile(
 	container: Uint8Array,

@@ -1,5 +1,5 @@
+import { createMemoryReader } from "~/services/memory-reader";
 import type { RangeReader } from "~/services/range-reader";
-import { createMemoryReader } from "./memory-reader";
 
 export interface CountingReader extends RangeReader {
 	readonly totals: { readCount: number; readBytes: number };

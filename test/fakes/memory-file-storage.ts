@@ -1,6 +1,6 @@
 import type { FileStorage, StoragePath, StoredFile } from "~/services/file-storage";
+import { createMemoryReader } from "~/services/memory-reader";
 import type { RangeReader } from "~/services/range-reader";
-import { createMemoryReader } from "./memory-reader";
 
 export class MemoryFileStorage implements FileStorage {
 	readonly files = new Map<StoragePath, StoredFile & { bytes: Uint8Array }>();

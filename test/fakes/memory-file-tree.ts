@@ -1,9 +1,9 @@
 import { AppError, type ErrorCode } from "~/models/app-error";
 import type { FileTree, FileTreeEntry } from "~/services/file-tree";
+import { createMemoryReader } from "~/services/memory-reader";
 import type { RangeReader } from "~/services/range-reader";
 import type { StreamLocation } from "~/services/stream-location";
 import { splitTreePath } from "~/sources/file-based/tree-path";
-import { createMemoryReader } from "./memory-reader";
 
 export class MemoryFileTree implements FileTree {
 	/** Listing or opening one of these paths fails with its code. */

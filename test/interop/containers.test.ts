@@ -2,8 +2,8 @@ import { describe, expect, it } from "vitest";
 import type { ContainerInfo } from "~/formats/containers/container-info";
 import { isFontAttachment, readFontAttachment } from "~/formats/containers/font-attachments";
 import { readContainer } from "~/formats/containers/read-container";
+import { createMemoryReader } from "~/services/memory-reader";
 import { readRubikFont } from "~test/factories/subtitles";
-import { createMemoryReader } from "~test/fakes/memory-reader";
 import { createMuxingDirectory } from "./support/muxing-directory";
 
 const DURATION_TOLERANCE_MS = 150;

@@ -3,11 +3,11 @@ import "@shopify/react-native-skia/jestSetup";
 import { act, render, screen, waitFor } from "@testing-library/react-native";
 import { AssOverlay, PgsOverlay } from "~/components/subtitles/overlays";
 import { indexDisplaySets } from "~/formats/subtitles/pgs/index-display-sets";
+import { createMemoryReader } from "~/services/memory-reader";
 import { AppContextProvider } from "~/state/app-context";
 import { createTestContext } from "../factories/context";
 import { createAssScript, encodeDisplaySet } from "../factories/subtitles";
 import { createFakeSubtitleClock } from "../fakes/fake-subtitle-clock";
-import { createMemoryReader } from "../fakes/memory-reader";
 import { FRAME_SIZE, getMaskBounds, renderFrame } from "../subtitles/render-frame";
 
 async function renderOverlay(Overlay, overlayProps, services = {}) {

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 import { getSettings, type Settings, updateSettings } from "~/database/settings-repository";
 import { createTestContext } from "../factories/context";
 import { createPickedFile } from "../factories/imports";
@@ -30,6 +31,9 @@ async function chooseTrack(rowName: RegExp, trackName: RegExp): Promise<void> {
 	await pressByRole("button", rowName);
 	await pressByRole("radio", trackName);
 }
+
+// The preset's font scale of 2 would split the panel into tabs.
+beforeAll(() => Dimensions.set({ window: { ...Dimensions.get("window"), fontScale: 1 } }));
 
 describe("the Player's subtitles", () => {
 	it("follow the position", async () => {
@@ -110,7 +114,7 @@ describe("the subtitle settings", () => {
 		await pressByRole("button", rowName);
 		await pressByRole("radio", optionName);
 
-		await waitFor(async () => expect(await getSettings(context.database)).toMatchObject(expected));
+		expect(await getSettings(context.database)).toMatchObject(expected);
 	});
 });
 

@@ -138,7 +138,12 @@ describe("PlaybackSession.start", () => {
 	});
 
 	it("reports not_found for an unknown mediaId", async () => {
-		const session = new PlaybackSession(await createTestContext(), { mediaId: "missing" }, vi.fn());
+		const session = new PlaybackSession(
+			await createTestContext(),
+			{ mediaId: "missing" },
+			vi.fn(),
+			vi.fn(),
+		);
 
 		await session.start();
 
@@ -148,7 +153,7 @@ describe("PlaybackSession.start", () => {
 	it("creates no engine if the session closes first", async () => {
 		const context = await createTestContext();
 		const { itemsByKey } = await addFakeSeries(context, ["S1E1"]);
-		const session = new PlaybackSession(context, { mediaId: itemsByKey.S1E1.id }, vi.fn());
+		const session = new PlaybackSession(context, { mediaId: itemsByKey.S1E1.id }, vi.fn(), vi.fn());
 
 		await Promise.all([session.start(), session.close()]);
 

@@ -32,8 +32,10 @@ export async function discoverSubtitles(
 	const { database } = context;
 	const { entry, engine, stream } = video;
 	await waitForState(engine, ({ status }) => status !== "loading" && status !== "failed", signal);
-	const [listing, addedTracks, prefs, choices, settings] = await Promise.all([
-		attemptListing(context, { item: entry.item, versionId: stream.session?.versionId, signal }),
+	const versionId = stream.session?.versionId;
+	const listing = await attemptListing(context, { item: entry.item, versionId, signal });
+	// These reads come last, so that they include what the user changed during a slow listing.
+	const [addedTracks, prefs, choices, settings] = await Promise.all([
 		listAddedTracks(context, entry.item),
 		findSubtitlePrefs(database, entry.item.id),
 		findTrackChoices(database, entry.item),

@@ -13,7 +13,7 @@ import { MemoryFileTree } from "~test/fakes/memory-file-tree";
 import type { LoadedVideo } from "../playback/session-state";
 import { loadTrack } from "./load-track";
 
-/** Starts to load the embedded track of a remote Matroska file, which has no default track. */
+/** Starts to load the embedded track of a remote Matroska file. */
 async function loadRemoteTrack(cuedTrackIds: number[]) {
 	const context = await createTestContext();
 	const { client, itemsByKey } = await addFakeSource(context, [

@@ -38,7 +38,7 @@ export async function* loadTrack(
 			yield { content, isComplete: false };
 		}
 	}
-	yield { content: await openWholeTrack(context, request), isComplete: true };
+	yield { content: await openWholeTrack(context, video, request), isComplete: true };
 }
 
 /**
@@ -86,7 +86,11 @@ async function parseExcerpt(bytes: Uint8Array, { format }: SubtitleTrack): Promi
 	}
 }
 
-async function openWholeTrack(context: AppContext, request: TrackRequest): Promise<TrackContent> {
+async function openWholeTrack(
+	context: AppContext,
+	{ entry }: LoadedVideo,
+	request: TrackRequest,
+): Promise<TrackContent> {
 	const { fileStorage } = context;
 	const { item, track } = request;
 	const openOriginal = (): Promise<RangeReader> =>
@@ -95,8 +99,8 @@ async function openWholeTrack(context: AppContext, request: TrackRequest): Promi
 	if (track.storagePath) {
 		return openTrackContent(await fileStorage.openReader(track.storagePath), track.format);
 	}
-	// A `.sup` file is large and needs no conversion, so it is read by range where it is.
-	if (track.format === "pgs" && track.fileName !== null) {
+	// A local `.sup` file needs no conversion, so it is read by range where it is.
+	if (track.format === "pgs" && !track.isEmbedded && isOnDevice(entry)) {
 		return openTrackContent(await openOriginal(), track.format);
 	}
 	const cachePath = getSubtitleCachePath(item, "track", track);

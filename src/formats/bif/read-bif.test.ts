@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
+import { createMemoryReader } from "~/services/memory-reader";
 import { encodeBif } from "~dev/servers/media-server/encode-bif";
-import { createMemoryReader } from "~test/fakes/memory-reader";
 import { readBifFrames } from "./read-bif";
 
 const IMAGES = [new Uint8Array(10), new Uint8Array(20)];

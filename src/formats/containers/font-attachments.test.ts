@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
+import { createMemoryReader } from "~/services/memory-reader";
 import { createAttachedFile, createMatroska, createTrackEntry } from "~test/factories/matroska";
-import { createMemoryReader } from "~test/fakes/memory-reader";
 import { isFontAttachment, readFontAttachment } from "./font-attachments";
 import { readContainer } from "./read-container";
 

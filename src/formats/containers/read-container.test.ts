@@ -2,6 +2,7 @@ import { deflateSync } from "node:zlib";
 import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { AppError } from "~/models/app-error";
+import { createMemoryReader } from "~/services/memory-reader";
 import type { RangeReader } from "~/services/range-reader";
 import {
 	createAttachedFile,
@@ -20,7 +21,6 @@ import {
 	createVideoTrack,
 	encodeUint32s,
 } from "~test/factories/mp4-boxes";
-import { createMemoryReader } from "~test/fakes/memory-reader";
 import { openEmbeddedTrack } from "./embedded-subtitles/open-embedded-track";
 import { readContainer } from "./read-container";
 

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { createMemoryReader } from "~test/fakes/memory-reader";
+import { createMemoryReader } from "~/services/memory-reader";
 import { type Nfo, readNfo } from "./parse-nfo";
 
 function readText(text: string, encoding: BufferEncoding = "utf8"): Promise<Nfo | null> {

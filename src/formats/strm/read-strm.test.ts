@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { createMemoryReader } from "~test/fakes/memory-reader";
+import { createMemoryReader } from "~/services/memory-reader";
 import { readStrm } from "./read-strm";
 
 const url = "https://example.com/My%20Film.mkv";

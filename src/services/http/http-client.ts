@@ -6,7 +6,7 @@ import { readBody } from "./read-body";
 import { getRedirectRequest } from "./redirects";
 
 /** Applies to the response headers and to each gap in the body, so a long transfer can finish. */
-const TIMEOUT_MS = 15_000;
+const DEFAULT_TIMEOUT_MS = 15_000;
 const MAX_REDIRECT_COUNT = 10;
 
 interface FetchOptions extends Pick<HttpRequest, "method" | "headers" | "body" | "signal"> {
@@ -84,20 +84,21 @@ interface IdleTimeout {
 }
 
 function startIdleTimeout(request: HttpRequest): IdleTimeout {
+	const { timeoutMs = DEFAULT_TIMEOUT_MS } = request;
 	const controller = new AbortController();
 	const forwardAbort = (): void => controller.abort(request.signal?.reason);
 	const abortWithTimeout = (): void =>
 		controller.abort(
-			new AppError("timeout", `${describeRequest(request)} exceeded timeoutMs=${TIMEOUT_MS}`),
+			new AppError("timeout", `${describeRequest(request)} exceeded timeoutMs=${timeoutMs}`),
 		);
-	let timer = setTimeout(abortWithTimeout, TIMEOUT_MS);
+	let timer = setTimeout(abortWithTimeout, timeoutMs);
 	request.signal?.addEventListener("abort", forwardAbort);
 
 	return {
 		signal: controller.signal,
 		restart() {
 			clearTimeout(timer);
-			timer = setTimeout(abortWithTimeout, TIMEOUT_MS);
+			timer = setTimeout(abortWithTimeout, timeoutMs);
 		},
 		dispose() {
 			clearTimeout(timer);

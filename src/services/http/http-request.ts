@@ -8,6 +8,8 @@ export interface HttpRequest {
 	body?: string;
 	/** Aborting rejects the request with the signal's reason. */
 	signal?: AbortSignal;
+	/** The longest wait for the response headers, and for each part of the body. Defaults to 15 s. */
+	timeoutMs?: number;
 	/** A longer response body fails with `too_large`. Defaults to 64 MiB. */
 	maxBodyBytes?: number;
 	/** Returns the first `maxBodyBytes` of a longer body instead of failing. */

@@ -1,12 +1,14 @@
 import type { Queryable } from "~/database/database";
 import { type Link, listLinks } from "~/database/link-repository";
 import { getVideoFileName } from "~/formats/addresses/http-address";
+import { AppError } from "~/models/app-error";
 import type { MediaItem } from "~/models/media-item";
 import type { AppServices } from "~/services/app-services";
 import { openHttpReader } from "~/services/http/http-reader";
 import { readAndClose } from "~/services/range-reader";
 import type { SourceClient, SourceItem } from "~/services/source-client";
 import { probeFile, readChapters } from "../file-based/probe-file";
+import { createEmbeddedSubtitleProvider } from "../file-based/subtitles/embedded-subtitle-provider";
 import { deleteLinkStream, loadLinkStream } from "./link-secrets";
 
 /** Presents every saved link as one source. */
@@ -37,6 +39,13 @@ export function createLinkSourceClient(
 						probeFile(reader, getVideoFileName(stream.url) ?? ""),
 					);
 		},
+		subtitles: createEmbeddedSubtitleProvider(async ({ item, signal }) => {
+			const stream = await loadLinkStream(secureStore, getLinkId(item));
+			if (stream.contentType === "hls") {
+				throw new AppError("range_unsupported", `Link of mediaId=${item.id} has contentType=hls`);
+			}
+			return openHttpReader(httpClient, stream, signal);
+		}),
 		async revokeAccess() {
 			const links = await listLinks(database);
 			await Promise.all(links.map((link) => deleteLinkStream(secureStore, link.id)));

@@ -22,7 +22,8 @@ export interface ServerConnection {
 	account?: { userId: string; accessToken: string };
 }
 
-export interface ApiRequest extends Pick<HttpRequest, "method" | "signal" | "maxBodyBytes"> {
+export interface ApiRequest
+	extends Pick<HttpRequest, "method" | "signal" | "maxBodyBytes" | "timeoutMs"> {
 	/** Relative to `baseUrl`. It may contain `{userId}` and `{itemId}`. */
 	route: string;
 	itemId?: string | null;
@@ -44,7 +45,7 @@ export class ServerApi {
 	}
 
 	sendRequest(request: ApiRequest): Promise<HttpResponse> {
-		const { method, body, signal, maxBodyBytes } = request;
+		const { method, body, signal, maxBodyBytes, timeoutMs } = request;
 		const { url, headers } = this.getLocation(request);
 		return this.services.httpClient.sendRequest({
 			url,
@@ -53,6 +54,7 @@ export class ServerApi {
 			body: body && JSON.stringify(body),
 			signal,
 			maxBodyBytes,
+			timeoutMs,
 		});
 	}
 

@@ -1,8 +1,8 @@
 import { describe, expect, it, vi } from "vitest";
 import { indexDisplaySets } from "~/formats/subtitles/pgs/index-display-sets";
+import { createMemoryReader } from "~/services/memory-reader";
 import { encodeDisplaySet } from "~test/factories/subtitles";
 import { createFakeSubtitleClock } from "~test/fakes/fake-subtitle-clock";
-import { createMemoryReader } from "~test/fakes/memory-reader";
 import { followDisplaySets } from "./follow-display-sets";
 
 const STREAM = Uint8Array.from([

@@ -1,9 +1,9 @@
 import { deflateSync } from "node:zlib";
 import { describe, expect, it } from "vitest";
+import { createMemoryReader } from "~/services/memory-reader";
 import { extractCues, extractFile } from "~test/factories/embedded-subtitles";
 import { createElement, createMatroska, createTrackEntry } from "~test/factories/matroska";
 import { createCountingReader } from "~test/fakes/counting-reader";
-import { createMemoryReader } from "~test/fakes/memory-reader";
 import { openEmbeddedTrack } from "./open-embedded-track";
 
 const VIDEO_ID = 1;

@@ -1,4 +1,5 @@
 import { describe, expect, it } from "vitest";
+import { createMemoryReader } from "~/services/memory-reader";
 import { extractCues } from "~test/factories/embedded-subtitles";
 import {
 	createBox,
@@ -11,7 +12,6 @@ import {
 	type Mp4Sample,
 	type Mp4Track,
 } from "~test/factories/mp4-boxes";
-import { createMemoryReader } from "~test/fakes/memory-reader";
 import { openEmbeddedTrack } from "./open-embedded-track";
 
 const TRACK_ID = 1;

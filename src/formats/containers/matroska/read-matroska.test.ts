@@ -1,4 +1,5 @@
 import { describe, expect, it } from "vitest";
+import { createMemoryReader } from "~/services/memory-reader";
 import {
 	createAttachedFile,
 	createChapterAtom,
@@ -8,7 +9,6 @@ import {
 	type MatroskaFile,
 } from "~test/factories/matroska";
 import { createCountingReader } from "~test/fakes/counting-reader";
-import { createMemoryReader } from "~test/fakes/memory-reader";
 import type { ContainerInfo } from "../container-info";
 import { readContainer } from "../read-container";
 

@@ -1,4 +1,5 @@
 import { describe, expect, it } from "vitest";
+import { createMemoryReader } from "~/services/memory-reader";
 import { createMp4 } from "~test/factories/mp4";
 import {
 	createBox,
@@ -10,7 +11,6 @@ import {
 	encodeUint32s,
 } from "~test/factories/mp4-boxes";
 import { createCountingReader } from "~test/fakes/counting-reader";
-import { createMemoryReader } from "~test/fakes/memory-reader";
 import type { ContainerInfo } from "../container-info";
 import { readContainer } from "../read-container";
 

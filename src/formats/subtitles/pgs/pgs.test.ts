@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { getErrorCode } from "~/models/app-error";
+import { createMemoryReader } from "~/services/memory-reader";
 import { encodeDisplaySet } from "~test/factories/subtitles";
-import { createMemoryReader } from "~test/fakes/memory-reader";
 import { decodeDisplaySet, type PgsBitmap } from "./decode-display-set";
 import { indexDisplaySets } from "./index-display-sets";
 

@@ -5,10 +5,13 @@ import { itemSchema } from "../dto/item-dto";
 import type { ApiRequest, ServerApi } from "../server-api";
 import { mapSubtitles } from "./map-subtitles";
 
+/** The first request makes the server read the whole video to extract all of its tracks. */
+const EXTRACTION_TIMEOUT_MS = 300_000;
+
 export function createServerSubtitleProvider(getApi: () => Promise<ServerApi>): SubtitleProvider {
 	async function requestFile(request: ApiRequest): Promise<Uint8Array> {
 		const api = await getApi();
-		return (await api.sendRequest(request)).body;
+		return (await api.sendRequest({ ...request, timeoutMs: EXTRACTION_TIMEOUT_MS })).body;
 	}
 
 	return {

@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from "vitest";
-import { createMemoryReader } from "~test/fakes/memory-reader";
+import { createMemoryReader } from "~/services/memory-reader";
 import { copyRange } from "./copy-range";
 
 const FILE_BYTES = 8 * 1024 * 1024;

@@ -1,7 +1,7 @@
 import { describe, expect, it, onTestFinished } from "vitest";
 import { AppError } from "~/models/app-error";
+import { createMemoryReader } from "~/services/memory-reader";
 import type { RangeReader } from "~/services/range-reader";
-import { createMemoryReader } from "~test/fakes/memory-reader";
 import { nodeSmbPlatform } from "~test/fakes/node-smb-platform";
 import { encodeAscii } from "../protocol/wire-format";
 import { createRangeServer, type RangeServer } from "./range-server";
