@@ -1,6 +1,7 @@
 import { z } from "zod";
 import type { AppContext } from "~/domain/app-context";
 import type { HostState } from "../servers/host-state";
+import { seedHome } from "./seed-home";
 import { seedImports } from "./seed-imports";
 import { seedLargeFolder, seedSampleFolder } from "./seed-local-folders";
 import { seedMediaServer } from "./seed-media-server";
@@ -15,7 +16,15 @@ type Scenario = z.infer<typeof scenarioSchema>;
 type SeedStep = (context: AppContext, servers: HostState["servers"]) => Promise<void>;
 
 const SEED_STEPS: Record<Scenario, SeedStep[]> = {
-	demo: [seedImports, seedSampleFolder, seedMediaServer, seedWebDavShare, seedSmbShare, seedLink],
+	demo: [
+		seedImports,
+		seedSampleFolder,
+		seedMediaServer,
+		seedWebDavShare,
+		seedSmbShare,
+		seedLink,
+		seedHome,
+	],
 	empty: [],
 	large: [seedLargeFolder],
 };

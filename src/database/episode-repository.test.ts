@@ -94,7 +94,7 @@ describe("listNextUpEntries", () => {
 			"Finished E2": "watched",
 		});
 
-		const entries = await listNextUpEntries(context.database, 10);
+		const entries = await listNextUpEntries(context.database, { maxFraction: 1, limit: 10 });
 
 		expect(entries.map(({ item }) => item.title)).toEqual(["Newer E1", "Older E2"]);
 	});

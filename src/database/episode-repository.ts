@@ -1,9 +1,10 @@
-import { and, desc, eq, type SQL, type SQLWrapper, sql } from "drizzle-orm";
+import { and, desc, eq, lt, type SQL, type SQLWrapper, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/sqlite-core";
 import { type MediaEntry, SPECIALS_SEASON } from "~/models/media-item";
 import type { Queryable } from "./database";
 import { isVisible } from "./media-conditions";
 import { selectMediaEntries } from "./media-entry-repository";
+import { PLAYED_FRACTION } from "./playback-repository";
 import { mediaItems } from "./schema/media-items";
 
 /** Sorts a missing season or episode number after every real one. */
@@ -87,8 +88,11 @@ export async function findNextUpEntry(
 	return (await selectMediaEntries(database).where(isNextUp).get()) ?? null;
 }
 
-/** Lists Next up for each series that has been started, the most recently played series first. */
-export async function listNextUpEntries(database: Queryable, limit: number): Promise<MediaEntry[]> {
+/** Lists each started series' Next up if played below `maxFraction`, the most recently played series first. */
+export async function listNextUpEntries(
+	database: Queryable,
+	{ maxFraction, limit }: { maxFraction: number; limit: number },
+): Promise<MediaEntry[]> {
 	const startedSeries = sql`(
 		select played.series_id as id, max(played_state.last_played_at) as last_played_at
 		from playback_states played_state
@@ -98,6 +102,7 @@ export async function listNextUpEntries(database: Queryable, limit: number): Pro
 	) started_series`;
 	return selectMediaEntries(database)
 		.innerJoin(startedSeries, eq(mediaItems.id, selectNextUpId(sql`started_series.id`)))
+		.where(lt(PLAYED_FRACTION, maxFraction))
 		.orderBy(sql`started_series.last_played_at desc`)
 		.limit(limit);
 }

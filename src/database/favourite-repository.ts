@@ -21,10 +21,12 @@ export async function deleteFavourite(database: Queryable, mediaId: string): Pro
 export async function listFavouriteEntries(
 	database: Queryable,
 	limit: number,
+	offset = 0,
 ): Promise<MediaEntry[]> {
 	const favouriteIds = database.select({ mediaId: favourites.mediaId }).from(favourites);
 	return selectMediaEntries(database)
 		.where(and(inArray(mediaItems.id, favouriteIds), isVisible(mediaItems)))
 		.orderBy(desc(favourites.createdAt))
-		.limit(limit);
+		.limit(limit)
+		.offset(offset);
 }

@@ -1,10 +1,14 @@
-import { and, desc, eq, gte, isNull, lt, sql } from "drizzle-orm";
+import { and, desc, eq, gte, lt, sql } from "drizzle-orm";
 import type { MediaEntry } from "~/models/media-item";
 import type { PlaybackProgress } from "~/models/playback-state";
 import type { Queryable } from "./database";
-import { selectMediaEntries } from "./media-entry-repository";
+import { isVisible } from "./media-conditions";
+import { type RowRange, selectMediaEntries } from "./media-entry-repository";
 import { mediaItems } from "./schema/media-items";
 import { playbackStates } from "./schema/playback";
+
+/** 0 for an item without progress or without a duration. */
+export const PLAYED_FRACTION = sql`coalesce(${playbackStates.positionSec} / ${mediaItems.durationSec}, 0)`;
 
 /** Stores `progress`. `startedAt` is set by the first write, and again when a completed item restarts. */
 export async function upsertPlaybackState(
@@ -18,24 +22,35 @@ export async function upsertPlaybackState(
 	await database
 		.insert(playbackStates)
 		.values({ mediaId, ...progress, startedAt: progress.lastPlayedAt })
-		.onConflictDoUpdate({ target: playbackStates.mediaId, set: { ...progress, startedAt } });
+		.onConflictDoUpdate({
+			target: playbackStates.mediaId,
+			set: { ...progress, startedAt, isDismissed: false },
+		});
 }
 
-/** Lists uncompleted entries played from `minFraction` to below `maxFraction`, most recent first. */
+/** Lists undismissed entries in progress from `minFraction` to below `maxFraction`, most recent first. */
 export async function listEntriesInProgress(
 	database: Queryable,
-	filter: { minFraction: number; maxFraction: number; limit: number },
+	filter: { minFraction: number; maxFraction: number } & RowRange,
 ): Promise<MediaEntry[]> {
-	const playedFraction = sql`${playbackStates.positionSec} / ${mediaItems.durationSec}`;
 	return selectMediaEntries(database)
 		.where(
 			and(
 				eq(playbackStates.completed, false),
-				gte(playedFraction, filter.minFraction),
-				lt(playedFraction, filter.maxFraction),
-				isNull(mediaItems.deletedAt),
+				gte(PLAYED_FRACTION, filter.minFraction),
+				lt(PLAYED_FRACTION, filter.maxFraction),
+				eq(playbackStates.isDismissed, false),
+				isVisible(mediaItems),
 			),
 		)
 		.orderBy(desc(playbackStates.lastPlayedAt))
-		.limit(filter.limit);
+		.limit(filter.limit)
+		.offset(filter.offset);
+}
+
+export async function dismissPlaybackState(database: Queryable, mediaId: string): Promise<void> {
+	await database
+		.update(playbackStates)
+		.set({ isDismissed: true })
+		.where(eq(playbackStates.mediaId, mediaId));
 }

@@ -5,6 +5,9 @@ import type { Queryable } from "./database";
 import { mediaItems } from "./schema/media-items";
 import { playbackStates } from "./schema/playback";
 
+/** For the same viewing, a server's position can differ from the stored one by a save interval. */
+const POSITION_TOLERANCE_SEC = 15;
+
 export interface PendingProgress {
 	item: MediaItem;
 	state: PlaybackState;
@@ -69,6 +72,7 @@ export async function upsertServerProgress(
 				positionSec: sql`excluded.position_sec`,
 				completed: sql`excluded.completed`,
 				lastPlayedAt: sql`excluded.last_played_at`,
+				isDismissed: sql`is_dismissed and abs(position_sec - excluded.position_sec) <= ${POSITION_TOLERANCE_SEC}`,
 				syncPending: false,
 			},
 		});

@@ -1,6 +1,6 @@
-import { and, count, not, sql } from "drizzle-orm";
+import { and, count, eq, not, sql } from "drizzle-orm";
 import { createSortKey } from "~/formats/text/collation";
-import type { MediaEntry } from "~/models/media-item";
+import type { MediaEntry, MediaKind } from "~/models/media-item";
 import type { Queryable } from "./database";
 import { isVisible, MEDIA_ROW_ID, matchesSearchText } from "./media-conditions";
 import { listEntryPage, type RowRange } from "./media-entry-repository";
@@ -40,4 +40,18 @@ export async function searchEntries(
 		limit: limit - prefixMatches.length,
 	});
 	return [...prefixMatches, ...otherMatches];
+}
+
+/** Lists the entries of `kind` in all sources, by name. */
+export function listEntriesOfKind(
+	database: Queryable,
+	kind: MediaKind,
+	range: RowRange,
+): Promise<MediaEntry[]> {
+	const where = and(eq(mediaItems.kind, kind), isVisible(mediaItems));
+	return listEntryPage(database, {
+		where,
+		orderBy: [sql`${mediaItems.sortKey}`, MEDIA_ROW_ID],
+		...range,
+	});
 }

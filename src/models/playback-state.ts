@@ -9,4 +9,6 @@ export interface PlaybackState extends PlaybackProgress {
 	mediaId: string;
 	startedAt: Date;
 	syncPending: boolean;
+	/** Set by Remove from Continue, and cleared by further playback. */
+	isDismissed: boolean;
 }

@@ -1,5 +1,6 @@
 // One import per icon: the package's index would bundle about a thousand modules.
 export { default as AddIcon } from "iconsax-react-nativejs/dist/esm/Add";
+export { default as IncludeIcon } from "iconsax-react-nativejs/dist/esm/AddCircle";
 export { default as AddBookmarkIcon } from "iconsax-react-nativejs/dist/esm/ArchiveAdd";
 export { default as DownloadedIcon } from "iconsax-react-nativejs/dist/esm/ArrowCircleDown2";
 export { default as ExpandIcon } from "iconsax-react-nativejs/dist/esm/ArrowDown2";
@@ -26,12 +27,15 @@ export { default as FolderIcon } from "iconsax-react-nativejs/dist/esm/Folder2";
 export { default as NetworkShareIcon } from "iconsax-react-nativejs/dist/esm/FolderConnection";
 export { default as FastForwardIcon } from "iconsax-react-nativejs/dist/esm/Forward";
 export { default as SeekForwardIcon } from "iconsax-react-nativejs/dist/esm/Forward10Seconds";
+export { default as DragIcon } from "iconsax-react-nativejs/dist/esm/HamburgerMenu";
 export { default as HomeIcon } from "iconsax-react-nativejs/dist/esm/Home2";
 export { default as DownloadIcon } from "iconsax-react-nativejs/dist/esm/Import";
 export { default as LinkIcon } from "iconsax-react-nativejs/dist/esm/Link21";
 export { default as LockIcon } from "iconsax-react-nativejs/dist/esm/Lock1";
+export { default as PickIcon } from "iconsax-react-nativejs/dist/esm/Magicpen";
 export { default as FillScreenIcon } from "iconsax-react-nativejs/dist/esm/Maximize3";
 export { default as MinusIcon } from "iconsax-react-nativejs/dist/esm/Minus";
+export { default as RemoveIcon } from "iconsax-react-nativejs/dist/esm/MinusCirlce";
 export { default as CastIcon } from "iconsax-react-nativejs/dist/esm/MirroringScreen";
 export { default as PhoneIcon } from "iconsax-react-nativejs/dist/esm/Mobile";
 export { default as SeriesIcon } from "iconsax-react-nativejs/dist/esm/Monitor";
@@ -54,7 +58,10 @@ export { default as SubtitlesIcon } from "iconsax-react-nativejs/dist/esm/Subtit
 export { default as BrightnessIcon } from "iconsax-react-nativejs/dist/esm/Sun1";
 export { default as ChaptersIcon } from "iconsax-react-nativejs/dist/esm/Task";
 export { default as CheckIcon } from "iconsax-react-nativejs/dist/esm/TickCircle";
+export { default as TimerIcon } from "iconsax-react-nativejs/dist/esm/Timer1";
 export { default as DeleteIcon } from "iconsax-react-nativejs/dist/esm/Trash";
+export { default as AddToChannelIcon } from "iconsax-react-nativejs/dist/esm/VideoAdd";
+export { default as ChannelIcon } from "iconsax-react-nativejs/dist/esm/VideoHorizontal";
 export { default as VideoIcon } from "iconsax-react-nativejs/dist/esm/VideoPlay";
 export { default as UnplayableIcon } from "iconsax-react-nativejs/dist/esm/VideoSlash";
 export { default as MutedIcon } from "iconsax-react-nativejs/dist/esm/VolumeCross";

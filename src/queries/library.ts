@@ -1,9 +1,7 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { listScopeEntries } from "~/database/browse-repository";
-import { listNextUpEntries } from "~/database/episode-repository";
-import { listFavouriteEntries } from "~/database/favourite-repository";
 import { getMediaEntry, MEDIA_ENTRY_TABLES } from "~/database/media-entry-repository";
-import { isFolderPinned, listPinnedFolderEntries } from "~/database/pinned-folder-repository";
+import { isFolderPinned } from "~/database/pinned-folder-repository";
 import { pinnedFolders } from "~/database/schema/library";
 import { searchEntries } from "~/database/search-repository";
 import { getSeriesDetail, type SeriesDetail } from "~/domain/library/series";
@@ -42,30 +40,6 @@ export function useSeriesDetail(seriesId: string): UseQueryResult<SeriesDetail> 
 		queryKey: ["seriesDetail", seriesId],
 		tables: MEDIA_ENTRY_TABLES,
 		read: (context) => getSeriesDetail(context, seriesId),
-	});
-}
-
-export function useNextUpEntries(limit: number): UseQueryResult<MediaEntry[]> {
-	return useDatabaseQuery({
-		queryKey: ["nextUpEntries", limit],
-		tables: MEDIA_ENTRY_TABLES,
-		read: ({ database }) => listNextUpEntries(database, limit),
-	});
-}
-
-export function useFavouriteEntries(limit: number): UseQueryResult<MediaEntry[]> {
-	return useDatabaseQuery({
-		queryKey: ["favouriteEntries", limit],
-		tables: MEDIA_ENTRY_TABLES,
-		read: ({ database }) => listFavouriteEntries(database, limit),
-	});
-}
-
-export function usePinnedFolderEntries(): UseQueryResult<MediaEntry[]> {
-	return useDatabaseQuery({
-		queryKey: ["pinnedFolderEntries"],
-		tables: [...MEDIA_ENTRY_TABLES, pinnedFolders],
-		read: ({ database }) => listPinnedFolderEntries(database),
 	});
 }
 

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { getMediaEntry, MEDIA_ENTRY_TABLES } from "~/database/media-entry-repository";
-import { listContinueEntries } from "~/domain/playback/continue-watching";
+import { listEntriesByIds } from "~/database/queue-repository";
 import type { MediaEntry } from "~/models/media-item";
 import { useDatabaseQuery } from "./use-database-query";
 
@@ -12,10 +12,11 @@ export function useMediaEntry(mediaId: string): UseQueryResult<MediaEntry> {
 	});
 }
 
-export function useContinueEntries(limit: number): UseQueryResult<MediaEntry[]> {
+export function useEntriesByIds(mediaIds: string[]): UseQueryResult<MediaEntry[]> {
 	return useDatabaseQuery({
-		queryKey: ["continueEntries", limit],
+		queryKey: ["entriesByIds", mediaIds],
 		tables: MEDIA_ENTRY_TABLES,
-		read: (context) => listContinueEntries(context, limit),
+		read: ({ database }) => listEntriesByIds(database, mediaIds),
+		keepsPreviousData: true,
 	});
 }

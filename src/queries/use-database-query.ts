@@ -24,16 +24,23 @@ interface DatabaseQuery<Read> {
 	read: Read;
 }
 
+interface UnpagedQuery<Data> extends DatabaseQuery<(context: AppContext) => Promise<Data>> {
+	/** Returns the data of the previous `queryKey` while a new one loads. */
+	keepsPreviousData?: boolean;
+}
+
 /** Reads from the database and follows its changes while the screen is focused. */
 export function useDatabaseQuery<Data>({
 	queryKey,
 	tables,
 	read,
-}: DatabaseQuery<(context: AppContext) => Promise<Data>>): UseQueryResult<Data> {
+	keepsPreviousData,
+}: UnpagedQuery<Data>): UseQueryResult<Data> {
 	const context = useAppContext();
 	return useQuery({
 		queryKey,
 		queryFn: () => read(context),
+		placeholderData: keepsPreviousData ? keepPreviousData : undefined,
 		meta: { tableNames: tables.map(getTableName) },
 		subscribed: use(ScreenFocusContext),
 	});

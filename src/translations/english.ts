@@ -1,4 +1,5 @@
 import bookmarks from "./en/bookmarks.json";
+import channels from "./en/channels.json";
 import common from "./en/common.json";
 import downloads from "./en/downloads.json";
 import errors from "./en/errors.json";
@@ -17,6 +18,7 @@ import subtitles from "./en/subtitles.json";
 
 export const english = {
 	bookmarks,
+	channels,
 	common,
 	downloads,
 	errors,

@@ -11,6 +11,12 @@ const ACCESSIBILITY_RULES = [
 	"label",
 ];
 
+const OTHER_VIEWPORTS = {
+	narrow: { width: 320, height: 568 },
+	landscape: { width: 844, height: 390 },
+	tablet: { width: 834, height: 1194 },
+};
+
 /** Writes screenshots until two in a row are equal, which means that images and animations have settled. */
 async function saveStableScreenshot(page: Page, path: string): Promise<void> {
 	let previousImage: Buffer = Buffer.alloc(0);
@@ -38,5 +44,13 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
 				violations.flatMap(({ id, nodes }) => nodes.map((node) => `${name}: ${id}: ${node.html}`)),
 			)
 			.toEqual([]);
+	}
+}
+
+export async function captureInEachViewport(page: Page, name: string): Promise<void> {
+	await captureScreen(page, name);
+	for (const [viewportName, size] of Object.entries(OTHER_VIEWPORTS)) {
+		await page.setViewportSize(size);
+		await captureScreen(page, `${name}-${viewportName}`);
 	}
 }

@@ -1,4 +1,3 @@
-import type { Page } from "@playwright/test";
 import { openApp, restartApp, tapButton, tapTab } from "../e2e/support/app-actions";
 import { test } from "../e2e/support/fixtures";
 import {
@@ -8,20 +7,6 @@ import {
 	tapOption,
 } from "../e2e/support/library-actions";
 import { captureScreen } from "./capture-screen";
-
-const OTHER_VIEWPORTS = {
-	narrow: { width: 320, height: 568 },
-	landscape: { width: 844, height: 390 },
-	tablet: { width: 834, height: 1194 },
-};
-
-async function captureInEachViewport(page: Page, name: string): Promise<void> {
-	await captureScreen(page, name);
-	for (const [viewportName, size] of Object.entries(OTHER_VIEWPORTS)) {
-		await page.setViewportSize(size);
-		await captureScreen(page, `${name}-${viewportName}`);
-	}
-}
 
 test.beforeEach(({ page }) => openApp(page, "demo"));
 

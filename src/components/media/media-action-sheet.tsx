@@ -1,10 +1,12 @@
 import type { ReactNode } from "react";
 import { isImportedVideo } from "~/domain/imports/delete-imports";
 import { isLink } from "~/domain/links/edit-link";
+import { isInContinue } from "~/domain/playback/continue-watching";
 import { isVideo, type MediaEntry } from "~/models/media-item";
 import { BookmarksAction } from "../bookmarks/bookmarks-action";
 import { ListRow } from "../list-row";
 import { SheetBody } from "../sheet/sheet-body";
+import { ChannelAction } from "./actions/channel-action";
 import { DeleteImportAction } from "./actions/delete-import-action";
 import { DownloadActions } from "./actions/download-actions";
 import { FavouriteAction } from "./actions/favourite-action";
@@ -12,6 +14,7 @@ import { LinkActions } from "./actions/link-actions";
 import { OpenSeriesAction } from "./actions/open-series-action";
 import { PinAction } from "./actions/pin-action";
 import { PlayActions, PlayFolderAction, PlaySeriesActions } from "./actions/play-actions";
+import { RemoveFromContinueAction } from "./actions/remove-from-continue-action";
 import { WatchedActions } from "./actions/watched-action";
 import { Artwork } from "./artwork";
 import { getMediaCaption } from "./media-caption";
@@ -35,7 +38,9 @@ export function MediaActionSheet({ entry }: { entry: MediaEntry }): ReactNode {
 			{item.kind === "series" && <PlaySeriesActions seriesId={item.id} />}
 			{item.kind === "folder" && <PlayFolderAction folder={item} />}
 			{item.kind === "folder" && <PinAction folderId={item.id} />}
+			{isInContinue(entry) && <RemoveFromContinueAction mediaId={item.id} />}
 			<DownloadActions entry={entry} />
+			<ChannelAction mediaId={item.id} />
 			<FavouriteAction entry={entry} />
 			{item.kind !== "folder" && <WatchedActions entry={entry} />}
 			{isVideo(item) && <BookmarksAction item={item} />}

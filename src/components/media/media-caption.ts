@@ -1,7 +1,7 @@
 import { t } from "i18next";
 import { isAvailable } from "~/domain/library/availability";
 import { getRemainingSec, isResumable } from "~/domain/playback/progress-rules";
-import type { MediaEntry } from "~/models/media-item";
+import { isVideo, type MediaEntry } from "~/models/media-item";
 import { formatEpisodeNumber } from "~/translations/format-media";
 import { formatDuration, formatShortDate, joinCaptionParts } from "~/translations/format-text";
 
@@ -17,6 +17,11 @@ export function getTimeLeftText(entry: MediaEntry): string | null {
 		return null;
 	}
 	return t("media.timeLeft", { duration: formatDuration(remainingSec) });
+}
+
+/** Returns where the entry plays from: `Downloaded`, or the name of its source. */
+export function getOriginText({ item, source, downloadState }: MediaEntry): string {
+	return isVideo(item) && downloadState === "done" ? t("downloads.state.done") : source.name;
 }
 
 /** Returns the line below an entry's title. The time left replaces the length if `showsTimeLeft`. */

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import type { MediaEntry } from "~/models/media-item";
 import type { PagedRows } from "~/queries/use-database-query";
 import { ErrorState } from "../error-state";
+import { getPagedListProps } from "../paged-list-props";
 import { ScreenScrollView, useScreenScrollProps } from "../screen/screen-scroll";
 import { MediaTile } from "./media-tile";
 
@@ -12,8 +13,6 @@ const MIN_COLUMN_COUNT = 3;
 /** Each of these window widths adds one column. */
 const COLUMN_BREAKPOINTS = [576, 768, 992];
 const SKELETON_ENTRIES = Array.from({ length: 12 }, () => null);
-/** The default of 250 ms would report no row during a fling. */
-const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
 interface MediaGridProps extends Pick<ScrollViewProps, "refreshControl"> {
 	entries: PagedRows<MediaEntry>;
@@ -52,20 +51,13 @@ export function MediaGrid({
 		<View style={styles.grid}>
 			<FlashList<MediaEntry | null>
 				{...scrollProps}
+				{...getPagedListProps(setFirstVisibleIndex)}
 				ref={listRef}
 				testID="media-grid"
 				data={rows ?? SKELETON_ENTRIES}
 				numColumns={columnCount}
 				keyExtractor={(entry, index) => entry?.item.id ?? String(index)}
-				maintainVisibleContentPosition={{ disabled: true }}
-				keyboardDismissMode="on-drag"
 				refreshControl={refreshControl}
-				viewabilityConfig={VIEWABILITY_CONFIG}
-				onViewableItemsChanged={({ viewableItems: [firstVisible] }) => {
-					if (firstVisible) {
-						setFirstVisibleIndex(firstVisible.index ?? 0);
-					}
-				}}
 				renderItem={({ item: entry }) => (
 					<View style={styles.cell}>
 						<MediaTile entry={entry} shape="portrait" onPress={onEntryPress} />

@@ -14,6 +14,10 @@ export function openPlayer(request: PlaybackRequest): void {
 	router.navigate({ pathname: "/player/[mediaId]", params: { ...request } });
 }
 
+export function playEntry({ item }: MediaEntry): void {
+	openPlayer({ mediaId: item.id });
+}
+
 export function openSeries(seriesId: string): void {
 	router.navigate(`/series/${seriesId}`);
 }

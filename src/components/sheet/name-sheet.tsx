@@ -8,6 +8,7 @@ import { Button } from "~/primitives/button";
 import { TextField } from "~/primitives/text-field";
 import { useWorkflow } from "~/queries/use-workflow";
 import { useSheet } from "~/state/sheet";
+import { getNameErrorText } from "~/translations/name-error-text";
 import { SheetBody, SheetSection } from "./sheet-body";
 
 interface NameSheetProps {
@@ -35,8 +36,6 @@ export function NameSheet({
 	});
 	const { field, fieldState } = useController({ control, name: "name" });
 	const submitForm = handleSubmit(({ name }) => saving.mutate(name, { onSuccess: closeSheet }));
-	const errorKey =
-		fieldState.error?.type === "too_big" ? "common.name.tooLong" : "common.name.blank";
 
 	return (
 		<SheetBody title={title}>
@@ -48,7 +47,7 @@ export function NameSheet({
 					selectTextOnFocus
 					returnKeyType="done"
 					value={field.value}
-					error={fieldState.error && t(errorKey, { maxLength: nameSchema.maxLength })}
+					error={fieldState.error && getNameErrorText(fieldState.error, nameSchema)}
 					onChangeText={field.onChange}
 					onSubmitEditing={() => submitForm()}
 				/>

@@ -16,6 +16,9 @@ import { sources } from "./sources";
  */
 export const IS_MEDIA_TILE = sql`iif(media_items.kind = 'episode', media_items.series_id is null, media_items.kind <> 'folder')`;
 
+/** True for the videos that Pick for me considers. A home video needs 5 minutes. */
+export const IS_PICKABLE = sql`iif(media_items.kind = 'home_video', media_items.duration_sec >= 300, media_items.kind in ('movie', 'episode'))`;
+
 export const mediaItems = sqliteTable(
 	"media_items",
 	{
@@ -83,6 +86,7 @@ export const mediaItems = sqliteTable(
 		index("media_items_by_parent").on(table.parentId, table.kind, table.deletedAt, table.seriesId),
 		index("media_items_by_series").on(table.seriesId, table.season, table.episode),
 
+		index("pickable_items_by_duration").on(table.durationSec, table.sourceId).where(IS_PICKABLE),
 		index("media_items_to_probe").on(table.sourceId).where(sql`needs_probe = 1`),
 	],
 );

@@ -10,6 +10,7 @@ export const playbackStates = sqliteTable(
 		lastPlayedAt: integer({ mode: "timestamp_ms" }).notNull(),
 		startedAt: integer({ mode: "timestamp_ms" }).notNull(),
 		syncPending: integer({ mode: "boolean" }).notNull().default(false),
+		isDismissed: integer({ mode: "boolean" }).notNull().default(false),
 	},
 	(table) => [index("playback_states_by_recency").on(table.completed, table.lastPlayedAt)],
 );

@@ -4,24 +4,29 @@ import { useTranslation } from "react-i18next";
 import { AddSourceButton } from "~/components/add-source-button";
 import { EmptyState } from "~/components/empty-state";
 import { ErrorState } from "~/components/error-state";
-import { openPlayer } from "~/components/media/media-navigation";
+import { playEntry, useEntryOpener } from "~/components/media/media-navigation";
 import { MediaRow } from "~/components/media/media-row";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScrollView } from "~/components/screen/screen-scroll";
+import { SyncRefreshControl } from "~/components/sync-refresh-control";
+import type { HomeRows } from "~/domain/recommendations/home-rows";
+import type { ChannelSummary } from "~/models/channel";
 import { Button } from "~/primitives/button";
-import { VideoIcon } from "~/primitives/icons";
+import { ChevronIcon } from "~/primitives/icons";
 import { LogoIcon } from "~/primitives/logo";
-import { useContinueEntries } from "~/queries/media-entries";
-import { useSourceSummaries } from "~/queries/sources";
-
-const ROW_ENTRY_LIMIT = 20;
+import { useChannelSummaries } from "~/queries/channels";
+import { useHomeRows } from "~/queries/home";
+import { ChannelRow } from "./channel-row";
+import { PickForMeCard } from "./pick-for-me-card";
 
 export function HomePage(): ReactNode {
 	const { t } = useTranslation();
-	const { data: continueEntries } = useContinueEntries(ROW_ENTRY_LIMIT);
+	const { data: rows } = useHomeRows();
+	const firstEntry =
+		rows && (rows.continueEntries[0] ?? rows.nextUpEntries[0] ?? rows.recentlyAddedEntries[0]);
 	return (
-		<Screen title={t("home.title")} isTabRoot backdropItem={continueEntries?.[0]?.item}>
-			<ScreenScrollView>
+		<Screen title={t("home.title")} isTabRoot backdropItem={firstEntry?.item}>
+			<ScreenScrollView refreshControl={<SyncRefreshControl />}>
 				<HomeContent />
 			</ScreenScrollView>
 		</Screen>
@@ -30,13 +35,17 @@ export function HomePage(): ReactNode {
 
 function HomeContent(): ReactNode {
 	const { t } = useTranslation();
-	const sources = useSourceSummaries();
-	const { data: continueEntries } = useContinueEntries(ROW_ENTRY_LIMIT);
+	const rows = useHomeRows();
+	const channels = useChannelSummaries();
+	const failedQuery = [rows, channels].find((query) => query.isError);
 
-	if (sources.error) {
-		return <ErrorState error={sources.error} onRetry={sources.refetch} />;
+	if (failedQuery) {
+		return <ErrorState error={failedQuery.error} onRetry={failedQuery.refetch} />;
 	}
-	if (sources.data?.length === 0) {
+	if (!rows.data || !channels.data) {
+		return <MediaRow title="" entries={undefined} shape="landscape" onEntryPress={playEntry} />;
+	}
+	if (!rows.data.hasSources) {
 		return (
 			<EmptyState
 				icon={LogoIcon}
@@ -48,26 +57,67 @@ function HomeContent(): ReactNode {
 			</EmptyState>
 		);
 	}
-	if (sources.data && continueEntries?.length === 0) {
-		return (
-			<EmptyState
-				icon={VideoIcon}
-				title={t("home.nothingStarted.title")}
-				message={t("home.nothingStarted.message")}
-			>
-				<Button
-					label={t("home.nothingStarted.action")}
-					onPress={() => router.navigate("/sources")}
-				/>
-			</EmptyState>
-		);
-	}
+	return <HomeSections rows={rows.data} channels={channels.data} />;
+}
+
+function HomeSections({
+	rows,
+	channels,
+}: {
+	rows: HomeRows;
+	channels: ChannelSummary[];
+}): ReactNode {
+	const { t } = useTranslation();
+	const openEntry = useEntryOpener();
 	return (
-		<MediaRow
-			title={t("home.continue")}
-			entries={continueEntries}
-			shape="landscape"
-			onEntryPress={({ item }) => openPlayer({ mediaId: item.id })}
+		<>
+			<MediaRow
+				title={t("home.continue")}
+				action={<SeeAllButton href="/continue" />}
+				entries={rows.continueEntries}
+				shape="landscape"
+				onEntryPress={playEntry}
+			/>
+			<MediaRow
+				title={t("home.nextUp")}
+				entries={rows.nextUpEntries}
+				shape="landscape"
+				onEntryPress={playEntry}
+			/>
+			<PickForMeCard />
+			<ChannelRow channels={channels} />
+			<MediaRow
+				title={t("home.pinnedFolders")}
+				entries={rows.pinnedEntries}
+				shape="portrait"
+				onEntryPress={openEntry}
+			/>
+			<MediaRow
+				title={t("home.favourites")}
+				action={<SeeAllButton href="/favourites" />}
+				entries={rows.favouriteEntries}
+				shape="portrait"
+				onEntryPress={openEntry}
+			/>
+			<MediaRow
+				title={t("home.recentlyAdded")}
+				entries={rows.recentlyAddedEntries}
+				shape="portrait"
+				onEntryPress={openEntry}
+			/>
+		</>
+	);
+}
+
+function SeeAllButton({ href }: { href: "/continue" | "/favourites" }): ReactNode {
+	const { t } = useTranslation();
+	return (
+		<Button
+			size="small"
+			icon={ChevronIcon}
+			iconPosition="end"
+			label={t("home.seeAll")}
+			onPress={() => router.navigate(href)}
 		/>
 	);
 }

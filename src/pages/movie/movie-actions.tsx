@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { BookmarksSheet } from "~/components/bookmarks/bookmarks-sheet";
+import { useChannelAction } from "~/components/media/actions/channel-action";
 import { useFavouriteAction } from "~/components/media/actions/favourite-action";
 import { useWatchedAction } from "~/components/media/actions/watched-action";
 import type { MediaEntry } from "~/models/media-item";
@@ -16,11 +17,17 @@ export function MovieActions({ entry }: { entry: MediaEntry }): ReactNode {
 	return (
 		<View style={styles.row}>
 			{isRemoteSource(entry.source) && <DownloadButton entry={entry} />}
+			<ChannelButton mediaId={entry.item.id} />
 			<FavouriteButton entry={entry} />
 			<WatchedButton entry={entry} />
 			<BookmarksButton mediaId={entry.item.id} />
 		</View>
 	);
+}
+
+function ChannelButton({ mediaId }: { mediaId: string }): ReactNode {
+	const { t } = useTranslation();
+	return <CaptionedButton {...useChannelAction(mediaId)} caption={t("channels.addToCaption")} />;
 }
 
 function FavouriteButton({ entry }: { entry: MediaEntry }): ReactNode {

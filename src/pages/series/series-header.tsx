@@ -2,6 +2,7 @@ import { t } from "i18next";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useChannelAction } from "~/components/media/actions/channel-action";
 import { useFavouriteAction } from "~/components/media/actions/favourite-action";
 import { DetailColumn } from "~/components/media/detail/detail-column";
 import { DetailHeading } from "~/components/media/detail/detail-heading";
@@ -27,6 +28,7 @@ export function SeriesHeader({ detail }: { detail: SeriesDetail }): ReactNode {
 				{!isAvailable(series) && <SourceNotice sourceId={series.source.id} />}
 				{startEpisode && (
 					<PlayButtonRow video={startEpisode} label={getPlayLabel(startEpisode)}>
+						<ChannelButton mediaId={item.id} />
 						<FavouriteButton entry={series} />
 					</PlayButtonRow>
 				)}
@@ -34,6 +36,10 @@ export function SeriesHeader({ detail }: { detail: SeriesDetail }): ReactNode {
 			</DetailColumn>
 		</View>
 	);
+}
+
+function ChannelButton({ mediaId }: { mediaId: string }): ReactNode {
+	return <SquareButton {...useChannelAction(mediaId)} />;
 }
 
 function FavouriteButton({ entry }: { entry: MediaEntry }): ReactNode {

@@ -12,13 +12,13 @@ import {
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import type { ZodType } from "zod";
+import { useDiscardConfirmation } from "~/components/navigation/use-discard-confirmation";
 import type { AppContext } from "~/domain/app-context";
 import { connectWithPermission } from "~/domain/connections/local-network-access";
 import { type ErrorCode, getErrorCode } from "~/models/app-error";
 import type { Source } from "~/models/source";
 import { showToast } from "~/primitives/toast";
 import { useWorkflow } from "~/queries/use-workflow";
-import { useDiscardConfirmation } from "./use-discard-confirmation";
 
 export interface SourceFormProps {
 	/** The source being edited. Absent when the form adds one. */
@@ -65,7 +65,10 @@ export function useSourceForm<Values extends FieldValues>({
 			resolver: zodResolver(schema),
 			defaultValues,
 		});
-	const allowClosing = useDiscardConfirmation(useFormState({ control }).isDirty);
+	const allowClosing = useDiscardConfirmation(
+		useFormState({ control }).isDirty,
+		"sourceForm.discard",
+	);
 	const abortController = useRef<AbortController>(null);
 	useEffect(() => () => abortController.current?.abort(), []);
 

@@ -6,7 +6,10 @@ import { ConfirmationSheet } from "~/components/sheet/confirmation-sheet";
 import { useSheet } from "~/state/sheet";
 
 /** Asks before a screen with `hasChanges` closes. Returns the function that lets it close unasked. */
-export function useDiscardConfirmation(hasChanges: boolean): () => void {
+export function useDiscardConfirmation(
+	hasChanges: boolean,
+	textKey: "sourceForm.discard" | "channels.discard",
+): () => void {
 	const { t } = useTranslation();
 	const { openSheet, closeSheet } = useSheet();
 	const [isClosing, setIsClosing] = useState(false);
@@ -15,9 +18,9 @@ export function useDiscardConfirmation(hasChanges: boolean): () => void {
 		Keyboard.dismiss();
 		openSheet(
 			<ConfirmationSheet
-				title={t("sourceForm.discard.title")}
-				message={t("sourceForm.discard.message")}
-				confirmLabel={t("sourceForm.discard.action")}
+				title={t(`${textKey}.title`)}
+				message={t(`${textKey}.message`)}
+				confirmLabel={t(`${textKey}.action`)}
 				onConfirm={async () => {
 					closeSheet();
 					setIsClosing(true);

@@ -1,0 +1,1 @@
+export { ContinuePage as default } from "~/pages/continue/continue-page";

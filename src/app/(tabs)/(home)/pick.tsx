@@ -1,0 +1,1 @@
+export { PickForMePage as default } from "~/pages/pick/pick-for-me-page";

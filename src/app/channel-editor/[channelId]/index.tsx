@@ -1,0 +1,1 @@
+export { ChannelEditorPage as default } from "~/pages/channel-editor/channel-editor-page";

@@ -1,0 +1,1 @@
+export { EntryPickerPage as default } from "~/pages/channel-editor/entry-picker-page";

@@ -1,0 +1,5 @@
+import { router } from "expo-router";
+
+export function openChannelEditor(channelId: string): void {
+	router.navigate(`/channel-editor/${channelId}`);
+}

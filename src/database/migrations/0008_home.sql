@@ -1,0 +1,2 @@
+ALTER TABLE `playback_states` ADD `is_dismissed` integer DEFAULT false NOT NULL;--> statement-breakpoint
+CREATE INDEX `pickable_items_by_duration` ON `media_items` (`duration_sec`,`source_id`) WHERE iif(media_items.kind = 'home_video', media_items.duration_sec >= 300, media_items.kind in ('movie', 'episode'));

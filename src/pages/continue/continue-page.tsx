@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "~/components/empty-state";
+import { MediaGrid } from "~/components/media/media-grid";
+import { playEntry } from "~/components/media/media-navigation";
+import { Screen } from "~/components/screen/screen";
+import { VideoIcon } from "~/primitives/icons";
+import { useContinueEntries } from "~/queries/home";
+
+export function ContinuePage(): ReactNode {
+	const { t } = useTranslation();
+	const entries = useContinueEntries();
+	const emptyState = (
+		<EmptyState
+			icon={VideoIcon}
+			title={t("home.nothingStarted.title")}
+			message={t("home.nothingStarted.message")}
+		/>
+	);
+	return (
+		<Screen title={t("home.continue")}>
+			<MediaGrid entries={entries} emptyState={emptyState} onEntryPress={playEntry} />
+		</Screen>
+	);
+}

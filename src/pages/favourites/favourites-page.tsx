@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "~/components/empty-state";
+import { MediaGrid } from "~/components/media/media-grid";
+import { useEntryOpener } from "~/components/media/media-navigation";
+import { Screen } from "~/components/screen/screen";
+import { StarIcon } from "~/primitives/custom-icons";
+import { useFavouriteEntries } from "~/queries/home";
+
+export function FavouritesPage(): ReactNode {
+	const { t } = useTranslation();
+	const entries = useFavouriteEntries();
+	const openEntry = useEntryOpener();
+	const emptyState = (
+		<EmptyState
+			icon={StarIcon}
+			title={t("home.noFavourites.title")}
+			message={t("home.noFavourites.message")}
+		/>
+	);
+	return (
+		<Screen title={t("home.favourites")}>
+			<MediaGrid entries={entries} emptyState={emptyState} onEntryPress={openEntry} />
+		</Screen>
+	);
+}
