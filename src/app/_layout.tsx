@@ -20,6 +20,10 @@ export default function RootLayout(): ReactNode {
 			<ScreenStack>
 				<Stack.Screen name="(tabs)" />
 				<Stack.Screen
+					name="feed/[mediaId]"
+					options={{ animation: "fade", fullScreenGestureEnabled: false }}
+				/>
+				<Stack.Screen
 					name="player/[mediaId]"
 					options={{
 						animation: "fade",

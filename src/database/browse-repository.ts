@@ -10,7 +10,7 @@ import {
 	matchesSearchText,
 	selectFolderTreeIds,
 } from "./media-conditions";
-import { listEntryPage, type RowRange } from "./media-entry-repository";
+import { listClipIds, listEntryPage, type RowRange } from "./media-entry-repository";
 import { IS_MEDIA_TILE, mediaItems } from "./schema/media-items";
 
 /** Sorting fewer items than this is faster than filtering the whole source's sort index. */
@@ -59,6 +59,23 @@ export async function listScopeVideoIds(
 	const rows = await database.values<[string]>(query.getSQL());
 	// A search can match both an episode and its series.
 	return [...new Set(rows.map((row) => row[0]))];
+}
+
+/** Lists the home videos of the scope's Media view in its sort order. */
+export async function listScopeClipIds(database: Queryable, scope: BrowseScope): Promise<string[]> {
+	const where = await getScopeCondition(database, { ...scope, view: "media" });
+	return listClipIds(database, { where, orderBy: getSortTerms(scope) });
+}
+
+/** True unless the scope's Media view has a movie, a series or an episode. */
+export async function hasOnlyClips(database: Queryable, scope: BrowseScope): Promise<boolean> {
+	const scopeCondition = await getScopeCondition(database, { ...scope, view: "media" });
+	const otherRows = await database
+		.select({ kind: mediaItems.kind })
+		.from(mediaItems)
+		.where(and(scopeCondition, ne(mediaItems.kind, "home_video")))
+		.limit(1);
+	return otherRows.length === 0;
 }
 
 async function getScopeCondition(

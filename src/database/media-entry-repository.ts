@@ -1,4 +1,4 @@
-import { eq, inArray, isNotNull, type SQL, sql } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/sqlite-core";
 import { AppError } from "~/models/app-error";
 import type { DownloadState } from "~/models/download";
@@ -83,16 +83,32 @@ export async function getMediaEntry(database: Queryable, mediaId: string): Promi
 	return entry;
 }
 
-interface EntryPageQuery extends RowRange {
+interface ItemQuery {
 	/** Like `orderBy`, refers to the columns of `media_items` only. */
 	where: SQL | undefined;
 	orderBy: SQL[];
 }
 
+/** Lists the ids of the home videos that match the query. */
+export async function listClipIds(
+	database: Queryable,
+	{ where, orderBy }: ItemQuery,
+): Promise<string[]> {
+	// The unary plus stops SQLite from preferring `media_items_by_kind` to the index of `where`.
+	const isClip = sql`+${mediaItems.kind} = 'home_video'`;
+	const query = database
+		.select({ id: mediaItems.id })
+		.from(mediaItems)
+		.where(and(where, isClip))
+		.orderBy(...orderBy);
+	const rows = await database.values<[string]>(query.getSQL());
+	return rows.map((row) => row[0]);
+}
+
 /** Finds the page's rows first, so that the rows before `offset` are never joined. */
 export async function listEntryPage(
 	database: Queryable,
-	{ where, orderBy, offset, limit }: EntryPageQuery,
+	{ where, orderBy, offset, limit }: ItemQuery & RowRange,
 ): Promise<MediaEntry[]> {
 	const pageRowIds = database
 		.select({ rowId: MEDIA_ROW_ID })

@@ -1,9 +1,9 @@
-import { and, count, eq, not, sql } from "drizzle-orm";
+import { and, count, desc, eq, not, type SQL, sql } from "drizzle-orm";
 import { createSortKey } from "~/formats/text/collation";
 import type { MediaEntry, MediaKind } from "~/models/media-item";
 import type { Queryable } from "./database";
 import { isVisible, MEDIA_ROW_ID, matchesSearchText } from "./media-conditions";
-import { listEntryPage, type RowRange } from "./media-entry-repository";
+import { listClipIds, listEntryPage, type RowRange } from "./media-entry-repository";
 import { mediaItems } from "./schema/media-items";
 
 const LAST_CODE_POINT = "\u{10ffff}";
@@ -18,8 +18,7 @@ export async function searchEntries(
 	if (!matchesText) {
 		return [];
 	}
-	const prefix = createSortKey(searchText.trim());
-	const hasPrefix = sql`(${mediaItems.sortKey} between ${prefix} and ${prefix + LAST_CODE_POINT})`;
+	const hasPrefix = hasTitlePrefix(searchText);
 	const isPrefixMatch = and(hasPrefix, matchesText, isVisible(mediaItems));
 	const isOtherMatch = and(matchesText, not(hasPrefix), isVisible(mediaItems));
 	const orderBy = [sql`${mediaItems.sortKey}`, MEDIA_ROW_ID];
@@ -40,6 +39,19 @@ export async function searchEntries(
 		limit: limit - prefixMatches.length,
 	});
 	return [...prefixMatches, ...otherMatches];
+}
+
+/** Lists the home videos among the results of `searchEntries`, in the same order. */
+export function searchClipIds(database: Queryable, searchText: string): Promise<string[]> {
+	return listClipIds(database, {
+		where: and(matchesSearchText(searchText), isVisible(mediaItems)),
+		orderBy: [desc(hasTitlePrefix(searchText)), sql`${mediaItems.sortKey}`, MEDIA_ROW_ID],
+	});
+}
+
+function hasTitlePrefix(searchText: string): SQL {
+	const prefix = createSortKey(searchText.trim());
+	return sql`(${mediaItems.sortKey} between ${prefix} and ${prefix + LAST_CODE_POINT})`;
 }
 
 /** Lists the entries of `kind` in all sources, by name. */

@@ -3,6 +3,7 @@ export const SORT_FIELDS = ["name", "date_added", "duration", "random"] as const
 export const SORT_DIRECTIONS = ["ascending", "descending"] as const;
 export const PLAY_ORDERS = ["sequential", "shuffle"] as const;
 
+export type PlayOrder = (typeof PLAY_ORDERS)[number];
 export type SortField = (typeof SORT_FIELDS)[number];
 
 export interface BrowseLocation {
@@ -16,7 +17,7 @@ export interface BrowseOptions {
 	view: (typeof BROWSE_VIEWS)[number];
 	sort: SortField;
 	direction: (typeof SORT_DIRECTIONS)[number];
-	playOrder: (typeof PLAY_ORDERS)[number];
+	playOrder: PlayOrder;
 	/** Determines the `random` sort. An integer from 0 to below 2³¹. */
 	shuffleSeed: number;
 	onlyFavourites: boolean;

@@ -34,6 +34,7 @@ export { default as LinkIcon } from "iconsax-react-nativejs/dist/esm/Link21";
 export { default as LockIcon } from "iconsax-react-nativejs/dist/esm/Lock1";
 export { default as PickIcon } from "iconsax-react-nativejs/dist/esm/Magicpen";
 export { default as FillScreenIcon } from "iconsax-react-nativejs/dist/esm/Maximize3";
+export { default as OpenPlayerIcon } from "iconsax-react-nativejs/dist/esm/Maximize4";
 export { default as MinusIcon } from "iconsax-react-nativejs/dist/esm/Minus";
 export { default as RemoveIcon } from "iconsax-react-nativejs/dist/esm/MinusCirlce";
 export { default as CastIcon } from "iconsax-react-nativejs/dist/esm/MirroringScreen";

@@ -26,12 +26,12 @@ export function useSearchResults(searchText: string): PagedRows<MediaEntry> {
 	});
 }
 
-/** The data is null for a source's root, which has no item. */
-export function useFolderEntry(folderId: string | null): UseQueryResult<MediaEntry | null> {
+/** The data is null if `mediaId` is null, as the `folderId` of a source's root is. */
+export function useOptionalEntry(mediaId: string | null): UseQueryResult<MediaEntry | null> {
 	return useDatabaseQuery({
-		queryKey: ["folderEntry", folderId],
+		queryKey: ["optionalEntry", mediaId],
 		tables: MEDIA_ENTRY_TABLES,
-		read: async ({ database }) => (folderId === null ? null : getMediaEntry(database, folderId)),
+		read: async ({ database }) => (mediaId === null ? null : getMediaEntry(database, mediaId)),
 	});
 }
 

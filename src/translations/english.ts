@@ -3,6 +3,7 @@ import channels from "./en/channels.json";
 import common from "./en/common.json";
 import downloads from "./en/downloads.json";
 import errors from "./en/errors.json";
+import feed from "./en/feed.json";
 import home from "./en/home.json";
 import imports from "./en/imports.json";
 import library from "./en/library.json";
@@ -22,6 +23,7 @@ export const english = {
 	common,
 	downloads,
 	errors,
+	feed,
 	home,
 	imports,
 	library,

@@ -63,12 +63,21 @@ describe("Library", () => {
 		await expectTileTitles(["10", "100"]);
 	});
 
-	it("queues the videos in natural order for Play all", async () => {
-		const { context, itemsByKey } = await renderLibrary();
+	it("opens the Swipe Feed for Play all in a folder of home videos", async () => {
+		await renderLibrary();
 
 		await pressByRole("button", "Play all");
 
-		const expectedIds = ["2", "10", "100"].map((key) => itemsByKey[key].id);
+		expect(await screen.findByText("1 of 3")).toBeOnTheScreen();
+	});
+
+	it("queues the videos in natural order for Play all in a mixed folder", async () => {
+		const movie = createSourceItem("11", { kind: "movie" });
+		const { context, itemsByKey } = await renderLibrary([...ITEMS, movie]);
+
+		await pressByRole("button", "Play all");
+
+		const expectedIds = ["2", "10", "11", "100"].map((key) => itemsByKey[key].id);
 		await waitFor(() => expect([...context.playbackQueues.values()]).toEqual([expectedIds]));
 	});
 

@@ -1,14 +1,13 @@
 import { router } from "expo-router";
 import { t } from "i18next";
 import type { AppContext } from "~/domain/app-context";
-import { isAvailable } from "~/domain/library/availability";
-import { listPlayOrderIds } from "~/domain/library/play-order";
+import { findFirstClipId, listPlayOrderIds } from "~/domain/library/play-order";
 import { storeQueue } from "~/domain/playback/queue";
 import type { PlaybackRequest } from "~/domain/playback/resolve-playback";
 import type { BrowseLocation, BrowseScope } from "~/models/browse-scope";
-import type { MediaEntry } from "~/models/media-item";
+import type { FeedScope } from "~/models/feed-scope";
+import type { MediaEntry, MediaItem } from "~/models/media-item";
 import { showToast } from "~/primitives/toast";
-import { useWorkflow } from "~/queries/use-workflow";
 
 export function openPlayer(request: PlaybackRequest): void {
 	router.navigate({ pathname: "/player/[mediaId]", params: { ...request } });
@@ -26,13 +25,24 @@ function openFolder({ sourceId, folderId }: BrowseLocation): void {
 	router.navigate(folderId === null ? `/library/${sourceId}` : `/library/${sourceId}/${folderId}`);
 }
 
-/** Plays the videos of `scope` in its play order, from `firstId` if it is given. */
-export async function playScope(
-	context: AppContext,
-	{ scope, firstId }: { scope: BrowseScope; firstId?: string },
-): Promise<void> {
-	const mediaIds = await listPlayOrderIds(context, scope, firstId);
-	const mediaId = firstId ?? mediaIds[0];
+function openFeed(mediaId: string, scope: FeedScope): void {
+	router.navigate({ pathname: "/feed/[mediaId]", params: { mediaId, ...scope } });
+}
+
+function getParentFolderScope({ sourceId, parentId }: MediaItem): FeedScope {
+	return { type: "library", sourceId, folderId: parentId, searchText: "" };
+}
+
+/** Plays `scope` in its play order: in the Swipe Feed if it has only home videos, else in the Player. */
+export async function playScope(context: AppContext, scope: BrowseScope): Promise<void> {
+	const { sourceId, folderId, searchText } = scope;
+	const firstClipId = await findFirstClipId(context, scope);
+	if (firstClipId !== null) {
+		openFeed(firstClipId, { type: "library", sourceId, folderId, searchText });
+		return;
+	}
+	const mediaIds = await listPlayOrderIds(context, scope);
+	const [mediaId] = mediaIds;
 	if (mediaId === undefined) {
 		showToast(t("library.nothingToPlay"));
 	} else {
@@ -40,20 +50,17 @@ export async function playScope(
 	}
 }
 
-/** Returns the handler for a tap on a tile. With `scope`, a home video continues with its other videos. */
-export function useEntryOpener(scope?: BrowseScope): (entry: MediaEntry) => void {
-	const { mutate: startPlayback } = useWorkflow(playScope);
-
-	return function openEntry(entry) {
-		const { item } = entry;
+/** Returns the handler for a tap on a tile. `feedScope` defaults to a home video's own folder. */
+export function useEntryOpener(feedScope?: FeedScope): (entry: MediaEntry) => void {
+	return function openEntry({ item }) {
 		if (item.kind === "folder") {
 			openFolder({ sourceId: item.sourceId, folderId: item.id });
 		} else if (item.kind === "movie") {
 			router.navigate(`/movie/${item.id}`);
 		} else if (item.kind === "series") {
 			openSeries(item.id);
-		} else if (item.kind === "home_video" && scope && isAvailable(entry)) {
-			startPlayback({ scope, firstId: item.id });
+		} else if (item.kind === "home_video") {
+			openFeed(item.id, feedScope ?? getParentFolderScope(item));
 		} else {
 			openPlayer({ mediaId: item.id });
 		}

@@ -1,23 +1,40 @@
-import { listScopeVideoIds } from "~/database/browse-repository";
+import { hasOnlyClips, listScopeEntries, listScopeVideoIds } from "~/database/browse-repository";
 import type { BrowseScope } from "~/models/browse-scope";
 import type { AppContext } from "../app-context";
 
-/** Lists the scope's videos in its play order. A shuffle is new each time and starts at `firstId`. */
+/** Lists the scope's videos in its play order. A shuffle is new each time. */
 export async function listPlayOrderIds(
 	{ database }: AppContext,
 	scope: BrowseScope,
-	firstId?: string,
 ): Promise<string[]> {
 	const videoIds = await listScopeVideoIds(database, scope);
-	if (scope.playOrder === "sequential") {
-		return videoIds;
+	return scope.playOrder === "shuffle" ? shuffleIds(videoIds) : videoIds;
+}
+
+/** Returns the clip that starts the scope's play order, or null unless the scope has only home videos. */
+export async function findFirstClipId(
+	{ database }: AppContext,
+	scope: BrowseScope,
+): Promise<string | null> {
+	if (!(await hasOnlyClips(database, scope))) {
+		return null;
 	}
-	const otherIds = shuffleIds(videoIds.filter((id) => id !== firstId));
-	return firstId === undefined ? otherIds : [firstId, ...otherIds];
+	const order: Partial<BrowseScope> =
+		scope.playOrder === "shuffle" ? { sort: "random", shuffleSeed: createShuffleSeed() } : {};
+	const [entry] = await listScopeEntries(
+		database,
+		{ ...scope, ...order, view: "media" },
+		{ offset: 0, limit: 1 },
+	);
+	return entry?.item.id ?? null;
+}
+
+export function createShuffleSeed(): number {
+	return Math.floor(Math.random() * 2 ** 31);
 }
 
 /** The inside-out Fisher–Yates shuffle. */
-function shuffleIds(ids: string[]): string[] {
+export function shuffleIds(ids: string[]): string[] {
 	const shuffledIds: string[] = [];
 	for (const id of ids) {
 		const targetIndex = Math.floor(Math.random() * (shuffledIds.length + 1));

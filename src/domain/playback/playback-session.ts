@@ -7,7 +7,9 @@ import { isOnDevice } from "../library/availability";
 import { SubtitleSession } from "../subtitles/subtitle-session";
 import type { SubtitleNotice } from "../subtitles/subtitle-state";
 import { LoopController } from "./loop-controller";
+import { isActiveLoop } from "./loop-rules";
 import { findAdjacentEntries, findFirstEntry } from "./queue";
+import { recordPlayback } from "./record-playback";
 import type { PlaybackRequest } from "./resolve-playback";
 import { type EngineKind, getAutoplayEntry, INITIAL_SESSION_STATE } from "./session-state";
 import { createSleepTimer, isPastDeadline, type SleepDuration } from "./sleep-timer";
@@ -45,7 +47,8 @@ export class PlaybackSession {
 			createEngine: (kind) => this.createEngine(kind),
 			getAudioPreference: () => this.getAudioPreference(),
 			onSnapshot: (snapshot, previousSnapshot) => this.handleSnapshot(snapshot, previousSnapshot),
-			onSaveError,
+			recordPlayback: (video) =>
+				recordPlayback(context, video, onSaveError, () => !isActiveLoop(this.getSnapshot().loop)),
 		});
 	}
 

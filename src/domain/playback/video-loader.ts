@@ -4,8 +4,7 @@ import type { PlaybackEngine, PlaybackSnapshot } from "~/services/playback-engin
 import type { AppContext } from "../app-context";
 import { checkSourceAccess, createEngineError, getFallbackDelivery } from "./diagnose-failure";
 import { loadSavedLoop } from "./loop-controller";
-import { applySavedLoop, isActiveLoop, type LoopPoints } from "./loop-rules";
-import { recordPlayback } from "./record-playback";
+import { applySavedLoop, type LoopPoints } from "./loop-rules";
 import { type PlaybackRequest, type ResolvedPlayback, resolvePlayback } from "./resolve-playback";
 import type { EngineKind, LoadedVideo, SessionState } from "./session-state";
 import { applyAudioPreference, findMatchingTrack, type TrackPreference } from "./track-matching";
@@ -26,7 +25,8 @@ interface VideoLoaderDelegate {
 	createEngine(kind: EngineKind): PlaybackEngine;
 	getAudioPreference(): TrackPreference | null;
 	onSnapshot(snapshot: PlaybackSnapshot, previousSnapshot: PlaybackSnapshot): void;
-	onSaveError(error: unknown): void;
+	/** Called for each stream that is passed to the engine. The loader stops the returned tracker. */
+	recordPlayback(video: LoadedVideo): ProgressTracker;
 }
 
 /** Puts one video at a time into an engine, and recovers from or explains its failure. */
@@ -145,8 +145,7 @@ export class VideoLoader {
 		const serverTrack = session?.audioTracks.find(({ id }) => id === session.audioTrackId);
 		let latestSnapshot = video.engine.getSnapshot();
 
-		const canComplete = (): boolean => !isActiveLoop(this.store.getSnapshot().loop);
-		this.tracker = recordPlayback(this.context, video, this.delegate.onSaveError, canComplete);
+		this.tracker = this.delegate.recordPlayback(video);
 		this.unsubscribeCallbacks = [
 			applyAudioPreference(video.engine, serverTrack ?? this.delegate.getAudioPreference()),
 			video.engine.subscribe((snapshot) => {

@@ -10,7 +10,7 @@ import { useFavouriteEntries } from "~/queries/home";
 export function FavouritesPage(): ReactNode {
 	const { t } = useTranslation();
 	const entries = useFavouriteEntries();
-	const openEntry = useEntryOpener();
+	const openEntry = useEntryOpener({ type: "favourites" });
 	const emptyState = (
 		<EmptyState
 			icon={StarIcon}

@@ -69,6 +69,7 @@ function HomeSections({
 }): ReactNode {
 	const { t } = useTranslation();
 	const openEntry = useEntryOpener();
+	const openFavourite = useEntryOpener({ type: "favourites" });
 	return (
 		<>
 			<MediaRow
@@ -97,7 +98,7 @@ function HomeSections({
 				action={<SeeAllButton href="/favourites" />}
 				entries={rows.favouriteEntries}
 				shape="portrait"
-				onEntryPress={openEntry}
+				onEntryPress={openFavourite}
 			/>
 			<MediaRow
 				title={t("home.recentlyAdded")}

@@ -11,7 +11,7 @@ import { syncSource } from "~/domain/sync/sync-source";
 import type { BrowseLocation, BrowseScope } from "~/models/browse-scope";
 import { isRemoteSource } from "~/models/source";
 import { useFolderPriority } from "~/queries/folders";
-import { useFolderEntry, useScopeEntries } from "~/queries/library";
+import { useOptionalEntry, useScopeEntries } from "~/queries/library";
 import { useSource } from "~/queries/sources";
 import { useWorkflow } from "~/queries/use-workflow";
 import { useBrowseOptions } from "~/state/browse-options";
@@ -27,7 +27,7 @@ export function LibraryPage({ location }: { location: BrowseLocation }): ReactNo
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const { data: source } = useSource(sourceId);
-	const { data: folder } = useFolderEntry(folderId);
+	const { data: folder } = useOptionalEntry(folderId);
 	const sync = useWorkflow(syncSource);
 	const refreshSource = (): void => sync.mutate(sourceId);
 	useFolderPriority(folder?.item);
@@ -37,7 +37,7 @@ export function LibraryPage({ location }: { location: BrowseLocation }): ReactNo
 	const { inputText, searchText, setInputText } = useSearchText();
 	const scope: BrowseScope = { ...location, ...options, searchText };
 	const entries = useScopeEntries(scope);
-	const openEntry = useEntryOpener(scope);
+	const openEntry = useEntryOpener({ type: "library", ...location, searchText });
 	const title = (folderId === null ? source?.name : folder?.item.title) ?? "";
 
 	function toggleSearch(): void {

@@ -77,7 +77,7 @@ export function LibraryToolbar({
 						iconVariant="bold"
 						label={t("library.playAll")}
 						isBusy={playback.isPending}
-						onPress={() => playback.mutate({ scope })}
+						onPress={() => playback.mutate(scope)}
 					/>
 				</View>
 			</View>

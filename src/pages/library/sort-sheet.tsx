@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { OptionList } from "~/components/sheet/option-sheet";
 import { SheetBody, SheetSection } from "~/components/sheet/sheet-body";
+import { createShuffleSeed } from "~/domain/library/play-order";
 import {
 	type BrowseOptions,
 	SORT_DIRECTIONS,
@@ -29,7 +30,7 @@ export function SortSheet({ options: { sort, direction }, onChange }: SortSheetP
 
 	function selectField(field: SortField): void {
 		if (field === "random") {
-			applyChanges({ sort: field, shuffleSeed: Math.floor(Math.random() * 2 ** 31) });
+			applyChanges({ sort: field, shuffleSeed: createShuffleSeed() });
 		} else {
 			applyChanges({ sort: field, direction: field === "date_added" ? "descending" : "ascending" });
 		}

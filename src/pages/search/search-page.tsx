@@ -17,7 +17,7 @@ export function SearchPage(): ReactNode {
 	const { t } = useTranslation();
 	const { inputText, searchText, setInputText } = useSearchText();
 	const results = useSearchResults(searchText);
-	const openEntry = useEntryOpener();
+	const openEntry = useEntryOpener({ type: "search", searchText });
 	return (
 		<Screen
 			title={t("library.search.title")}

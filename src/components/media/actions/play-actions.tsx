@@ -49,10 +49,6 @@ export function PlayFolderAction({ folder }: { folder: MediaItem }): ReactNode {
 	const { mutate: startPlayback } = useWorkflow(playScope);
 	const scope = { ...location, ...options, searchText: "" };
 	return (
-		<ActionRow
-			icon={PlayIcon}
-			label={t("library.playAll")}
-			onPress={() => startPlayback({ scope })}
-		/>
+		<ActionRow icon={PlayIcon} label={t("library.playAll")} onPress={() => startPlayback(scope)} />
 	);
 }

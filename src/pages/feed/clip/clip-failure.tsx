@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { EmptyState } from "~/components/empty-state";
+import { openPlayer } from "~/components/media/media-navigation";
+import { getErrorCode } from "~/models/app-error";
+import { Button } from "~/primitives/button";
+import { ErrorIcon, UnplayableIcon } from "~/primitives/icons";
+import { getErrorText } from "~/translations/error-text";
+
+interface ClipFailureProps {
+	mediaId: string;
+	error: unknown;
+	onRetry(): void;
+	onNext(): void;
+}
+
+/** For an unsupported format it leads to the Player, which offers the compatibility engine or a download. */
+export function ClipFailure({ mediaId, error, onRetry, onNext }: ClipFailureProps): ReactNode {
+	const { t } = useTranslation();
+	const { title, hint } = getErrorText(error);
+	const isUnsupported = getErrorCode(error) === "unsupported_format";
+	return (
+		<View style={styles.scrim}>
+			<EmptyState
+				icon={isUnsupported ? UnplayableIcon : ErrorIcon}
+				title={title}
+				message={isUnsupported ? t("feed.unsupportedHint") : hint}
+			>
+				{isUnsupported ? (
+					<Button label={t("feed.openPlayer")} onPress={() => openPlayer({ mediaId })} />
+				) : (
+					<Button label={t("common.retry")} onPress={onRetry} />
+				)}
+				<Button variant="tonal" label={t("player.next")} onPress={onNext} />
+			</EmptyState>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	scrim: { flex: 1, backgroundColor: theme.colors.overlay },
+}));
