@@ -1,3 +1,5 @@
+import { unstable_IdlePriority, unstable_scheduleCallback } from "scheduler";
+
 /** Leaves room for one more unit of work within a frame at 120 Hz. */
 const TIME_SLICE_MS = 3;
 
@@ -6,8 +8,15 @@ export function createTimeSlicer(): () => Promise<void> {
 	let sliceStartMs = performance.now();
 	return async () => {
 		if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
-			await new Promise((resolve) => setTimeout(resolve, 0));
+			await yieldToEventLoop();
 			sliceStartMs = performance.now();
 		}
 	};
+}
+
+/** On a phone, even `setTimeout(0)` waits for the next frame, and Android stops timers in the background. */
+function yieldToEventLoop(): Promise<void> {
+	return new Promise((resolve) =>
+		unstable_scheduleCallback(unstable_IdlePriority, () => resolve()),
+	);
 }
