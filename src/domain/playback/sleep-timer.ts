@@ -1,4 +1,4 @@
-import { minutesToMilliseconds } from "date-fns";
+import { minutesToMilliseconds } from "date-fns/minutesToMilliseconds";
 
 /** A number of minutes, or the rest of the current video. */
 export type SleepDuration = number | "endOfVideo";

@@ -1,4 +1,4 @@
-import { decodeHTMLStrict } from "entities";
+import { decodeHTMLStrict } from "entities/decode";
 import type { CueSpan } from "./cue";
 
 const TAG_NAMES = "b|i|u|s|c|v|p|br|em|strong|font|span|lang|ruby|rt";

@@ -1,4 +1,4 @@
-import { parseISO } from "date-fns";
+import { parseISO } from "date-fns/parseISO";
 import { type ZodType, z } from "zod";
 
 const TICKS_PER_SECOND = 10_000_000;
