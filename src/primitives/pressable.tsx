@@ -23,12 +23,20 @@ export function Pressable({
 			{...props}
 			role={role}
 			disabled={disabled}
-			style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+			style={({ pressed }) => [
+				styles.base,
+				style,
+				pressed && styles.pressed,
+				disabled && styles.disabled,
+			]}
 		/>
 	);
 }
 
 const styles = StyleSheet.create({
+	// Any radius gives the view a background drawable on Android. Without one, gesture-handler
+	// also sends the touch to a `GestureDetector` behind the view.
+	base: { borderRadius: 0 },
 	pressed: { opacity: 0.7, transform: [{ scale: 0.98 }] },
 	disabled: { opacity: 0.4 },
 });
