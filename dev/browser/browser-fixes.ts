@@ -1,5 +1,8 @@
 /** Closes gaps between the libraries' browser builds and their native behaviour. */
-import { TextInput } from "react-native";
+import { Appearance, TextInput } from "react-native";
+
+// react-native-web lacks `setColorScheme`, and a page cannot restyle the system's pickers.
+Object.assign(Appearance, { setColorScheme: () => undefined });
 
 // @gorhom/bottom-sheet calls `currentlyFocusedInput`, which react-native-web lacks.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });

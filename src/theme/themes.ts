@@ -59,7 +59,9 @@ const lightTheme: Theme = {
 		text: "#242120",
 		secondaryText: "rgba(0, 0, 0, 0.64)",
 		fill: "#242120",
-		onFill: "#ffffff",
+		// Must differ from the dark theme's `text`. Unistyles changes themes without telling React, which
+		// would see no change when a label last rendered in the dark theme becomes selected.
+		onFill: "#fefefe",
 		surface: "rgba(255, 255, 255, 0.55)",
 		divider: "rgba(0, 0, 0, 0.13)",
 		track: "rgba(0, 0, 0, 0.2)",

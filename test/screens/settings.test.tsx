@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { Appearance } from "react-native";
 import { createTestContext } from "../factories/context";
 import { renderApp } from "./render-app";
 
@@ -10,5 +11,14 @@ describe("Settings", () => {
 		await fireEvent.press(await screen.findByRole("radio", { name: "Dark" }));
 
 		expect(await context.preferenceStore.loadEntries()).toMatchObject({ appearance: '"dark"' });
+	});
+
+	it("applies the chosen appearance to the system's pickers", async () => {
+		const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
+		await renderApp(await createTestContext(), "/settings");
+
+		await fireEvent.press(await screen.findByRole("radio", { name: "Dark" }));
+
+		expect(setColorScheme.mock.calls).toEqual([["auto"], ["dark"]]);
 	});
 });
