@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 import { StyleSheet } from "react-native-unistyles";
@@ -8,6 +9,7 @@ import { Text } from "./text";
 
 /** Clears the tab bar. */
 const BOTTOM_OFFSET = 72;
+const KEYBOARD_OFFSET = 10;
 
 export function showToast(message: string, detail?: string): void {
 	Toast.show({ type: "message", text1: message, text2: detail });
@@ -36,12 +38,14 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost(): ReactNode {
 	const insets = useSafeAreaInsets();
+	// The library avoids the keyboard only on iOS.
+	const keyboardHeight = useKeyboardState(({ height }) => height);
 	return (
 		<Toast
 			config={toastConfig}
 			type="message"
 			position="bottom"
-			bottomOffset={insets.bottom + BOTTOM_OFFSET}
+			bottomOffset={Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + KEYBOARD_OFFSET)}
 		/>
 	);
 }
