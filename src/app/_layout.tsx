@@ -17,22 +17,23 @@ export default function RootLayout(): ReactNode {
 	useDefaultOrientation();
 	return (
 		<SafeAreaProvider>
-			<ScreenStack>
-				<Stack.Screen name="(tabs)" />
-				<Stack.Screen
-					name="feed/[mediaId]"
-					options={{ animation: "fade", fullScreenGestureEnabled: false }}
-				/>
-				<Stack.Screen
-					name="player/[mediaId]"
-					options={{
-						animation: "fade",
-						autoHideHomeIndicator: true,
-						fullScreenGestureEnabled: false,
-					}}
-				/>
-			</ScreenStack>
-			<SheetHost />
+			<SheetHost>
+				<ScreenStack>
+					<Stack.Screen name="(tabs)" />
+					<Stack.Screen
+						name="feed/[mediaId]"
+						options={{ animation: "fade", fullScreenGestureEnabled: false }}
+					/>
+					<Stack.Screen
+						name="player/[mediaId]"
+						options={{
+							animation: "fade",
+							autoHideHomeIndicator: true,
+							fullScreenGestureEnabled: false,
+						}}
+					/>
+				</ScreenStack>
+			</SheetHost>
 			<ToastHost />
 		</SafeAreaProvider>
 	);

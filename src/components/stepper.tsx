@@ -6,6 +6,7 @@ import { Chip } from "~/primitives/chip";
 import { IconButton } from "~/primitives/icon-button";
 import { AddIcon, MinusIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
+import { useChangeAnnouncement } from "~/primitives/use-change-announcement";
 
 export interface StepperProps {
 	label: string;
@@ -26,6 +27,7 @@ export function Stepper({
 	onChange,
 }: StepperProps): ReactNode {
 	const { t } = useTranslation();
+	useChangeAnnouncement(formatValue(value));
 
 	function addToValue(offset: number): void {
 		// Rounding removes the binary error of steps such as 0.05.
@@ -42,7 +44,7 @@ export function Stepper({
 					isDisabled={value <= range.min}
 					onPress={() => addToValue(-range.step)}
 				/>
-				<Text variant="title" align="center" isTabular aria-live="polite" style={styles.value}>
+				<Text variant="title" align="center" isTabular style={styles.value}>
 					{formatValue(value)}
 				</Text>
 				<IconButton

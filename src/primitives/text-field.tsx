@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import type { Theme } from "~/theme/themes";
 import { useTheme } from "~/theme/use-theme";
 import { Text } from "./text";
+import { useChangeAnnouncement } from "./use-change-announcement";
 
 export interface TextFieldProps extends Omit<TextInputProps, "style"> {
 	/** Receives the input, so that a form can focus it. */
@@ -32,6 +33,7 @@ export function TextField({
 	...inputProps
 }: TextFieldProps): ReactNode {
 	const theme = useTheme();
+	useChangeAnnouncement(error);
 	const Input = isInSheet ? BottomSheetTextInput : TextInput;
 	return (
 		<View style={styles.field}>
@@ -50,7 +52,7 @@ export function TextField({
 				{trailing}
 			</View>
 			{error !== undefined && (
-				<View role="alert" aria-live="polite">
+				<View role="alert">
 					<Text variant="label" color="error">
 						{error}
 					</Text>

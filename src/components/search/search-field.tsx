@@ -7,6 +7,7 @@ import { IconButton } from "~/primitives/icon-button";
 import { ClearIcon, SearchIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
 import { TextField, type TextFieldProps } from "~/primitives/text-field";
+import { useChangeAnnouncement } from "~/primitives/use-change-announcement";
 
 /** Each word becomes one SQL term, and SQLite limits an expression's depth to 1,000. */
 const MAX_SEARCH_LENGTH = 200;
@@ -20,6 +21,7 @@ interface SearchFieldProps extends Pick<TextFieldProps, "label" | "autoFocus" | 
 
 export function SearchField({ summary, ...props }: SearchFieldProps): ReactNode {
 	const { t } = useTranslation();
+	useChangeAnnouncement(summary);
 	const clearButton = (
 		<IconButton
 			icon={ClearIcon}
@@ -36,6 +38,8 @@ export function SearchField({ summary, ...props }: SearchFieldProps): ReactNode 
 				returnKeyType="search"
 				autoCapitalize="none"
 				autoCorrect={false}
+				// In landscape, Android's full-screen editor would cover the results.
+				disableFullscreenUI
 				maxLength={MAX_SEARCH_LENGTH}
 				leading={
 					<View style={styles.icon}>
@@ -46,7 +50,7 @@ export function SearchField({ summary, ...props }: SearchFieldProps): ReactNode 
 					props.value !== "" && (
 						<>
 							{summary !== undefined && (
-								<Text variant="caption" color="secondaryText" aria-live="polite">
+								<Text variant="caption" color="secondaryText">
 									{summary}
 								</Text>
 							)}

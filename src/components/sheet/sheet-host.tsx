@@ -4,7 +4,7 @@ import BottomSheet, {
 	type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
 import { useAtomValue, useSetAtom } from "jotai";
-import { type ReactNode, useEffect, useRef } from "react";
+import { type PropsWithChildren, type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -16,10 +16,24 @@ import { useTheme } from "~/theme/use-theme";
 
 export const SHEET_ANIMATION = { duration: 250 };
 
-/** Renders the sheet that `useSheet` opened, above every screen. */
-export function SheetHost(): ReactNode {
+/** Renders the sheet that `useSheet` opened above `children`, the screens. */
+export function SheetHost({ children }: PropsWithChildren): ReactNode {
 	const sheet = useAtomValue(sheetAtom);
-	return sheet && <OpenSheet key={sheet.id} {...sheet} />;
+	const isSheetOpen = sheet !== null && !sheet.isClosing;
+	return (
+		<>
+			<View
+				// Android ignores the sheet's `accessibilityViewIsModal`.
+				importantForAccessibility={isSheetOpen ? "no-hide-descendants" : "auto"}
+				// A change of the prop above would otherwise move the screens to another native parent.
+				collapsable={false}
+				style={styles.screens}
+			>
+				{children}
+			</View>
+			{sheet && <OpenSheet key={sheet.id} {...sheet} />}
+		</>
+	);
 }
 
 function OpenSheet({ content, isDismissible, isClosing }: SheetState): ReactNode {
@@ -51,7 +65,11 @@ function OpenSheet({ content, isDismissible, isClosing }: SheetState): ReactNode
 	}, [isDismissible, closeSheet]);
 
 	return (
-		<View accessibilityViewIsModal style={[styles.layer, isClosing && styles.closingLayer]}>
+		<View
+			accessibilityViewIsModal
+			onAccessibilityEscape={isDismissible ? closeSheet : undefined}
+			style={[styles.layer, isClosing && styles.closingLayer]}
+		>
 			<BottomSheet
 				ref={sheetRef}
 				accessible={false}
@@ -101,6 +119,7 @@ export function SheetHandle(): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
+	screens: { flex: 1 },
 	layer: { ...StyleSheet.absoluteFillObject },
 	closingLayer: { pointerEvents: "none" },
 	background: {

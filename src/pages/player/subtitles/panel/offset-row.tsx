@@ -9,6 +9,7 @@ import { Icon, type IconComponent } from "~/primitives/icon";
 import { AddIcon, MinusIcon } from "~/primitives/icons";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
+import { useChangeAnnouncement } from "~/primitives/use-change-announcement";
 import { MIN_TOUCH_SIZE } from "~/theme/themes";
 import { formatOffset } from "../subtitle-text";
 import { useSubtitleState } from "../use-subtitle-state";
@@ -19,6 +20,7 @@ export function OffsetRow({ session }: { session: PlaybackSession }): ReactNode 
 	const { t } = useTranslation();
 	const { subtitles } = session;
 	const offsetMs = useSubtitleState(session, "offsetMs");
+	useChangeAnnouncement(formatOffset(offsetMs));
 	const stepper = (
 		<>
 			<StepButton
@@ -32,7 +34,7 @@ export function OffsetRow({ session }: { session: PlaybackSession }): ReactNode 
 				onPress={() => subtitles.shiftOffset(-offsetMs)}
 				style={[styles.touchTarget, styles.value]}
 			>
-				<Text variant="item" align="center" isTabular aria-live="polite">
+				<Text variant="item" align="center" isTabular>
 					{formatOffset(offsetMs)}
 				</Text>
 			</Pressable>
