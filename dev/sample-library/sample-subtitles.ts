@@ -7,7 +7,7 @@ import {
 import type { DialogueLine } from "./dialogue";
 
 const LINE_DURATION_MS = 3600;
-const TITLE_CARD_TIMING = { startMs: 1000, endMs: 13_000 };
+const TITLE_CARD_TIMING = { startMs: 1000, endMs: 9500 };
 const COLUMN_INDEXES = { english: 1, french: 2, japanese: 3 } as const;
 
 export function listCues(
@@ -17,7 +17,8 @@ export function listCues(
 	return dialogue.map((line) => ({
 		startMs: line[0] * 1000,
 		endMs: line[0] * 1000 + LINE_DURATION_MS,
-		text: line[COLUMN_INDEXES[language]],
+		// French puts a no-break space before these marks.
+		text: line[COLUMN_INDEXES[language]].replace(/ (?=[?!])/g, "\u00a0"),
 	}));
 }
 

@@ -1,8 +1,13 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import "~/theme/configure-unistyles";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Profiler } from "react";
 import { Dimensions } from "react-native";
 import { getSettings, type Settings, updateSettings } from "~/database/settings-repository";
+import { PlaybackSession } from "~/domain/playback/playback-session";
+import type { LoadedVideo } from "~/domain/playback/session-state";
+import { SubtitleOverlay } from "~/pages/player/subtitles/overlay/subtitle-overlay";
 import { createTestContext } from "../factories/context";
-import { createPickedFile } from "../factories/imports";
+import { createPickedFile, importVideo } from "../factories/imports";
 import { createFolderContext } from "../factories/local-folders";
 import { listStoredVideos } from "../factories/stored-items";
 import { createSrt } from "../factories/subtitle-files";
@@ -51,6 +56,30 @@ describe("the Player's subtitles", () => {
 		await renderSubtitledPlayer(subtitleSize);
 
 		expect(screen.getByTestId("primary-cue")).toHaveStyle({ fontSize });
+	});
+
+	it("cause no commit during playback while no track is selected", async () => {
+		const context = await createTestContext();
+		const { id: mediaId } = await importVideo(context);
+		const session = new PlaybackSession(context, { mediaId }, jest.fn(), jest.fn());
+		await session.start();
+		const onRender = jest.fn();
+		await render(
+			<Profiler id="subtitles" onRender={onRender}>
+				<SubtitleOverlay
+					session={session}
+					video={session.getSnapshot().video as LoadedVideo}
+					videoArea={{ x: 0, y: 0, width: 390, height: 844 }}
+					contentFit="contain"
+					areControlsVisible={false}
+				/>
+			</Profiler>,
+		);
+
+		await act(() => context.engines[0].update({ status: "ready", positionSec: 1 }));
+		await act(() => session.subtitles.loadTracks());
+
+		expect(onRender).toHaveBeenCalledTimes(1);
 	});
 
 	it("show a secondary track", async () => {

@@ -3,23 +3,28 @@ import { openApp, tapButton, tapTab } from "../e2e/support/app-actions";
 import { test } from "../e2e/support/fixtures";
 import { getTile, searchAllSources, tapOption } from "../e2e/support/library-actions";
 import { openPausedFilm, setVideoPosition, waitUntilLoaded } from "../e2e/support/player-actions";
-import { chooseTrack, createFile, pickFiles } from "../e2e/support/subtitle-actions";
+import {
+	chooseTrack,
+	createFile,
+	openSubtitlePanel,
+	pickFiles,
+} from "../e2e/support/subtitle-actions";
 import { readRubikFont } from "../factories/subtitles";
 import { captureScreen } from "./capture-screen";
 
-async function openPanelOfFilm(page: Page, title: string): Promise<void> {
+async function openPanelOfFilm(page: Page, title: string, positionSec: number): Promise<void> {
 	await openApp(page, "demo");
 	await searchAllSources(page, title);
 	await getTile(page, title).first().tap();
-	await tapButton(page, /^(Play|Resume)/);
+	await tapButton(page, /^Play/);
 	await tapButton(page, "Pause");
 	await waitUntilLoaded(page);
-	await setVideoPosition(page, 11);
-	await tapButton(page, "Subtitles");
+	await setVideoPosition(page, positionSec);
+	await openSubtitlePanel(page);
 }
 
 test("Subtitle Panel", async ({ page }) => {
-	await openPanelOfFilm(page, "Afterglow");
+	await openPanelOfFilm(page, "Afterglow", 11);
 	await chooseTrack(page, "Secondary", /^French/);
 	await tapButton(page, "Set A");
 	await tapButton(page, "Show later");
@@ -36,7 +41,7 @@ test("Subtitle Panel", async ({ page }) => {
 
 	await tapButton(page, "Close subtitles");
 	await setVideoPosition(page, 18);
-	await tapButton(page, "Subtitles");
+	await openSubtitlePanel(page);
 	await tapButton(page, "Set B");
 	await tapButton(page, "Close subtitles");
 	await captureScreen(page, "subtitles-loop-landscape");
@@ -45,7 +50,7 @@ test("Subtitle Panel", async ({ page }) => {
 });
 
 test("Subtitles from a server", async ({ page, host: _host }) => {
-	await openPanelOfFilm(page, "Low Tide");
+	await openPanelOfFilm(page, "Low Tide", 3);
 	await chooseTrack(page, "Primary", /^French/);
 	await chooseTrack(page, "Secondary", /^Japanese/);
 	await page.getByTestId("ass-overlay").waitFor();
@@ -58,7 +63,7 @@ test("Subtitles from a server", async ({ page, host: _host }) => {
 
 test("Subtitle Panel without tracks", async ({ page, touch }) => {
 	await openPausedFilm(page, touch);
-	await tapButton(page, "Subtitles");
+	await openSubtitlePanel(page);
 	await captureScreen(page, "subtitles-none");
 });
 

@@ -14,7 +14,7 @@ export interface TextSegment {
 /** Returns the pattern that finds `query` in `TranscriptLine.searchText`; null for a blank query. */
 export function createSearchPattern(query: string): RegExp | null {
 	const words = normalizeForSearch(query).match(/\S+/g);
-	return words && new RegExp(words.map(createWordPattern).join(" ?"), "g");
+	return words && new RegExp(words.map(createWordPattern).join(" *"), "g");
 }
 
 function createWordPattern(word: string): string {

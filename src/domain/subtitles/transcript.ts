@@ -2,6 +2,8 @@ import type { Cue, CueTiming } from "~/formats/subtitles/cue";
 import { normalizeForSearch } from "~/formats/text/collation";
 import type { TrackContent } from "./track-content";
 
+const BREAKING_WHITESPACE = /[^\S\u00a0]+/g;
+
 export interface TranscriptLine extends CueTiming {
 	/** Plain text on one line. */
 	text: string;
@@ -17,7 +19,7 @@ export function createTranscript(cues: Cue[]): TranscriptLine[] {
 	const lines: TranscriptLine[] = [];
 	const lastLineByText = new Map<string, TranscriptLine>();
 	for (const { startMs, endMs, text: cueText } of cues) {
-		const text = cueText.replace(/\s+/g, " ").trim();
+		const text = cueText.replace(BREAKING_WHITESPACE, " ").trim();
 		const lastLine = lastLineByText.get(text);
 		if (lastLine && startMs <= lastLine.endMs) {
 			lastLine.endMs = Math.max(lastLine.endMs, endMs);

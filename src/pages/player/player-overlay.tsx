@@ -4,6 +4,7 @@ import { useFrameProvider } from "~/components/playback/use-frame-provider";
 import { useAppContext } from "~/state/app-context";
 import { useSheet } from "~/state/sheet";
 import { ContentMap } from "./content-map/content-map";
+import { ControlsScrim } from "./controls/controls-scrim";
 import { PlayerControls } from "./controls/player-controls";
 import { useControlsVisibility } from "./controls/use-controls-visibility";
 import { GestureLayer } from "./gestures/gesture-layer";
@@ -34,6 +35,7 @@ export function PlayerOverlay({
 	const brightness = useBrightness();
 	const frameProviderQuery = useFrameProvider(video);
 	const hasControls = mode === "controls" && !panelArea;
+	const areControlsVisible = hasControls && visibility.isVisible;
 	useSheetDismissal(video.entry.item.id);
 
 	function setLocked(isLocked: boolean): void {
@@ -59,12 +61,13 @@ export function PlayerOverlay({
 	return (
 		<>
 			<StatusBar hidden={!visibility.isVisible && !panelArea} style="light" />
+			{areControlsVisible && <ControlsScrim />}
 			<SubtitleOverlay
 				session={session}
 				video={video}
 				videoArea={videoArea}
 				contentFit={contentFitProps.contentFit}
-				areControlsVisible={hasControls && visibility.isVisible}
+				areControlsVisible={areControlsVisible}
 			/>
 			<PlaybackStatus session={session} video={video} />
 			{panelArea && (

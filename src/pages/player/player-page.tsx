@@ -34,7 +34,7 @@ function Player({ session }: { session: PlaybackSession }): ReactNode {
 	const { video, requestedEntry, error } = useSessionState(session);
 	const [contentFit, setContentFit] = useState<ContentFit>("contain");
 	const [isPanelOpen, setIsPanelOpen] = useState(false);
-	const layout = usePlayerLayout(isPanelOpen);
+	const layout = usePlayerLayout(isPanelOpen && !error);
 	// The surface mounts first, so that rendering the controls does not delay the video.
 	const hasSurface = useDeferredValue(video !== null);
 

@@ -1,9 +1,15 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import sharp from "sharp";
 import { tapButton } from "./app-actions";
 
 export function createFile(name: string, content: string | Uint8Array) {
 	return { name, mimeType: "application/octet-stream", buffer: Buffer.from(content) };
+}
+
+/** Waits for the end of the slide, because a tap during it would scroll the panel's container. */
+export async function openSubtitlePanel(page: Page): Promise<void> {
+	await tapButton(page, "Subtitles");
+	await expect(page.getByRole("dialog", { name: "Subtitles" })).toBeInViewport({ ratio: 0.99 });
 }
 
 /** Answers the picker that the button named `buttonName` opens. */

@@ -3,7 +3,6 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SeekBar } from "~/components/playback/seek-bar";
 import type { FrameProvider } from "~/domain/frames/frame-provider";
-import { Gradient } from "~/primitives/gradient";
 import { FadingView, OverlayLayer } from "../overlay-layer";
 import type { ContentFitProps } from "../player-props";
 import { SkipButton } from "../prompts/skip-button";
@@ -17,7 +16,6 @@ import { TopBar } from "./top-bar";
 import { TransportButtons } from "./transport-buttons";
 import type { ControlsVisibility } from "./use-controls-visibility";
 
-const SCRIM_COLORS = ["#000000b0", "#00000018", "#00000070", "#000000d8"] as const;
 const CENTRED_LAYER = { position: "absolute", inset: 0, justifyContent: "center" } as const;
 
 interface PlayerControlsProps extends ToolbarProps, ContentFitProps {
@@ -43,11 +41,6 @@ export function PlayerControls({
 
 	return (
 		<>
-			{isVisible && (
-				<FadingView pointerEvents="none" style={StyleSheet.absoluteFillObject}>
-					<Gradient colors={SCRIM_COLORS} style={styles.scrim} />
-				</FadingView>
-			)}
 			{isVisible && isLandscape && (
 				<FadingView style={CENTRED_LAYER} onTouchStart={keepVisible}>
 					{transportButtons}
@@ -86,7 +79,6 @@ export function PlayerControls({
 }
 
 const styles = StyleSheet.create((theme) => ({
-	scrim: { flex: 1 },
 	prompts: {
 		flex: 1,
 		alignItems: "flex-end",

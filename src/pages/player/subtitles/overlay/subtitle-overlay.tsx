@@ -16,7 +16,7 @@ import { getFontSize, getHiddenInsets, getVideoRect } from "./subtitle-geometry"
 import { SecondaryTextTrack } from "./text-tracks";
 
 /** The heights of the controls along the bottom edge, above the safe area's inset. */
-const CONTROLS_HEIGHTS = { portrait: 280, landscape: 96 };
+const CONTROLS_HEIGHTS = { portrait: 280, landscape: 92 };
 const EDGE_MARGIN_PER_HEIGHT = 0.04;
 const SECONDARY_FONT_SCALE = 0.9;
 const TRACK_GAP = 2;

@@ -1,0 +1,19 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native-unistyles";
+import { Gradient } from "~/primitives/gradient";
+import { FadingView } from "../overlay-layer";
+
+const SCRIM_COLORS = ["#000000b0", "#00000018", "#00000070", "#000000d8"] as const;
+
+/** Darkens the video behind the controls. It lies below the subtitles, which stay readable in a pause. */
+export function ControlsScrim(): ReactNode {
+	return (
+		<FadingView pointerEvents="none" style={StyleSheet.absoluteFillObject}>
+			<Gradient colors={SCRIM_COLORS} style={styles.scrim} />
+		</FadingView>
+	);
+}
+
+const styles = StyleSheet.create({
+	scrim: { flex: 1 },
+});
