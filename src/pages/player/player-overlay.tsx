@@ -1,3 +1,4 @@
+import { NavigationBar } from "expo-navigation-bar";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { useFrameProvider } from "~/components/playback/use-frame-provider";
@@ -36,6 +37,7 @@ export function PlayerOverlay({
 	const frameProviderQuery = useFrameProvider(video);
 	const hasControls = mode === "controls" && !panelArea;
 	const areControlsVisible = hasControls && visibility.isVisible;
+	const areSystemBarsHidden = !visibility.isVisible && !panelArea;
 	useSheetDismissal(video.entry.item.id);
 
 	function setLocked(isLocked: boolean): void {
@@ -60,7 +62,8 @@ export function PlayerOverlay({
 	}
 	return (
 		<>
-			<StatusBar hidden={!visibility.isVisible && !panelArea} style="light" />
+			<StatusBar hidden={areSystemBarsHidden} style="light" />
+			<NavigationBar hidden={areSystemBarsHidden} />
 			{areControlsVisible && <ControlsScrim />}
 			<SubtitleOverlay
 				session={session}
