@@ -97,10 +97,12 @@ test("PGS is drawn over the video once the offset reaches its time", async ({ pa
 		.toBeGreaterThan(initialRowCount + 4);
 });
 
-test("the transcript scrolls to the current line", async ({ page }) => {
+test("the transcript opens at the current line and follows a seek", async ({ page }) => {
 	const texts = Array.from({ length: 300 }, (_, index) => `Line ${index + 1}.`);
+	await setVideoPosition(page, 1001);
 	await openSubtitlePanel(page);
 	await addSubtitleFile(page, "Primary", createFile("Holiday.srt", createSrt(...texts)));
+	await expect(page.getByRole("button", { name: /Line 100\./ })).toBeInViewport({ ratio: 1 });
 
 	await page.locator("video").evaluate((video: HTMLVideoElement) => {
 		video.currentTime = 2001;

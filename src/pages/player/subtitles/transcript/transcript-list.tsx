@@ -34,6 +34,7 @@ export function TranscriptList({
 }: TranscriptListProps): ReactNode {
 	const { t } = useTranslation();
 	const listRef = useRef<FlashListRef<TranscriptLine>>(null);
+	const followedIndex = useRef<number>(null);
 	const insets = useSafeAreaInsets();
 	const keyboardHeight = useKeyboardState(({ height }) => height);
 	const isMotionReduced = useReducedMotion();
@@ -43,15 +44,17 @@ export function TranscriptList({
 	);
 	const [isLaidOut, setIsLaidOut] = useState(false);
 	const [hasScrolled, setHasScrolled] = useState(false);
-	const [initialIndex] = useState(pattern ? 0 : Math.max(0, currentIndex - 1));
 	const isFollowing = isLaidOut && !hasScrolled && !pattern && lines.length > 0;
 
+	// This also sets the first position: FlashList reapplies `initialScrollIndex` over an early scroll.
 	useEffect(() => {
 		if (isFollowing) {
+			const isNextLine = followedIndex.current === currentIndex - 1;
+			followedIndex.current = currentIndex;
 			void listRef.current?.scrollToIndex({
 				index: Math.max(0, currentIndex),
 				viewPosition: CURRENT_LINE_VIEW_POSITION,
-				animated: !isMotionReduced,
+				animated: isNextLine && !isMotionReduced,
 			});
 		}
 	}, [isFollowing, currentIndex, isMotionReduced]);
@@ -76,7 +79,6 @@ export function TranscriptList({
 						onPress={selectLine}
 					/>
 				)}
-				initialScrollIndex={initialIndex}
 				keyboardShouldPersistTaps="handled"
 				contentContainerStyle={{ paddingBottom: Math.max(insets.bottom, keyboardHeight) }}
 				onLoad={() => setIsLaidOut(true)}
