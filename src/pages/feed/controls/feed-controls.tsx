@@ -44,7 +44,12 @@ export function FeedControls({
 					)}
 				</TitleBar>
 				{slot && clipPage && (
-					<ClipControls {...shuffleProps} mediaId={clipPage.mediaId} player={slot.player} />
+					<ClipControls
+						key={clipPage.mediaId}
+						{...shuffleProps}
+						mediaId={clipPage.mediaId}
+						player={slot.player}
+					/>
 				)}
 			</OverlayLayer>
 		</>
