@@ -1,16 +1,12 @@
 import { type ReactNode, useSyncExternalStore } from "react";
-import { useWindowDimensions, View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
+import { useWindowDimensions } from "react-native";
 import type { FeedSession } from "~/domain/feed/feed-session";
 import type { FeedSlot } from "~/domain/feed/player-pool";
-import { Image } from "~/primitives/image";
-import { useArtworkUri } from "~/queries/artwork";
 import { useOptionalEntry } from "~/queries/library";
 import { ClipOverlay } from "./clip/clip-overlay";
+import { ClipPreview, Letterbox } from "./clip/clip-preview";
 import { getContentFit } from "./clip/content-fit";
 import { EndPage } from "./end-page";
-
-const BACKDROP_BLUR_RADIUS = 40;
 
 interface SlotContentProps {
 	session: FeedSession;
@@ -23,30 +19,20 @@ export function SlotContent({ session, slot, isCurrent }: SlotContentProps): Rea
 	const { page, pageIndex, player } = slot;
 	const engine = useSyncExternalStore(player.subscribe, () => player.getSnapshot().video?.engine);
 	const item = useOptionalEntry(page?.type === "clip" ? page.mediaId : null).data?.item;
-	const { data: previewUri } = useArtworkUri(item);
 	const contentFit = getContentFit(item?.formats[0], useWindowDimensions());
 
 	return (
 		<>
-			<View style={[styles.picture, page?.type !== "clip" && styles.hidden]}>
-				{previewUri && contentFit === "contain" && (
-					<Image
-						source={{ uri: previewUri }}
-						alt=""
-						blurRadius={BACKDROP_BLUR_RADIUS}
-						style={styles.backdrop}
-					/>
-				)}
-				<View style={styles.picture}>
-					{engine && <engine.VideoSurface contentFit={contentFit} />}
-				</View>
-			</View>
+			<Letterbox item={item} contentFit={contentFit}>
+				{engine && <engine.VideoSurface contentFit={contentFit} />}
+			</Letterbox>
+			{page === null && <ClipPreview item={undefined} contentFit={contentFit} />}
 			{page?.type === "clip" && (
 				<ClipOverlay
 					key={page.mediaId}
 					mediaId={page.mediaId}
 					player={player}
-					previewUri={previewUri}
+					item={item}
 					contentFit={contentFit}
 					isCurrent={isCurrent}
 					onSwipe={(offset) => session.showPage(pageIndex + offset)}
@@ -61,9 +47,3 @@ export function SlotContent({ session, slot, isCurrent }: SlotContentProps): Rea
 		</>
 	);
 }
-
-const styles = StyleSheet.create({
-	picture: { ...StyleSheet.absoluteFillObject, overflow: "hidden", pointerEvents: "none" },
-	hidden: { opacity: 0 },
-	backdrop: { ...StyleSheet.absoluteFillObject, opacity: 0.28 },
-});

@@ -2,14 +2,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { OverlayBadge, OverlayLayer } from "~/components/playback/overlay-layer";
+import { TitleBar } from "~/components/playback/title-bar";
 import { useEngineState } from "~/components/playback/use-engine-state";
 import { isWaitingForData } from "~/domain/playback/transport";
 import { Icon } from "~/primitives/icon";
 import { CastIcon } from "~/primitives/icons";
 import { Spinner } from "~/primitives/spinner";
 import { Text } from "~/primitives/text";
-import { TitleBar } from "./controls/title-bar";
-import { OverlayBadge, OverlayLayer } from "./overlay-layer";
 import type { PlayerProps } from "./player-props";
 import { useSessionState } from "./use-playback-session";
 

@@ -7,6 +7,7 @@ import { type ClipProps, useClip } from "../use-clip";
 import { ClipFailure } from "./clip-failure";
 import { ClipPreview, type ClipPreviewProps, PreviewUntilFirstFrame } from "./clip-preview";
 import { ClipStatus, LoadingBadge } from "./clip-status";
+import { EdgeScrims } from "./edge-scrims";
 
 interface ClipOverlayProps extends ClipProps, ClipPreviewProps {
 	isCurrent: boolean;
@@ -45,6 +46,7 @@ export function ClipOverlay({
 			) : (
 				<ClipPreview {...previewProps} />
 			)}
+			<EdgeScrims />
 			{error ? (
 				<ClipFailure
 					mediaId={mediaId}

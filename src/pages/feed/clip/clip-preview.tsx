@@ -1,23 +1,48 @@
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useEngineState } from "~/components/playback/use-engine-state";
+import { Backdrop } from "~/components/screen/backdrop";
+import type { MediaItem } from "~/models/media-item";
 import { Image } from "~/primitives/image";
+import { useArtworkUri } from "~/queries/artwork";
 import type { ContentFit, PlaybackEngine } from "~/services/playback-engine";
 
 export interface ClipPreviewProps {
-	previewUri: string | undefined;
+	item: MediaItem | undefined;
 	contentFit: ContentFit;
 }
 
-/** Opaque, because the surface below can still show the last frame of an earlier page. */
-export function ClipPreview({ previewUri, contentFit }: ClipPreviewProps): ReactNode {
+/** An opaque page for a picture. The area around a letterboxed one shows the blurred preview. */
+export function Letterbox({
+	item,
+	contentFit,
+	children,
+}: PropsWithChildren<ClipPreviewProps>): ReactNode {
 	return (
-		<View testID="clip-preview" style={styles.cover}>
-			{previewUri && (
-				<Image source={{ uri: previewUri }} alt="" contentFit={contentFit} style={styles.image} />
-			)}
+		<View style={styles.letterbox}>
+			{item && contentFit === "contain" && <Backdrop item={item} />}
+			<View style={styles.picture}>{children}</View>
 		</View>
+	);
+}
+
+/** Covers the surface, which is blank or still shows the last frame of an earlier page. */
+export function ClipPreview({ item, contentFit }: ClipPreviewProps): ReactNode {
+	const { data: previewUri } = useArtworkUri(item);
+	return (
+		<Letterbox item={item} contentFit={contentFit}>
+			<View testID="clip-preview" style={styles.picture}>
+				{previewUri && (
+					<Image
+						source={{ uri: previewUri }}
+						alt=""
+						contentFit={contentFit}
+						style={styles.picture}
+					/>
+				)}
+			</View>
+		</Letterbox>
 	);
 }
 
@@ -30,6 +55,10 @@ export function PreviewUntilFirstFrame({
 }
 
 const styles = StyleSheet.create((theme) => ({
-	cover: { ...StyleSheet.absoluteFillObject, backgroundColor: theme.colors.background },
-	image: { flex: 1 },
+	letterbox: {
+		...StyleSheet.absoluteFillObject,
+		pointerEvents: "none",
+		backgroundColor: theme.colors.background,
+	},
+	picture: { flex: 1 },
 }));

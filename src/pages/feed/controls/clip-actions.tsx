@@ -5,10 +5,10 @@ import { StyleSheet } from "react-native-unistyles";
 import { BookmarksSheet } from "~/components/bookmarks/bookmarks-sheet";
 import { useFavouriteAction } from "~/components/media/actions/favourite-action";
 import { openPlayer } from "~/components/media/media-navigation";
+import { ToolButton } from "~/components/playback/tool-button";
 import type { ClipPlayer } from "~/domain/feed/clip-player";
 import { estimatePositionSec } from "~/domain/playback/transport";
 import type { MediaEntry } from "~/models/media-item";
-import { ToolButton } from "~/pages/player/controls/tool-button";
 import { AddBookmarkIcon, OpenPlayerIcon, ShuffleIcon } from "~/primitives/icons";
 import type { PlaybackEngine } from "~/services/playback-engine";
 import { useSheet } from "~/state/sheet";
@@ -53,7 +53,7 @@ export function ClipActions({
 			<ToolButton icon={AddBookmarkIcon} label={t("player.bookmark")} onPress={openBookmarks} />
 			<ToolButton
 				icon={ShuffleIcon}
-				iconVariant={isShuffled ? "bold" : "linear"}
+				isSelected={isShuffled}
 				label={t(isShuffled ? "feed.turnShuffleOff" : "feed.turnShuffleOn")}
 				value={t("feed.shuffle")}
 				onPress={onShuffleToggle}

@@ -2,10 +2,9 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { OverlayLayer } from "~/components/playback/overlay-layer";
+import { TitleBar } from "~/components/playback/title-bar";
 import type { FeedSlot } from "~/domain/feed/player-pool";
-import { TitleBar } from "~/pages/player/controls/title-bar";
-import { OverlayLayer } from "~/pages/player/overlay-layer";
-import { Gradient } from "~/primitives/gradient";
 import { Text } from "~/primitives/text";
 import { useOptionalEntry } from "~/queries/library";
 import { MIN_TOUCH_SIZE } from "~/theme/themes";
@@ -13,9 +12,6 @@ import { type ClipProps, useClip } from "../use-clip";
 import { ClipActions, type ShuffleProps } from "./clip-actions";
 import { ClipCaption } from "./clip-caption";
 import { ClipSeekBar } from "./clip-seek-bar";
-
-const SCRIM_COLORS = ["#000000a0", "#00000000", "#00000000", "#000000c8"] as const;
-const SCRIM_LOCATIONS = [0, 0.24, 0.68, 1] as const;
 
 interface FeedControlsProps extends ShuffleProps {
 	title: string;
@@ -33,26 +29,23 @@ export function FeedControls({
 	const { t } = useTranslation();
 	const clipPage = slot?.page?.type === "clip" ? slot.page : null;
 	return (
-		<>
-			<Gradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={styles.scrim} />
-			<OverlayLayer>
-				<TitleBar title={title}>
-					{clipPage && clipCount !== null && (
-						<Text variant="caption" isTabular style={styles.counter}>
-							{t("feed.counter", { clipNumber: clipPage.clipIndex + 1, clipCount })}
-						</Text>
-					)}
-				</TitleBar>
-				{slot && clipPage && (
-					<ClipControls
-						key={clipPage.mediaId}
-						{...shuffleProps}
-						mediaId={clipPage.mediaId}
-						player={slot.player}
-					/>
+		<OverlayLayer>
+			<TitleBar title={title}>
+				{clipPage && clipCount !== null && (
+					<Text variant="caption" isTabular style={styles.counter}>
+						{t("feed.counter", { clipNumber: clipPage.clipIndex + 1, clipCount })}
+					</Text>
 				)}
-			</OverlayLayer>
-		</>
+			</TitleBar>
+			{slot && clipPage && (
+				<ClipControls
+					key={clipPage.mediaId}
+					{...shuffleProps}
+					mediaId={clipPage.mediaId}
+					player={slot.player}
+				/>
+			)}
+		</OverlayLayer>
 	);
 }
 
@@ -85,7 +78,6 @@ function ClipControls({ mediaId, player, ...shuffleProps }: ClipProps & ShuffleP
 }
 
 const styles = StyleSheet.create((theme) => ({
-	scrim: { ...StyleSheet.absoluteFillObject, pointerEvents: "none" },
 	counter: { marginRight: theme.space(1.5) },
 	controls: {
 		flex: 1,

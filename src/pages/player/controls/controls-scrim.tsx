@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
+import { FadingView } from "~/components/playback/overlay-layer";
 import { Gradient } from "~/primitives/gradient";
-import { FadingView } from "../overlay-layer";
 
 const SCRIM_COLORS = ["#000000b0", "#00000018", "#00000070", "#000000d8"] as const;
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ToolButton } from "~/components/playback/tool-button";
 import type { LoadedVideo } from "~/domain/playback/session-state";
 import { PictureInPictureIcon } from "~/primitives/custom-icons";
 import type { IconComponent } from "~/primitives/icon";
@@ -9,7 +10,6 @@ import type { EngineCapabilities } from "~/services/playback-engine";
 import { useAppContext } from "~/state/app-context";
 import { MIN_TOUCH_SIZE } from "~/theme/themes";
 import { useTheme } from "~/theme/use-theme";
-import { ToolButton } from "./tool-button";
 
 export function CastButton({ video }: { video: LoadedVideo }): ReactNode {
 	const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { FadingView, OverlayLayer } from "~/components/playback/overlay-layer";
 import { SeekBar } from "~/components/playback/seek-bar";
 import type { FrameProvider } from "~/domain/frames/frame-provider";
-import { FadingView, OverlayLayer } from "../overlay-layer";
 import type { ContentFitProps } from "../player-props";
 import { SkipButton } from "../prompts/skip-button";
 import { UpNextCard } from "../prompts/up-next-card";

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { BookmarksSheet } from "~/components/bookmarks/bookmarks-sheet";
+import { ToolButton, type ToolButtonProps } from "~/components/playback/tool-button";
 import { useEngineState } from "~/components/playback/use-engine-state";
 import { requestOrientation } from "~/components/screen/use-orientation";
 import { isOnDevice } from "~/domain/library/availability";
@@ -29,7 +30,6 @@ import { MoreSheet } from "../sheets/more-sheet";
 import { SpeedSheet } from "../sheets/speed-sheet";
 import { useSubtitleState } from "../subtitles/use-subtitle-state";
 import { useIsLandscape } from "../use-is-landscape";
-import { ToolButton, type ToolButtonProps } from "./tool-button";
 
 export interface ToolbarProps extends PlayerProps {
 	onLock(): void;

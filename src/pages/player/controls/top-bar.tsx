@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { TitleBar } from "~/components/playback/title-bar";
 import { useEngineState } from "~/components/playback/use-engine-state";
 import type { LoadedVideo } from "~/domain/playback/session-state";
 import { findChapterIndex } from "~/domain/playback/timeline";
@@ -13,7 +14,6 @@ import type { ContentFitProps } from "../player-props";
 import { formatChapterName, formatEntryTitle } from "../player-text";
 import { useTimeline } from "../use-timeline";
 import { CastButton, PictureInPictureButton } from "./output-buttons";
-import { TitleBar } from "./title-bar";
 
 export function TopBar({
 	video,

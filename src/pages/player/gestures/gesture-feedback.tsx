@@ -2,12 +2,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { OverlayBadge, OverlayLayer } from "~/components/playback/overlay-layer";
 import { Icon } from "~/primitives/icon";
 import { BrightnessIcon, FastForwardIcon, MutedIcon, VolumeIcon } from "~/primitives/icons";
 import { ProgressBar } from "~/primitives/progress-bar";
 import { Text } from "~/primitives/text";
 import type { ContentFit } from "~/services/playback-engine";
-import { OverlayBadge, OverlayLayer } from "../overlay-layer";
 import { formatRate } from "../player-text";
 
 export type LevelKind = "brightness" | "volume";

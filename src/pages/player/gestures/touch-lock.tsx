@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { FadingView, OverlayBadge, OverlayLayer } from "~/components/playback/overlay-layer";
 import { Icon } from "~/primitives/icon";
 import { LockIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
-import { FadingView, OverlayBadge, OverlayLayer } from "../overlay-layer";
 import { useBackOverride } from "../use-back-override";
 import { useTransientValue } from "./use-transient-value";
 

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Icon, type IconComponent, type IconVariant } from "~/primitives/icon";
 import { Pressable } from "~/primitives/pressable";
@@ -17,6 +18,8 @@ export interface ToolButtonProps {
 	value?: string;
 	/** Omits the caption below the icon. */
 	isCompact?: boolean;
+	/** Draws the icon on a filled pill, for a mode that is on. */
+	isSelected?: boolean;
 	/** Dims the button; a press then shows this text instead of calling `onPress`. */
 	disabledHint?: string;
 	onPress(): void;
@@ -28,6 +31,7 @@ export function ToolButton({
 	label,
 	value,
 	isCompact,
+	isSelected,
 	disabledHint,
 	onPress,
 }: ToolButtonProps): ReactNode {
@@ -47,7 +51,9 @@ export function ToolButton({
 					{value}
 				</Text>
 			) : (
-				<Icon icon={icon} variant={iconVariant} />
+				<View style={[isSelected && styles.selectedIcon]}>
+					<Icon icon={icon} variant={iconVariant} color={isSelected ? "onFill" : "text"} />
+				</View>
 			)}
 			{!isCompact && (
 				<Text variant="badge" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
@@ -66,5 +72,12 @@ const styles = StyleSheet.create((theme) => ({
 		justifyContent: "center",
 	},
 	captioned: { flex: 1, gap: theme.space(0.5), paddingVertical: theme.space(1) },
+	selectedIcon: {
+		marginVertical: -theme.space(0.25),
+		paddingVertical: theme.space(0.25),
+		paddingHorizontal: theme.space(1.25),
+		borderRadius: theme.radius.pill,
+		backgroundColor: theme.colors.fill,
+	},
 	dimmed: { opacity: 0.5 },
 }));

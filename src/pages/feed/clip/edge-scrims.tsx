@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { Gradient } from "~/primitives/gradient";
+
+const TOP_SCRIM_COLORS = ["#000000b0", "#00000098", "#00000050", "#00000018", "#00000000"] as const;
+const BOTTOM_SCRIM_COLORS = [
+	"#00000000",
+	"#00000030",
+	"#00000090",
+	"#000000b0",
+	"#000000c0",
+] as const;
+
+/** Keeps the title bar and the caption readable over a bright picture. */
+export function EdgeScrims(): ReactNode {
+	return (
+		<View style={styles.container}>
+			<Gradient colors={TOP_SCRIM_COLORS} style={styles.scrim} />
+			<Gradient colors={BOTTOM_SCRIM_COLORS} style={styles.scrim} />
+		</View>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	container: {
+		...StyleSheet.absoluteFillObject,
+		justifyContent: "space-between",
+		pointerEvents: "none",
+	},
+	scrim: { height: theme.space(30) },
+}));
