@@ -48,7 +48,11 @@ describe("failures", () => {
 		["SSLHandshakeException: java.security.cert.CertPathValidatorException", "certificate_invalid"],
 		["javax.net.ssl.SSLPeerUnverifiedException: Hostname nas not verified", "certificate_invalid"],
 		["javax.net.ssl.SSLException: Unable to parse TLS packet header", "unreachable"],
-		["Could not connect to the server.", "unreachable"],
+		[
+			"Das Zertifikat für diesen Server ist ungültig. (NSURLErrorDomain -1202)",
+			"certificate_invalid",
+		],
+		["Could not connect to the server. (NSURLErrorDomain -1004)", "unreachable"],
 	])("maps the native error %j to %s", async (message, code) => {
 		const fetch = () => Promise.reject(new Error(`fetch failed: ${message}`));
 

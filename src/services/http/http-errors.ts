@@ -13,6 +13,8 @@ const STATUS_ERROR_CODES: Record<number, ErrorCode> = {
 
 /** expo/fetch has no error codes: it passes on the text of the NSError or the Java exception. */
 const CERTIFICATE_ERROR_PATTERN = /certificate|CertPath|SSLPeerUnverified|Chain validation failed/i;
+/** The text is localised on iOS, so the patch for `expo` appends the code. See NSURLError.h. */
+const IOS_CERTIFICATE_CODE_PATTERN = /NSURLErrorDomain -120[1-6]\b/;
 
 export function createStatusError(request: HttpRequest, status: number): AppError {
 	const code = STATUS_ERROR_CODES[status] ?? (status >= 500 ? "server_error" : "invalid_response");
@@ -29,6 +31,8 @@ export function createTransportError(request: HttpRequest, error: unknown): AppE
 function isCertificateError(error: unknown): boolean {
 	return (
 		error instanceof Error &&
-		(CERTIFICATE_ERROR_PATTERN.test(error.message) || isCertificateError(error.cause))
+		(CERTIFICATE_ERROR_PATTERN.test(error.message) ||
+			IOS_CERTIFICATE_CODE_PATTERN.test(error.message) ||
+			isCertificateError(error.cause))
 	);
 }
