@@ -33,8 +33,10 @@ const config: ExpoConfig = {
 			monochromeImage: "./assets/adaptive-icon.png",
 			backgroundColor: DARK_BACKGROUND,
 		},
-		// Files are reached through the system pickers, which need no storage permission.
 		blockedPermissions: [
+			// react-native-tcp-socket needs it only for its `interface` option.
+			"android.permission.CHANGE_NETWORK_STATE",
+			// Files are reached through the system pickers, which need no storage permission.
 			"android.permission.READ_EXTERNAL_STORAGE",
 			"android.permission.WRITE_EXTERNAL_STORAGE",
 			"android.permission.SYSTEM_ALERT_WINDOW",
@@ -44,7 +46,14 @@ const config: ExpoConfig = {
 	plugins: [
 		"expo-router",
 		"./plugins/with-network-security-config",
-		["expo-build-properties", { android: { minSdkVersion: 26 } }],
+		[
+			"expo-build-properties",
+			{
+				android: { minSdkVersion: 26 },
+				// A 401 response can hang in development builds: https://github.com/expo/expo/issues/37308
+				ios: { networkInspector: false },
+			},
+		],
 		["expo-secure-store", { faceIDPermission: false }],
 		[
 			"expo-splash-screen",

@@ -16,8 +16,11 @@ import { join, resolve } from "node:path";
 
 const MAX_BUNDLE_BYTES = 12_000_000;
 const PREBUILD_INPUTS = ["app.config.ts", "assets", "modules", "package.json", "plugins"];
+const LIBRARY_MANIFEST_GLOB = "node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml";
 const EXPECTED_ANDROID_PERMISSIONS = [
 	"ACCESS_LOCAL_NETWORK",
+	"ACCESS_NETWORK_STATE",
+	"ACCESS_WIFI_STATE",
 	"FOREGROUND_SERVICE",
 	"FOREGROUND_SERVICE_MEDIA_PLAYBACK",
 	"INTERNET",
@@ -55,6 +58,15 @@ function findMatches(filePath: string, pattern: RegExp): (string | undefined)[] 
 	return [...readFileSync(filePath, "utf8").matchAll(pattern)].map((match) => match[1]).sort();
 }
 
+/** Merges as Gradle does, except for the manifests of Maven dependencies, which only a build fetches. */
+function listMergedPermissions(appManifestPath: string): (string | undefined)[] {
+	const requestedNames = [appManifestPath, ...globSync(LIBRARY_MANIFEST_GLOB)].flatMap((path) =>
+		findMatches(path, /<uses-permission\s+android:name="android\.permission\.(\w+)"/g),
+	);
+	const removedNames = findMatches(appManifestPath, /"android\.permission\.(\w+)"[^>]*"remove"/g);
+	return [...new Set(requestedNames)].filter((name) => !removedNames.includes(name)).sort();
+}
+
 function checkPermissions(projectDirectory: string): void {
 	for (const input of PREBUILD_INPUTS.filter(existsSync)) {
 		cpSync(input, join(projectDirectory, input), { recursive: true });
@@ -63,9 +75,7 @@ function checkPermissions(projectDirectory: string): void {
 	runExpo(["prebuild", "--no-install"], projectDirectory);
 
 	const manifestPath = join(projectDirectory, "android/app/src/main/AndroidManifest.xml");
-	const grantedPermission =
-		/<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g;
-	assert.deepEqual(findMatches(manifestPath, grantedPermission), EXPECTED_ANDROID_PERMISSIONS);
+	assert.deepEqual(listMergedPermissions(manifestPath), EXPECTED_ANDROID_PERMISSIONS);
 
 	const plistPath = join(projectDirectory, "ios/Spoolight/Info.plist");
 	assert.deepEqual(findMatches(plistPath, /<key>(\w+UsageDescription)</g), EXPECTED_IOS_USAGE_KEYS);

@@ -1,4 +1,3 @@
-import { fetch } from "expo/fetch";
 import { getStringAsync } from "expo-clipboard";
 import { randomUUID } from "expo-crypto";
 import type { AppServices } from "~/services/app-services";
@@ -7,6 +6,7 @@ import { asyncPreferenceStore } from "./async-preference-store";
 import { expoDeviceInfo } from "./expo-device-info";
 import { createExpoDisplay } from "./expo-display";
 import { ExpoDownloadTransport } from "./expo-download-transport";
+import { fetchWithoutCache } from "./expo-fetch";
 import { expoFilePicker } from "./expo-file-picker";
 import { expoFileStorage } from "./expo-file-storage";
 import { expoFolderAccess } from "./expo-folder-access";
@@ -33,7 +33,7 @@ export function createDeviceServices(): Omit<AppServices, "openSmbShare"> {
 		filePicker: expoFilePicker,
 		fileStorage: expoFileStorage,
 		folderAccess: expoFolderAccess,
-		httpClient: createHttpClient(fetch),
+		httpClient: createHttpClient(fetchWithoutCache),
 		localNetworkPermission: systemLocalNetworkPermission,
 		networkMonitor: createExpoNetworkMonitor(),
 		haptics: expoHaptics,
