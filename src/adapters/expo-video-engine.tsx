@@ -2,6 +2,7 @@ import {
 	createVideoPlayer,
 	type VideoPlayer,
 	type VideoPlayerStatus,
+	type VideoSource,
 	type VideoView,
 } from "expo-video";
 import { createRef, type ReactNode } from "react";
@@ -14,6 +15,7 @@ import type {
 	PlaybackSnapshot,
 	VideoSurfaceProps,
 } from "~/services/playback-engine";
+import { canDecodeAudio } from "./audio-decoders";
 import { ExpoVideoSurface } from "./expo-video-surface";
 import { convertSourceLoad, convertTracks, findNativeTrack, getTrackId } from "./expo-video-tracks";
 
@@ -36,6 +38,12 @@ function createConfiguredPlayer({
 		player.showNowPlayingNotification = true;
 	}
 	return player;
+}
+
+/** Returns null if no audio track can be decoded: both platforms would play silence without an error. */
+function createVideoSource({ stream, metadata }: LoadRequest): VideoSource {
+	const { url, headers, contentType, audioCodecs } = stream;
+	return canDecodeAudio(audioCodecs) ? { uri: url, headers, contentType, metadata } : null;
 }
 
 /** The system player: AVPlayer on iOS and Media3 on Android. */
@@ -79,14 +87,12 @@ export class ExpoVideoEngine implements PlaybackEngine {
 		this.nativeStatus = "loading";
 		this.store.beginLoad(request);
 
-		const { url, headers, contentType } = request.stream;
-		const [replacement] = await Promise.allSettled([
-			this.player.replaceAsync({ uri: url, headers, contentType, metadata: request.metadata }),
-		]);
+		const source = createVideoSource(request);
+		const [replacement] = await Promise.allSettled([this.player.replaceAsync(source)]);
 		if (request !== this.latestRequest) {
 			return;
 		}
-		if (replacement.status === "rejected") {
+		if (source === null || replacement.status === "rejected") {
 			this.store.update({ status: "failed" });
 			return;
 		}

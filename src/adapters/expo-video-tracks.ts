@@ -1,4 +1,5 @@
 import type { AudioTrack, SourceLoadEventPayload, SubtitleTrack } from "expo-video";
+import { Platform } from "react-native";
 import type { MediaTrack, PlaybackSnapshot } from "~/services/playback-engine";
 
 type NativeTrack = AudioTrack | SubtitleTrack;
@@ -20,11 +21,19 @@ export function convertTracks(tracks: NativeTrack[]): MediaTrack[] {
 	}));
 }
 
+/** Media3 omits a track whose codec it does not know. iOS lists none for an HLS media playlist. */
+function isVideoTrackExpected(event: SourceLoadEventPayload): boolean {
+	return (
+		event.availableVideoTracks.length > 0 ||
+		(Platform.OS === "android" && event.availableAudioTracks.length > 0)
+	);
+}
+
 /** Returns what a `sourceLoad` event says about the video. */
 export function convertSourceLoad(event: SourceLoadEventPayload): Partial<PlaybackSnapshot> {
 	const videoTrack = event.availableVideoTracks.find((track) => track.isSupported);
-	// Without a decoder for the picture, both platforms play the audio and report no error.
-	if (!videoTrack && event.availableVideoTracks.length > 0) {
+	if (!videoTrack && isVideoTrackExpected(event)) {
+		// Without a decoder for the picture, both platforms play the audio and report no error.
 		return { status: "failed" };
 	}
 	return {

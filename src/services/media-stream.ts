@@ -43,6 +43,8 @@ export interface ServerSession {
 
 export interface MediaStream extends StreamLocation {
 	contentType?: "hls";
+	/** The codecs of the file's audio tracks. Absent if they are unknown. */
+	audioCodecs?: string[];
 	/** Repeats `StreamOptions.burnedSubtitleId` if the server has agreed to burn that track in. */
 	burnedSubtitleId?: string;
 	/** Present if a media server delivers the stream. */

@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { createTestContext } from "~test/factories/context";
 import { importVideo } from "~test/factories/imports";
+import { addFakeSource, createSourceItem } from "~test/factories/sources";
 import { resolvePlayback } from "./resolve-playback";
 import { saveProgress } from "./save-progress";
 
@@ -21,6 +22,25 @@ describe("resolvePlayback", () => {
 			});
 
 			expect(playback.startPositionSec).toBe(expectedSec);
+		},
+	);
+
+	it.each([
+		{ contentType: undefined, expectedCodecs: ["dts"] },
+		{ contentType: "hls", expectedCodecs: undefined },
+	])(
+		"has audioCodecs=$expectedCodecs when contentType=$contentType",
+		async ({ contentType, expectedCodecs }) => {
+			const context = await createTestContext();
+			const formats = [{ container: "mkv", audioTracks: [{ codec: "dts" }] }];
+			const { client, itemsByKey } = await addFakeSource(context, [
+				createSourceItem("Film", { formats }),
+			]);
+			client.getStreamUrl = async () => ({ url: "https://nas.test/film", contentType });
+
+			const { stream } = await resolvePlayback(context, { mediaId: itemsByKey.Film.id });
+
+			expect(stream.audioCodecs).toEqual(expectedCodecs);
 		},
 	);
 

@@ -35,5 +35,16 @@ export async function resolvePlayback(
 	const stream = await requestFromItem(context, item, (client) =>
 		client.getStreamUrl(item, { versionId, audioTrackId, burnedSubtitleId, bestDelivery }),
 	);
-	return { item, stream, startPositionSec: startPositionSec ?? getStartPositionSec(playbackState) };
+	return {
+		item,
+		stream: addAudioCodecs(stream, item),
+		startPositionSec: startPositionSec ?? getStartPositionSec(playbackState),
+	};
+}
+
+/** An HLS stream can be a conversion, to which the stored formats do not apply. */
+function addAudioCodecs(stream: MediaStream, { formats }: MediaItem): MediaStream {
+	const audioCodecs = formats.flatMap(({ audioTracks }) => audioTracks.map(({ codec }) => codec));
+	const areCodecsKnown = audioCodecs.length > 0 && stream.contentType !== "hls";
+	return areCodecsKnown ? { ...stream, audioCodecs } : stream;
 }

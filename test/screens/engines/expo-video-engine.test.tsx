@@ -1,10 +1,15 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { ExpoVideoEngine } from "~/adapters/expo-video-engine";
 import type { EngineOptions } from "~/services/playback-engine";
 import { describeEngineContract, mountEngine } from "./engine-contract";
 import { videoPlayers } from "./fake-expo-video";
 
 jest.mock("expo-video", () => require("./fake-expo-video").expoVideoModule);
+jest.mock("expo", () => ({
+	...jest.requireActual("expo"),
+	requireOptionalNativeModule: () => ({ hasDecoder: (mimeType) => mimeType === "audio/ac3" }),
+}));
 
 function getNativePlayer() {
 	return videoPlayers.at(-1);
@@ -19,11 +24,34 @@ describe("ExpoVideoEngine", () => {
 
 	it("fails and stays silent if only the audio would play", async () => {
 		const { engine, advanceTime } = await mountEngine(createAdapter());
-		getNativePlayer().isVideoSupported = false;
+		getNativePlayer().availableVideoTracks[0].isSupported = false;
 
 		await advanceTime(1);
 
 		expect([engine.getSnapshot().status, getNativePlayer().playing]).toEqual(["failed", false]);
+	});
+
+	it("fails only on Android if the player lists no video track", async () => {
+		const { engine, advanceTime } = await mountEngine(createAdapter());
+		getNativePlayer().availableVideoTracks = [];
+
+		await advanceTime(1);
+
+		expect(engine.getSnapshot().status).toBe(Platform.OS === "android" ? "failed" : "ready");
+	});
+
+	it.each([
+		{ audioCodecs: ["dts"], status: "failed" },
+		{ audioCodecs: ["dts", "aac"], status: "ready" },
+		{ audioCodecs: ["ac3"], status: "ready" },
+		{ audioCodecs: [], status: "ready" },
+	])("has status=$status for audioCodecs=$audioCodecs", async ({ audioCodecs, status }) => {
+		const stream = { url: "file:///videos/Beach.mkv", audioCodecs };
+		const { engine, advanceTime } = await mountEngine(createAdapter(), { stream });
+
+		await advanceTime(1);
+
+		expect(engine.getSnapshot().status).toBe(status);
 	});
 
 	it("reports buffering without a pause", async () => {

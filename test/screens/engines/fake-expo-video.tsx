@@ -30,7 +30,7 @@ class FakeVideoPlayer implements NativePlayer {
 	private playWhenReady = false;
 
 	source: VideoSource = null;
-	isVideoSupported = true;
+	availableVideoTracks = [{ size: SAMPLE_VIDEO.size, isSupported: true }];
 	duration = 0;
 	playing = false;
 	volume = 1;
@@ -84,7 +84,7 @@ class FakeVideoPlayer implements NativePlayer {
 		this.duration = 0;
 		this.state.positionSec = 0;
 		this.subtitleTrack = null;
-		this.setStatus("loading");
+		this.setStatus(source === null ? "idle" : "loading");
 	}
 
 	play(): void {
@@ -135,7 +135,7 @@ class FakeVideoPlayer implements NativePlayer {
 		if (this.duration === 0) {
 			this.duration = SAMPLE_VIDEO.durationSec;
 			this.emit("sourceLoad", {
-				availableVideoTracks: [{ size: SAMPLE_VIDEO.size, isSupported: this.isVideoSupported }],
+				availableVideoTracks: this.availableVideoTracks,
 				availableAudioTracks: this.availableAudioTracks,
 				availableSubtitleTracks: this.availableSubtitleTracks,
 			});
