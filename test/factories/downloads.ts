@@ -55,7 +55,8 @@ export async function addSharedVideo(
 	return syncNewestItem(context, source.id);
 }
 
-async function syncNewestItem(context: AppContext, sourceId: string): Promise<MediaItem> {
+/** Syncs the source and returns the item that was stored last. */
+export async function syncNewestItem(context: AppContext, sourceId: string): Promise<MediaItem> {
 	await syncSource(context, sourceId);
 	const [item] = await context.database
 		.select()

@@ -1,4 +1,6 @@
+import { eq } from "drizzle-orm";
 import { describe, expect, it, vi } from "vitest";
+import { mediaItems } from "~/database/schema/media-items";
 import { createTestContext } from "~test/factories/context";
 import {
 	addLinkedVideo,
@@ -11,7 +13,10 @@ import {
 	readDownloadedBytes,
 	VIDEO_SIZE_BYTES,
 } from "~test/factories/downloads";
+import { startTestHost } from "~test/factories/stand-in-host";
 import type { FakeFileServer } from "~test/fakes/fake-file-server";
+import { connectWebDav } from "../connections/connect-webdav";
+import { syncSource } from "../sync/sync-source";
 import { resumeDownloads, resumeInterruptedDownloads } from "./download-queue";
 import { planDownload } from "./plan-download";
 
@@ -145,6 +150,25 @@ describe("a link", () => {
 			state: "failed",
 			error: "not_found",
 		});
+	});
+});
+
+describe("a file on a WebDAV share", () => {
+	it("downloads with the share's credentials", async () => {
+		const host = await startTestHost();
+		const context = await createTestContext();
+		const source = await connectWebDav(context, {
+			address: host.getUrl("webdav"),
+			name: "",
+			...host.servers.webdav.login,
+		});
+		await syncSource(context, source.id);
+		const [movie] = await context.database
+			.select()
+			.from(mediaItems)
+			.where(eq(mediaItems.kind, "movie"));
+
+		expect(await downloadVideo(context, movie)).toMatchObject({ state: "done" });
 	});
 });
 

@@ -19,7 +19,7 @@ export function runQueueCommand(context: AppContext, command?: () => Promise<voi
 		if (await isNetworkAllowed(context)) {
 			await startNextTransfers(context);
 		} else {
-			await stopTransfers(context, {});
+			await stopTransfers(context, { states: ["downloading"] });
 			await applyEvent(context, { states: ["queued"] }, { type: "interrupt", error: null });
 		}
 	});

@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { describe, expect, it } from "vitest";
 import { listSeriesEpisodes } from "~/database/episode-repository";
+import { updateMediaItem } from "~/database/media-item-repository";
 import type { MediaItem } from "~/models/media-item";
 import { PUBLIC_DIRECTORY } from "~dev/servers/serve-sample";
 import { downloadVideo, readDownloadedBytes } from "~test/factories/downloads";
@@ -97,6 +98,33 @@ describe.each(PRODUCTS)("a download from %s", (product) => {
 		const download = await downloadVideo(context, item, options.at(-1));
 
 		expect(download).toMatchObject({ state: "done", localPath: expect.stringMatching(/\.mp4$/) });
+	});
+
+	it("pauses a compatible copy that ends before the video does", async () => {
+		const { context, item } = await createFixture("Low Tide");
+		const { options } = await planDownload(context, { item });
+		await updateMediaItem(context.database, item.id, { durationSec: 2 * Number(item.durationSec) });
+
+		expect(await downloadVideo(context, item, options.at(-1))).toMatchObject({ state: "paused" });
+	});
+
+	it("plans only the season's episodes that have no download", async () => {
+		const { server, context, item } = await createFixture("Night Mail");
+		await downloadVideo(context, (await server.getEntry("Departure")).item);
+		const episodes = await listSeriesEpisodes(context.database, item.id);
+		const seasonIds = episodes.flatMap((episode) =>
+			episode.item.season === 1 ? episode.item.id : [],
+		);
+
+		const { mediaIds } = await planDownload(context, { item, season: 1 });
+
+		expect(mediaIds).toEqual(seasonIds.slice(1));
+	});
+
+	it("plans every video of a folder", async () => {
+		const { context, item } = await createFixture("Movies");
+
+		expect((await planDownload(context, { item })).mediaIds).toHaveLength(3);
 	});
 
 	it("finishes although every extra fails", async () => {
