@@ -1,6 +1,7 @@
 import { z } from "zod";
 import type { AppContext } from "~/domain/app-context";
 import type { HostState } from "../servers/host-state";
+import { seedDownloads } from "./seed-downloads";
 import { seedHome } from "./seed-home";
 import { seedImports } from "./seed-imports";
 import { seedLargeFolder, seedSampleFolder } from "./seed-local-folders";
@@ -24,6 +25,7 @@ const SEED_STEPS: Record<Scenario, SeedStep[]> = {
 		seedSmbShare,
 		seedLink,
 		seedHome,
+		seedDownloads,
 	],
 	empty: [],
 	large: [seedLargeFolder],

@@ -29,7 +29,7 @@ export { default as FastForwardIcon } from "iconsax-react-nativejs/dist/esm/Forw
 export { default as SeekForwardIcon } from "iconsax-react-nativejs/dist/esm/Forward10Seconds";
 export { default as DragIcon } from "iconsax-react-nativejs/dist/esm/HamburgerMenu";
 export { default as HomeIcon } from "iconsax-react-nativejs/dist/esm/Home2";
-export { default as DownloadIcon } from "iconsax-react-nativejs/dist/esm/Import";
+export { default as DownloadIcon } from "iconsax-react-nativejs/dist/esm/ImportCurve";
 export { default as LinkIcon } from "iconsax-react-nativejs/dist/esm/Link21";
 export { default as LockIcon } from "iconsax-react-nativejs/dist/esm/Lock1";
 export { default as PickIcon } from "iconsax-react-nativejs/dist/esm/Magicpen";

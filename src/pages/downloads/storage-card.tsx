@@ -7,6 +7,8 @@ import { Text } from "~/primitives/text";
 import { useStorageUsage } from "~/queries/downloads";
 import { formatFileSize } from "~/translations/format-media";
 
+const MIN_VISIBLE_FRACTION = 0.02;
+
 export function StorageCard(): ReactNode {
 	const { t } = useTranslation();
 	const { data: usage } = useStorageUsage();
@@ -23,7 +25,11 @@ export function StorageCard(): ReactNode {
 					{usage && t("downloads.freeSize", { size: formatFileSize(freeBytes) })}
 				</Text>
 			</View>
-			<ProgressBar fraction={usedBytes / Math.max(1, usedBytes + freeBytes)} />
+			<ProgressBar
+				fraction={
+					usedBytes === 0 ? 0 : Math.max(MIN_VISIBLE_FRACTION, usedBytes / (usedBytes + freeBytes))
+				}
+			/>
 		</View>
 	);
 }

@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 import { DownloadStatusLine } from "~/components/downloads/download-status";
 import { useTransferAction } from "~/components/media/actions/download-actions";
 import { enqueueDownloads } from "~/domain/downloads/download-queue";
@@ -44,13 +46,17 @@ export function DownloadToPlay({ session, entry, versionId }: DownloadToPlayProp
 		);
 	}
 	return (
-		<>
+		<View style={styles.transfer}>
 			<DownloadStatusLine download={download} sourceStatus={entry.source.status} />
 			<TransferButton download={download} />
-		</>
+		</View>
 	);
 }
 
 function TransferButton({ download }: { download: Download }): ReactNode {
 	return <Button {...useTransferAction(download.mediaId, download.state)} variant="tonal" />;
 }
+
+const styles = StyleSheet.create((theme) => ({
+	transfer: { gap: theme.space(2) },
+}));

@@ -53,19 +53,17 @@ interface RecoveryActionProps {
 }
 
 function RecoveryAction({ session, unsupportedVideo: video }: RecoveryActionProps): ReactNode {
-	const isHlsLink = video?.stream.contentType === "hls" && !video.stream.session;
-	if (!video || isHlsLink) {
-		return <Button label={t("common.retry")} onPress={() => session.retry()} />;
+	const { error, requestedEntry } = useSessionState(session);
+	if (video && isOnDevice(video.entry)) {
+		return <OtherEngineButton session={session} video={video} />;
 	}
-	return isOnDevice(video.entry) ? (
-		<OtherEngineButton session={session} video={video} />
-	) : (
-		<DownloadToPlay
-			session={session}
-			entry={video.entry}
-			versionId={video.stream.session?.versionId ?? null}
-		/>
-	);
+	// A server that has no compatible stream fails before any `video` is loaded.
+	const isHlsLink = video?.stream.contentType === "hls" && !video.stream.session;
+	if (requestedEntry && getErrorCode(error) === "unsupported_format" && !isHlsLink) {
+		const versionId = video?.stream.session?.versionId ?? null;
+		return <DownloadToPlay session={session} entry={requestedEntry} versionId={versionId} />;
+	}
+	return <Button label={t("common.retry")} onPress={() => session.retry()} />;
 }
 
 function OtherEngineButton({ session, video }: PlayerProps): ReactNode {
