@@ -1,5 +1,6 @@
 import { atom, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
+import { Keyboard } from "react-native";
 
 interface SheetOptions {
 	/** False keeps the sheet open until `closeSheet` is called. */
@@ -24,13 +25,16 @@ interface SheetControls {
 export function useSheet(): SheetControls {
 	const setSheet = useSetAtom(sheetAtom);
 	return {
-		openSheet: (content, options) =>
+		openSheet: (content, options) => {
+			// The keyboard of a field on the screen would cover the sheet.
+			Keyboard.dismiss();
 			setSheet((previous) => ({
 				id: (previous?.id ?? 0) + 1,
 				content,
 				isDismissible: options?.isDismissible ?? true,
 				isClosing: false,
-			})),
+			}));
+		},
 		closeSheet: () => setSheet((sheet) => sheet && { ...sheet, isClosing: true }),
 	};
 }

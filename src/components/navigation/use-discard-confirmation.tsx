@@ -1,7 +1,6 @@
 import { usePreventRemove } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 import { ConfirmationSheet } from "~/components/sheet/confirmation-sheet";
 import { useSheet } from "~/state/sheet";
 
@@ -15,7 +14,6 @@ export function useDiscardConfirmation(
 	const [isClosing, setIsClosing] = useState(false);
 
 	const disablePrevention = usePreventRemove(hasChanges && !isClosing, ({ repeat }) => {
-		Keyboard.dismiss();
 		openSheet(
 			<ConfirmationSheet
 				title={t(`${textKey}.title`)}
