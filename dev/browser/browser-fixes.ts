@@ -1,5 +1,8 @@
 /** Closes gaps between the libraries' browser builds and their native behaviour. */
-import { Appearance, TextInput } from "react-native";
+import { AccessibilityInfo, Appearance, TextInput } from "react-native";
+
+// react-native-web always reports a screen reader, which would keep the Player's controls visible.
+Object.assign(AccessibilityInfo, { isScreenReaderEnabled: async () => false });
 
 // react-native-web lacks `setColorScheme`, and a page cannot restyle the system's pickers.
 Object.assign(Appearance, { setColorScheme: () => undefined });

@@ -17,8 +17,9 @@ describe("a screen reader", () => {
 	it("closes a sheet with the escape gesture", async () => {
 		await renderApp(await createTestContext(), "/settings");
 		await pressByRole("button", /^Audio language/);
+		const [sheetLayer] = screen.container.queryAll(({ props }) => props.accessibilityViewIsModal);
 
-		await fireEvent(screen.getByRole("heading", { name: "Audio language" }), "accessibilityEscape");
+		await fireEvent(sheetLayer, "accessibilityEscape");
 
 		await waitFor(() =>
 			expect(screen.queryByRole("heading", { name: "Audio language" })).toBeNull(),

@@ -1,5 +1,6 @@
 import { useAtomValue } from "jotai";
 import { useEffect, useState } from "react";
+import { AccessibilityInfo } from "react-native";
 import { useEngineState } from "~/components/playback/use-engine-state";
 import { isPlaying } from "~/services/engine-store";
 import type { PlaybackEngine } from "~/services/playback-engine";
@@ -26,7 +27,12 @@ export function useControlsVisibility(engine: PlaybackEngine): ControlsVisibilit
 
 	useEffect(() => {
 		if (request.isShown && canHide) {
-			const timer = setTimeout(() => setRequest({ isShown: false }), AUTO_HIDE_DELAY_MS);
+			const timer = setTimeout(async () => {
+				// A screen reader moves between the controls without touching them.
+				if (!(await AccessibilityInfo.isScreenReaderEnabled())) {
+					setRequest({ isShown: false });
+				}
+			}, AUTO_HIDE_DELAY_MS);
 			return () => clearTimeout(timer);
 		}
 	}, [request, canHide]);
