@@ -1,5 +1,7 @@
 import { describe, expect, it, vi } from "vitest";
+import { getErrorCode } from "~/models/app-error";
 import { createNodeSqlExecutor } from "~test/fakes/node-sql-executor";
+import { insertChannel } from "./channel-repository";
 import { openDatabase } from "./database";
 import { favourites } from "./schema/library";
 import { insertSource, listSourceSummaries } from "./source-repository";
@@ -29,6 +31,19 @@ describe("openDatabase", () => {
 		]);
 
 		expect(await listSourceSummaries(database)).toMatchObject([{ id: "outside" }]);
+	});
+
+	it("reports SQLITE_FULL in a transaction as not_enough_space", async () => {
+		const executor = createNodeSqlExecutor();
+		const database = await openDatabase(executor);
+		// SQLite raises a limit below the current size to that size.
+		await executor.executeScript("PRAGMA max_page_count = 1");
+
+		const insertion = database.runTransaction((transaction) =>
+			insertChannel(transaction, { id: "a", name: "A".repeat(1_000_000) }),
+		);
+
+		expect(await insertion.catch(getErrorCode)).toBe("not_enough_space");
 	});
 
 	it("reports the table of a write to its listeners", async () => {

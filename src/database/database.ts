@@ -1,5 +1,6 @@
 import { Mutex } from "async-mutex";
 import { drizzle, type RemoteCallback, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+import { AppError } from "~/models/app-error";
 import type { SqlExecutor } from "~/services/sql-executor";
 import { migrateDatabase } from "./migrate";
 import migrationScripts from "./migrations/scripts.json";
@@ -32,7 +33,7 @@ export async function openDatabase(executor: SqlExecutor): Promise<Database> {
 
 	const writeListeners = new Set<(write: TableWrite) => void>();
 	const executeStatement: RemoteCallback = async (statement, parameters, method) => {
-		const rows = await executor.queryRows(statement, parameters);
+		const rows = await executor.queryRows(statement, parameters).catch(handleSqliteError);
 		const write = parseTableWrite(statement);
 		if (write) {
 			for (const listener of writeListeners) {
@@ -56,6 +57,18 @@ export async function openDatabase(executor: SqlExecutor): Promise<Database> {
 			return () => writeListeners.delete(listener);
 		},
 	});
+}
+
+/** expo-sqlite reports SQLite's errors only as text. */
+function handleSqliteError(cause: unknown): [] {
+	if (String(cause).includes("database or disk is full")) {
+		throw new AppError("not_enough_space", "The statement failed with SQLITE_FULL", { cause });
+	}
+	// SQLite rolls back by itself after SQLITE_FULL. This error would replace that one.
+	if (String(cause).includes("cannot rollback - no transaction is active")) {
+		return [];
+	}
+	throw cause;
 }
 
 function createDrizzle(executeStatement: RemoteCallback): SqliteRemoteDatabase {

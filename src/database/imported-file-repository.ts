@@ -19,9 +19,6 @@ export async function findImportedFile(
 	return database.select().from(importedFiles).where(eq(importedFiles.name, name)).get();
 }
 
-export async function deleteImportedFile(
-	database: Queryable,
-	name: string,
-): Promise<ImportedFile | undefined> {
-	return database.delete(importedFiles).where(eq(importedFiles.name, name)).returning().get();
+export async function deleteImportedFile(database: Queryable, name: string): Promise<void> {
+	await database.delete(importedFiles).where(eq(importedFiles.name, name));
 }

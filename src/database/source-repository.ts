@@ -10,7 +10,11 @@ export async function insertSource(
 	database: Queryable,
 	source: typeof sources.$inferInsert,
 ): Promise<Source> {
-	return database.insert(sources).values(source).returning().get();
+	return database
+		.insert(sources)
+		.values({ initialName: source.name, ...source })
+		.returning()
+		.get();
 }
 
 export async function updateSource(
@@ -30,6 +34,14 @@ export async function updateSourceStatus(
 	if ((await getSource(database, sourceId)).status !== status) {
 		await updateSource(database, sourceId, { status });
 	}
+}
+
+export async function markSourceForRemoval(database: Queryable, sourceId: string): Promise<void> {
+	await database.update(sources).set({ isBeingRemoved: true }).where(eq(sources.id, sourceId));
+}
+
+export async function listSourcesBeingRemoved(database: Queryable): Promise<Source[]> {
+	return database.select().from(sources).where(eq(sources.isBeingRemoved, true));
 }
 
 export async function deleteSource(database: Queryable, sourceId: string): Promise<void> {

@@ -58,6 +58,11 @@ export async function listAddedSubtitles(
 		.orderBy(addedSubtitles.fileName);
 }
 
+export async function listAddedSubtitlePaths(database: Queryable): Promise<StoragePath[]> {
+	const rows = await database.select().from(addedSubtitles);
+	return rows.map((row) => row.filePath);
+}
+
 export async function insertAddedSubtitle(
 	database: Queryable,
 	subtitle: AddedSubtitle,

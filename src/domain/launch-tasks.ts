@@ -1,12 +1,14 @@
 import type { AppContext } from "./app-context";
 import { restoreDownloadQueue } from "./downloads/restore-queue";
-import { deleteIncompleteImports } from "./imports/delete-imports";
+import { finishSourceRemovals } from "./sources/remove-source";
+import { deleteOrphanedCopies } from "./storage/orphaned-files";
 import { syncAllSources } from "./sync/automatic-sync";
 import { trimCache } from "./thumbnails/cache";
 
 /** Finishes the work that a terminated process left behind. No screen waits for it. */
 export async function runLaunchTasks(context: AppContext): Promise<void> {
-	await deleteIncompleteImports(context);
+	await deleteOrphanedCopies(context);
+	await finishSourceRemovals(context);
 	await Promise.all([restoreDownloadQueue(context), syncAllSources(context)]);
 	await trimCache(context);
 }

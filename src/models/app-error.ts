@@ -64,8 +64,12 @@ export class AppError extends Error {
 	}
 }
 
+/** Follows `cause`, because drizzle wraps the error of a statement. */
 export function getErrorCode(error: unknown): ErrorCode | "unknown" {
-	return error instanceof AppError ? error.code : "unknown";
+	if (error instanceof AppError) {
+		return error.code;
+	}
+	return error instanceof Error ? getErrorCode(error.cause) : "unknown";
 }
 
 /** Returns whether `error` may concern the whole source, and not only the requested item. */

@@ -8,6 +8,8 @@ export interface Source {
 	id: string;
 	type: SourceType;
 	name: string;
+	/** The name at creation, which stands for the name of the root directory. */
+	initialName: string | null;
 	baseUrl: string | null;
 	username: string | null;
 	serverUserId: string | null;

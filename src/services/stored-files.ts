@@ -16,7 +16,12 @@ export async function readJsonFile<Value>(
 	path: StoragePath,
 ): Promise<Value | null> {
 	const bytes = await readOptionalFile(fileStorage, path);
-	return bytes && JSON.parse(new TextDecoder().decode(bytes));
+	try {
+		return bytes && JSON.parse(new TextDecoder().decode(bytes));
+	} catch {
+		// A full disk truncated the file.
+		return null;
+	}
 }
 
 export function writeJsonFile(

@@ -3,9 +3,10 @@ import { createTestContext } from "../factories/context";
 import { createFakeDownloadTransport } from "./fake-download-transport";
 import type { FakeServices } from "./fake-services";
 
-/** Launches the app on `services`. After `terminate`, none of its calls to storage runs or returns. */
+/** Launches the app on `services`. After `terminate`, none of its calls to a service runs or returns. */
 export async function launchProcess(services: FakeServices) {
-	let isTerminated = false;
+	let remainingCallCount = Number.POSITIVE_INFINITY;
+	const blockedCall = Promise.withResolvers<void>();
 
 	function guardCalls<Service extends object>(service: Service): Service {
 		return new Proxy(service, {
@@ -14,8 +15,14 @@ export async function launchProcess(services: FakeServices) {
 				if (typeof member !== "function") {
 					return member;
 				}
-				return (...args: unknown[]) =>
-					isTerminated ? new Promise(() => undefined) : member.apply(target, args);
+				return (...args: unknown[]) => {
+					if (remainingCallCount === 0) {
+						blockedCall.resolve();
+						return new Promise(() => undefined);
+					}
+					remainingCallCount -= 1;
+					return member.apply(target, args);
+				};
 			},
 		});
 	}
@@ -26,6 +33,8 @@ export async function launchProcess(services: FakeServices) {
 		...services,
 		fileStorage,
 		downloadTransport: createFakeDownloadTransport(services.network.fetchResponse, fileStorage),
+		folderAccess: guardCalls(services.folderAccess),
+		httpClient: guardCalls(services.httpClient),
 		secureStore: guardCalls(services.secureStore),
 		openSqlExecutor: async () => guardCalls(sqlExecutor),
 	});
@@ -33,8 +42,13 @@ export async function launchProcess(services: FakeServices) {
 
 	return {
 		context,
+		/** Resolves at the first call past `callCount`. */
+		terminateAfterCalls(callCount: number): Promise<void> {
+			remainingCallCount = callCount;
+			return blockedCall.promise;
+		},
 		async terminate(): Promise<void> {
-			isTerminated = true;
+			remainingCallCount = 0;
 			// The statement fails unless a transaction is open.
 			await Promise.allSettled([sqlExecutor.executeScript("ROLLBACK")]);
 		},

@@ -14,6 +14,9 @@ export const sources = sqliteTable("sources", {
 	folderBookmark: text(),
 	status: text().$type<SourceStatus>().notNull().default("ok"),
 	lastSyncAt: integer({ mode: "timestamp_ms" }),
+	initialName: text(),
+	/** True from the user's confirmation until the row is deleted. */
+	isBeingRemoved: integer({ mode: "boolean" }).notNull().default(false),
 });
 
 /** Keyed by path, because the root has no item. */

@@ -15,7 +15,10 @@ export interface SaveSourceRequest {
 	secret: string;
 }
 
-/** Stores a remote source whose connection has been tested, and starts its sync. */
+/**
+ * Stores a remote source whose connection has been tested, and starts its sync. An interruption
+ * can leave a source that needs a sign-in, but no secret without a source or with another address.
+ */
 export async function saveSource(context: AppContext, request: SaveSourceRequest): Promise<Source> {
 	const { source, fields, secret } = request;
 	const id = source?.id ?? request.id ?? context.createUuid();
@@ -23,13 +26,16 @@ export async function saveSource(context: AppContext, request: SaveSourceRequest
 	const changes = { ...fields, keychainKey, status: "ok" } as const;
 
 	cancelSync(context, id);
-	await context.secureStore.setSecret(keychainKey, secret);
 	if (source) {
+		if (source.baseUrl !== fields.baseUrl) {
+			await context.secureStore.deleteSecret(keychainKey);
+		}
 		await updateSource(context.database, id, changes);
-		closeSourceClient(context, id);
 	} else {
 		await insertSource(context.database, { id, ...changes });
 	}
+	await context.secureStore.setSecret(keychainKey, secret);
+	closeSourceClient(context, id);
 	startSync(context, id);
 	return getSource(context.database, id);
 }

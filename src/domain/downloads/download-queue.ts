@@ -8,6 +8,7 @@ import {
 import { updateSettings } from "~/database/settings-repository";
 import { DEFAULT_DOWNLOAD_CHOICE, type DownloadChoice } from "~/models/download";
 import type { AppContext } from "../app-context";
+import { runDeletion } from "../storage/run-deletion";
 import { applyEvent } from "./apply-event";
 import { getDownloadDirectory } from "./download-paths";
 import { isNetworkAllowed, runQueueCommand, stopTransfers } from "./scheduler";
@@ -50,12 +51,16 @@ export function deleteDownloads(context: AppContext, filter: DownloadFilter): Pr
 	return runQueueCommand(context, async () => {
 		await stopTransfers(context, filter);
 		for (const { sourceId, mediaId, localPath } of await listDownloads(context.database, filter)) {
-			await deleteDownloadRow(context.database, mediaId);
 			context.downloadQueue.stalledAttemptCounts.delete(mediaId);
-			if (localPath) {
-				await context.downloadTransport.discardPartialData(localPath);
-			}
-			await context.fileStorage.deletePath(getDownloadDirectory(sourceId, mediaId));
+			await runDeletion({
+				recordDeletion: () => deleteDownloadRow(context.database, mediaId),
+				async deleteFiles() {
+					if (localPath) {
+						await context.downloadTransport.discardPartialData(localPath);
+					}
+					await context.fileStorage.deletePath(getDownloadDirectory(sourceId, mediaId));
+				},
+			});
 		}
 	});
 }

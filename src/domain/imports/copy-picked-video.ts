@@ -4,10 +4,9 @@ import type { PickedFile } from "~/services/file-picker";
 import type { FileStorage, StoragePath, StoredFile } from "~/services/file-storage";
 import type { AppContext } from "../app-context";
 import { getSourceDocumentDirectory } from "../sources/source-directories";
+import { copyPickedFile } from "../storage/copy-picked-file";
 
 const PROGRESS_INTERVAL_MS = 250;
-/** Space left for the database, which cannot record an import on a full disk. */
-const RESERVED_SPACE_BYTES = 10_000_000;
 
 export function getImportDirectory(sourceId: string): StoragePath {
 	return `${getSourceDocumentDirectory(sourceId)}/imports`;
@@ -23,7 +22,6 @@ export async function copyPickedVideo(
 	if (!isVideoFileName(file.name)) {
 		throw new AppError("not_a_video", `File name=${file.name} has no video extension`);
 	}
-	await assertFreeSpace(fileStorage, file.sizeBytes ?? 0);
 
 	// The name is a UUID because Android's decoders do not percent-decode file URIs.
 	const path: StoragePath = `${getImportDirectory(sourceId)}/${createUuid()}.${splitFileName(file.name).extension}`;
@@ -40,7 +38,7 @@ export async function copyPickedVideo(
 	}
 }
 
-/** The native copy reports neither progress nor a cause, so both are read from the disk. */
+/** The native copy reports no progress, so it is read from the disk. */
 async function copyWithProgress(
 	fileStorage: FileStorage,
 	file: PickedFile,
@@ -55,23 +53,8 @@ async function copyWithProgress(
 		}
 	}, PROGRESS_INTERVAL_MS);
 	try {
-		await fileStorage.importFile(file.uri, path);
-	} catch (error) {
-		await assertFreeSpace(fileStorage, 0);
-		throw new AppError("unreadable_file", `Copying file name=${file.name} failed`, {
-			cause: error,
-		});
+		await copyPickedFile(fileStorage, file, path);
 	} finally {
 		clearInterval(timer);
-	}
-}
-
-async function assertFreeSpace(fileStorage: FileStorage, sizeBytes: number): Promise<void> {
-	const freeBytes = await fileStorage.getFreeSpaceBytes();
-	if (freeBytes < sizeBytes + RESERVED_SPACE_BYTES) {
-		throw new AppError(
-			"not_enough_space",
-			`sizeBytes=${sizeBytes} does not fit in freeBytes=${freeBytes}`,
-		);
 	}
 }

@@ -1,10 +1,10 @@
-import { deleteImportedFile, listImportedFiles } from "~/database/imported-file-repository";
+import { deleteImportedFile, findImportedFile } from "~/database/imported-file-repository";
 import { deleteMediaItem } from "~/database/media-item-repository";
-import { findSourceByType } from "~/database/source-repository";
 import type { MediaEntry, MediaItem } from "~/models/media-item";
 import type { AppContext } from "../app-context";
 import { getAddedSubtitleDirectory, getItemCacheDirectory } from "../sources/source-directories";
-import { getImportDirectory } from "./copy-picked-video";
+import { runDeletion } from "../storage/run-deletion";
+import { restartSync } from "../sync/sync-source";
 
 export function isImportedVideo({ item, source }: MediaEntry): boolean {
 	return source.type === "imported" && item.path !== null;
@@ -12,32 +12,23 @@ export function isImportedVideo({ item, source }: MediaEntry): boolean {
 
 /** Deletes the app's copy of an imported video, with its history, added subtitles and cache. */
 export async function deleteImportedVideo(context: AppContext, item: MediaItem): Promise<void> {
-	const file = await context.database.runTransaction(async (transaction) => {
-		await deleteMediaItem(transaction, item.id);
-		return deleteImportedFile(transaction, item.path ?? "");
+	const { database, fileStorage } = context;
+	const name = item.path ?? "";
+	const file = await findImportedFile(database, name);
+	await fileStorage.deletePath(getItemCacheDirectory(item));
+	await runDeletion({
+		recordDeletion: () =>
+			database.runTransaction(async (transaction) => {
+				await deleteMediaItem(transaction, item.id);
+				await deleteImportedFile(transaction, name);
+			}),
+		async deleteFiles() {
+			if (file) {
+				await fileStorage.deletePath(file.storagePath);
+			}
+			await fileStorage.deletePath(getAddedSubtitleDirectory(item));
+		},
 	});
-	if (file) {
-		await context.fileStorage.deletePath(file.storagePath);
-	}
-	await context.fileStorage.deletePath(getAddedSubtitleDirectory(item));
-	await context.fileStorage.deletePath(getItemCacheDirectory(item));
-}
-
-/** Deletes the copies that have no row, because the process ended during an import or a deletion. */
-export async function deleteIncompleteImports({
-	database,
-	fileStorage,
-}: AppContext): Promise<void> {
-	const source = await findSourceByType(database, "imported");
-	if (!source) {
-		return;
-	}
-	const storedFiles = await fileStorage.listFiles(getImportDirectory(source.id));
-	const importedFiles = await listImportedFiles(database);
-	const recordedPaths = new Set(importedFiles.map((file) => file.storagePath));
-	for (const { path } of storedFiles) {
-		if (!recordedPaths.has(path)) {
-			await fileStorage.deletePath(path);
-		}
-	}
+	// The sync hides a series that has lost its last episode.
+	await restartSync(context, item.sourceId);
 }

@@ -2,6 +2,7 @@ import { findImportedFile, insertImportedFile } from "~/database/imported-file-r
 import { findSourceByType, insertSource } from "~/database/source-repository";
 import { splitFileName } from "~/formats/file-names/file-name";
 import type { PickedFile } from "~/services/file-picker";
+import type { StoredFile } from "~/services/file-storage";
 import type { AppContext } from "../app-context";
 import { removeSource } from "../sources/remove-source";
 import { restartSync, waitForSyncCompletion } from "../sync/sync-source";
@@ -53,13 +54,7 @@ export async function importFiles(
 			const copy = await copyPickedVideo(context, sourceId, file, (copiedFraction) =>
 				onProgress?.({ fileName: file.name, fileIndex, copiedFraction }),
 			);
-			await insertImportedFile(database, {
-				name: await findUnusedName(context, file.name),
-				sourceId,
-				storagePath: copy.path,
-				sizeBytes: copy.sizeBytes,
-				importedAt: new Date(),
-			});
+			await registerCopy(context, sourceId, file.name, copy);
 		} catch (error) {
 			failures.push({ file, error });
 		}
@@ -73,6 +68,27 @@ export async function importFiles(
 		await removeSource(context, sourceId);
 	}
 	return { sourceId, importedCount, failures };
+}
+
+/** Deletes `copy` if its row cannot be stored. */
+async function registerCopy(
+	context: AppContext,
+	sourceId: string,
+	pickedName: string,
+	copy: StoredFile,
+): Promise<void> {
+	try {
+		await insertImportedFile(context.database, {
+			name: await findUnusedName(context, pickedName),
+			sourceId,
+			storagePath: copy.path,
+			sizeBytes: copy.sizeBytes,
+			importedAt: new Date(),
+		});
+	} catch (error) {
+		await context.fileStorage.deletePath(copy.path);
+		throw error;
+	}
 }
 
 /** Returns `pickedName` as one visible path segment, numbered if another import has that name. */

@@ -6,7 +6,7 @@ import { deleteLinkStream } from "~/sources/link/link-secrets";
 import { getLinkId } from "~/sources/link/link-source-client";
 import type { AppContext } from "../app-context";
 import { deleteDownloads } from "../downloads/download-queue";
-import { getItemCacheDirectory } from "../sources/source-directories";
+import { getAddedSubtitleDirectory, getItemCacheDirectory } from "../sources/source-directories";
 import { restartSync } from "../sync/sync-source";
 
 export const MAX_LINK_TITLE_LENGTH = 255;
@@ -26,7 +26,7 @@ export async function renameLink(
 	await restartSync(context, item.sourceId);
 }
 
-/** Deletes the link with its address, download, history and cache. */
+/** Deletes the link with its address, download, history, added subtitles and cache. */
 export async function removeLink(context: AppContext, item: MediaItem): Promise<void> {
 	const linkId = getLinkId(item);
 	await deleteDownloads(context, { mediaId: item.id });
@@ -36,4 +36,5 @@ export async function removeLink(context: AppContext, item: MediaItem): Promise<
 		await deleteLink(transaction, linkId);
 		await deleteMediaItem(transaction, item.id);
 	});
+	await context.fileStorage.deletePath(getAddedSubtitleDirectory(item));
 }

@@ -9,7 +9,10 @@ import { testLink } from "~/sources/link/link-connection";
 import type { AppContext } from "../app-context";
 import { connectWithPermission } from "../connections/local-network-access";
 import type { ImportRequest, ImportResult } from "../imports/import-files";
+import { copyPickedFile } from "../storage/copy-picked-file";
 import { saveLinks, type TestedLink } from "./save-links";
+
+export const PICKED_STRM_DIRECTORY = "cache/picked";
 
 const TEST_CONCURRENCY = 6;
 /** Notepad and TextEdit append `.txt`. */
@@ -58,11 +61,9 @@ async function readPickedStrm(
 	{ createUuid, fileStorage }: AppContext,
 	file: PickedFile,
 ): Promise<Required<StreamLocation>> {
-	const path = `cache/picked/${createUuid()}.strm` as const;
+	const path = `${PICKED_STRM_DIRECTORY}/${createUuid()}.strm` as const;
 	try {
-		await fileStorage.importFile(file.uri, path).catch((cause: unknown) => {
-			throw new AppError("unreadable_file", `Copying name=${file.name} failed`, { cause });
-		});
+		await copyPickedFile(fileStorage, file, path);
 		return await readAndClose(fileStorage.openReader(path), readStrm);
 	} finally {
 		await fileStorage.deletePath(path);

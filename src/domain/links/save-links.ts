@@ -1,4 +1,4 @@
-import { insertLink } from "~/database/link-repository";
+import { deleteLink, insertLink } from "~/database/link-repository";
 import { findSourceByType, insertSource } from "~/database/source-repository";
 import type { Source } from "~/models/source";
 import { type LinkStream, saveLinkStream } from "~/sources/link/link-secrets";
@@ -23,8 +23,14 @@ export async function saveLinks(
 
 	for (const { title, stream } of links) {
 		const id = context.createUuid();
-		await saveLinkStream(secureStore, id, stream);
+		// The keychain cannot be listed, so an entry without a row could never be deleted.
 		await insertLink(database, { id, sourceId: source.id, title, addedAt: new Date() });
+		try {
+			await saveLinkStream(secureStore, id, stream);
+		} catch (error) {
+			await deleteLink(database, id);
+			throw error;
+		}
 	}
 	await restartSync(context, source.id);
 	return source;

@@ -15,6 +15,10 @@ export function getItemCacheDirectory(item: { id: string; sourceId: string }): S
 	return `${getSourceCacheDirectory(item.sourceId)}/${item.id}`;
 }
 
+export function getSourceSubtitleDirectory(sourceId: string): StoragePath {
+	return `${getSourceDocumentDirectory(sourceId)}/subtitles`;
+}
+
 export function getAddedSubtitleDirectory(item: { id: string; sourceId: string }): StoragePath {
-	return `${getSourceDocumentDirectory(item.sourceId)}/subtitles/${item.id}`;
+	return `${getSourceSubtitleDirectory(item.sourceId)}/${item.id}`;
 }

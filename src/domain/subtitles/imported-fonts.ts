@@ -7,6 +7,8 @@ import type { AppContext } from "../app-context";
 import type { ImportResult } from "../imports/import-files";
 import { storePickedFile } from "./store-picked-file";
 
+export const FONT_DIRECTORY = "documents/fonts";
+
 /** Copies `files` into the app. A file that fails is reported and does not stop the others. */
 export async function importFonts(
 	context: AppContext,
@@ -36,7 +38,7 @@ async function importFont(context: AppContext, file: PickedFile): Promise<void> 
 
 function storeFont(context: AppContext, file: PickedFile): Promise<ImportedFont> {
 	const id = context.createUuid();
-	const path: StoragePath = `documents/fonts/${id}.ttf`;
+	const path: StoragePath = `${FONT_DIRECTORY}/${id}.ttf`;
 
 	return storePickedFile(context, { file, path, maxSizeBytes: MAX_FONT_SIZE_BYTES }, async () => {
 		const bytes = await readWholeFile(context.fileStorage.openReader(path), MAX_FONT_SIZE_BYTES);

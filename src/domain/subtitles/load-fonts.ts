@@ -4,8 +4,7 @@ import { readFontFaces } from "~/formats/fonts/read-font-faces";
 import { readWholeFile } from "~/services/range-reader";
 import type { SubtitleRequest, SubtitleResource } from "~/services/subtitle-provider";
 import type { AppContext } from "../app-context";
-import { getCachedFileUri } from "../thumbnails/cache";
-import { getSubtitleCachePath } from "./subtitle-cache";
+import { getSubtitleCachePath, openCachedReader } from "./subtitle-cache";
 import { requestSubtitles } from "./subtitle-requests";
 
 interface FontRequest extends SubtitleRequest {
@@ -56,17 +55,12 @@ async function readValidFont(
 	request: SubtitleRequest,
 	font: SubtitleResource,
 ): Promise<Uint8Array> {
-	const { fileStorage } = context;
-	const path = font.storagePath ?? getSubtitleCachePath(request.item, "font", font);
-	if (!font.storagePath) {
-		await getCachedFileUri(context, path, async () =>
-			fileStorage.writeFile(
-				path,
-				await requestSubtitles(context, request, (provider) => provider.readFont(font, request)),
-			),
-		);
-	}
-	const bytes = await readWholeFile(fileStorage.openReader(path));
+	const pendingReader = font.storagePath
+		? context.fileStorage.openReader(font.storagePath)
+		: openCachedReader(context, getSubtitleCachePath(request.item, "font", font), () =>
+				requestSubtitles(context, request, (provider) => provider.readFont(font, request)),
+			);
+	const bytes = await readWholeFile(pendingReader);
 	// Throws `invalid_font`.
 	readFontFaces(bytes);
 	return bytes;

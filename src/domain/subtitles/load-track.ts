@@ -7,8 +7,7 @@ import type { SubtitleRequest, SubtitleTrack } from "~/services/subtitle-provide
 import type { AppContext } from "../app-context";
 import { isOnDevice } from "../library/availability";
 import type { LoadedVideo } from "../playback/session-state";
-import { getCachedFileUri } from "../thumbnails/cache";
-import { getSubtitleCachePath } from "./subtitle-cache";
+import { getSubtitleCachePath, openCachedReader } from "./subtitle-cache";
 import { readStorableTrack } from "./subtitle-files";
 import { requestSubtitles } from "./subtitle-requests";
 import { openTrackContent, type TrackContent } from "./track-content";
@@ -104,11 +103,11 @@ async function openWholeTrack(
 		return openTrackContent(await openOriginal(), track.format);
 	}
 	const cachePath = getSubtitleCachePath(item, "track", track);
-	await getCachedFileUri(context, cachePath, async () =>
-		fileStorage.writeFile(cachePath, await readStorableTrack(openOriginal(), track.format)),
+	const reader = await openCachedReader(context, cachePath, () =>
+		readStorableTrack(openOriginal(), track.format),
 	);
 	try {
-		return await openTrackContent(await fileStorage.openReader(cachePath), track.format);
+		return await openTrackContent(reader, track.format);
 	} catch (error) {
 		// A server can answer an interrupted extraction with an empty file, so a retry must ask again.
 		await fileStorage.deletePath(cachePath);

@@ -2,6 +2,7 @@ import { AppError } from "~/models/app-error";
 import type { PickedFile } from "~/services/file-picker";
 import type { StoragePath } from "~/services/file-storage";
 import type { AppContext } from "../app-context";
+import { copyPickedFile } from "../storage/copy-picked-file";
 
 interface StoreRequest {
 	file: PickedFile;
@@ -19,9 +20,7 @@ export async function storePickedFile<Result>(
 		throw new AppError("too_large", `sizeBytes=${file.sizeBytes} exceeds ${maxSizeBytes}`);
 	}
 	try {
-		await fileStorage.importFile(file.uri, path).catch((cause) => {
-			throw new AppError("unreadable_file", `Copying file name=${file.name} failed`, { cause });
-		});
+		await copyPickedFile(fileStorage, file, path);
 		return await register();
 	} catch (error) {
 		await fileStorage.deletePath(path);

@@ -1,7 +1,11 @@
 import type { MediaItem } from "~/models/media-item";
 import type { StoragePath } from "~/services/file-storage";
+import { createMemoryReader } from "~/services/memory-reader";
+import type { RangeReader } from "~/services/range-reader";
 import type { SubtitleResource } from "~/services/subtitle-provider";
+import type { AppContext } from "../app-context";
 import { getItemCacheDirectory } from "../sources/source-directories";
+import { getCachedFileUri } from "../thumbnails/cache";
 import { createCacheKey } from "../thumbnails/cache-key";
 
 export function getSubtitleCachePath(
@@ -10,4 +14,25 @@ export function getSubtitleCachePath(
 	{ id, revision }: SubtitleResource,
 ): StoragePath {
 	return `${getItemCacheDirectory(item)}/${kind}-${createCacheKey(`${revision}/${id}`)}`;
+}
+
+/** Opens the cached result of `readOriginal`. On a full disk, the reader holds it in memory. */
+export async function openCachedReader(
+	context: AppContext,
+	path: StoragePath,
+	readOriginal: () => Promise<Uint8Array>,
+): Promise<RangeReader> {
+	let bytes: Uint8Array | undefined;
+	try {
+		await getCachedFileUri(context, path, async () => {
+			bytes = await readOriginal();
+			await context.fileStorage.writeFile(path, bytes);
+		});
+		return await context.fileStorage.openReader(path);
+	} catch (error) {
+		if (!bytes) {
+			throw error;
+		}
+		return createMemoryReader(bytes);
+	}
 }

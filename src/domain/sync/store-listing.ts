@@ -30,7 +30,7 @@ export async function storeListing(
 	await writer.loadStoredItems();
 	const pages = client.listItems({
 		signal,
-		sourceName: source.name,
+		sourceName: source.initialName ?? source.name,
 		contentTypes: await getFolderContentTypes(database, sourceId),
 		getStoredRevision: (key) => writer.getStoredRevision(key),
 	});

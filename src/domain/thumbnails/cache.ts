@@ -72,7 +72,13 @@ async function ensureFileCached(
 		}
 		return;
 	}
-	await writeFile();
+	try {
+		await writeFile();
+	} catch (error) {
+		// A full disk leaves a truncated file, which would count as a cache hit.
+		await fileStorage.deletePath(path);
+		throw error;
+	}
 	const writtenFile = await fileStorage.getFile(path);
 	cache.writtenBytesSinceTrim += writtenFile?.sizeBytes ?? 0;
 	if (cache.writtenBytesSinceTrim >= TRIM_HEADROOM_BYTES) {
