@@ -23,7 +23,7 @@ const OUTSIDE_BRACKETS = String.raw`(?![^[(]*[\])])`;
 /** A later year indicates a movie: `Star Wars Episode 4 (1977)`. */
 const NO_LATER_YEAR = String.raw`(?!.*\b${YEAR}\b)`;
 const WORD_AND_EPISODE = String.raw`(?:^|[ .([-])${EPISODE_WORD}[ .#-]*${EPISODE}\b`;
-const LETTER_AND_EPISODE = String.raw`\be(?=\d\d)${EPISODE}\b`;
+const LETTER_AND_EPISODE = String.raw`\bep?(?=\d\d)${EPISODE}\b`;
 const DASH_AND_EPISODE = `[ .][-–][ .]#?${LONE_EPISODE}${OUTSIDE_BRACKETS}`;
 const BRACKETED_EPISODE = String.raw`\[(?!720|1080)${LONE_EPISODE}(?: ?end)?\]`;
 const AIR_DATE = String.raw`\b(?<airDate>${YEAR}[ .-]${MONTH}[ .-]${DAY}|${DAY}[.-]${DAY}[.-]${YEAR})\b`;
@@ -37,6 +37,8 @@ function compilePatterns(...sources: string[]): RegExp[] {
 const EXPLICIT_PATTERNS = compilePatterns(
 	// S01E02, S01.E02, S01xE02, S01x02
 	String.raw`s(?<![a-z\d]s)${SEASON}[ .\][-]*(?:x?ep?|x) ?${EPISODE}`,
+	// T01E02, for temporada
+	String.raw`\bt(?<season>\d\d?)e${EPISODE}\b`,
 	// 1x02 and 2009x02, but not 1920x1080, 4x4 or the movie `10x10 (2018)`
 	String.raw`\b(?!^\d+x\d+[ .]\(?${YEAR})(?<season>\d\d?|${YEAR})[x×]e?(?<episode>\d\d)(?:v\d)?(?![\da-df-wyz])`,
 	// Season 1 Episode 2
@@ -64,6 +66,11 @@ const RELEASE_PATTERNS = compilePatterns(
 	String.raw`\[cap\. ?(?<season>\d\d?)(?<episode>\d\d)\b[^\]]*\]`,
 	// [Group] Show 05 [720p]
 	String.raw`(?<!movie|film|vol\.?) (?=\d\d)${LONE_EPISODE}(?= *(?:[[(]|$))${NO_LATER_YEAR}`,
+);
+
+/** `Show - 01`, but neither `Rocky - 2` nor `Wedding - 12 June`. */
+const SEQUENCE_PATTERNS = compilePatterns(
+	String.raw`(?=.{3}#?\d\d)${DASH_AND_EPISODE}${FIELD_END}${NO_LATER_YEAR}`,
 );
 
 /** Markers for a file that is known to belong to a series. */
@@ -97,6 +104,11 @@ export function findStandaloneMarker(name: string): EpisodeMarker | null {
 		findMarker(name, EXPLICIT_PATTERNS) ??
 		(hasReleaseSignature(name) ? findMarker(name, RELEASE_PATTERNS) : null)
 	);
+}
+
+/** Finds the number of `Show - 01`, which a home video's name can have too. */
+export function findSequenceMarker(name: string): EpisodeMarker | null {
+	return findMarker(name, SEQUENCE_PATTERNS);
 }
 
 /** Finds the episode number in the normalized `name` of a file that belongs to a series. */

@@ -1,7 +1,12 @@
 import { isCameraName } from "./camera-name";
-import { type EpisodeMarker, findContextualMarker, findStandaloneMarker } from "./episode-marker";
+import {
+	type EpisodeMarker,
+	findContextualMarker,
+	findSequenceMarker,
+	findStandaloneMarker,
+} from "./episode-marker";
 import type { MediaPath } from "./media-path";
-import { cleanTitle, normalizeName } from "./release-name";
+import { cleanTitle, hasReleaseSignature, normalizeName } from "./release-name";
 import { findSeasonMarker, parseSeasonDirectory, type SeasonName } from "./season-name";
 import { identifySeries } from "./series-identity";
 import { parseTitleAndYear } from "./title-and-year";
@@ -15,30 +20,31 @@ interface EpisodeFile {
 	name: string;
 	parentName: string;
 	seasonDirectory: SeasonName | null;
+	extension: string;
 }
 
 /**
  * Parses the normalized file `name` below `directories` as an episode. Returns
- * null if the path has no episode marker, unless `isForced` is set.
+ * null if the path has no episode marker, unless `options.isForced` is set.
  */
 export function parseEpisodePath(
 	name: string,
 	directories: string[],
-	isForced: boolean,
+	options: { extension: string; isForced: boolean },
 ): MediaPath | null {
 	const parentName = normalizeName(directories.at(-1) ?? "");
 	if (DISC_DIRECTORY.test(parentName)) {
-		return parseEpisodePath(name, directories.slice(0, -1), isForced);
+		return parseEpisodePath(name, directories.slice(0, -1), options);
 	}
 	if (EPISODE_RELEASE.test(parentName)) {
 		// The file inside a release directory can have an obfuscated name.
 		const releaseName = EPISODE_RELEASE.test(name) ? name : parentName;
-		return parseEpisodePath(releaseName, directories.slice(0, -1), isForced);
+		return parseEpisodePath(releaseName, directories.slice(0, -1), options);
 	}
 
 	const seasonDirectory = parseSeasonDirectory(parentName);
-	const file = { name, parentName, seasonDirectory };
-	const marker = isForced ? forceMarker(file) : detectMarker(file);
+	const file = { name, parentName, seasonDirectory, extension: options.extension };
+	const marker = options.isForced ? forceMarker(file) : detectMarker(file);
 	if (!marker) {
 		return null;
 	}
@@ -73,7 +79,19 @@ function detectMarker(file: EpisodeFile): EpisodeMarker | null {
 	}
 	// `Hunting Season 2 (2008)` is a movie.
 	const isInSeries = confidence === "medium" && !parseTitleAndYear(file.name).isReleaseYear;
-	return findStandaloneMarker(file.name) ?? (isInSeries ? inferMarker(file) : null);
+	return (
+		findStandaloneMarker(file.name) ?? (isInSeries ? inferMarker(file) : detectSequenceMarker(file))
+	);
+}
+
+/** `Show - 01` needs a season, a release directory or Matroska, which no camera records. */
+function detectSequenceMarker({ name, parentName, extension }: EpisodeFile): EpisodeMarker | null {
+	const marker = findSequenceMarker(name);
+	if (!marker) {
+		return null;
+	}
+	const hasSeason = findSeasonMarker(marker.prefix)?.confidence === "medium";
+	return hasSeason || extension === "mkv" || hasReleaseSignature(parentName) ? marker : null;
 }
 
 /** A name without a number becomes the episode title. */

@@ -21,8 +21,11 @@ export function parseMediaPath(relativePath: string, forcedKind?: VideoKind): Me
 		return homeVideo;
 	}
 
-	const episode =
-		forcedKind === "movie" ? null : parseEpisodePath(name, directories, forcedKind === "episode");
+	const options = {
+		extension: splitFileName(fileName).extension,
+		isForced: forcedKind === "episode",
+	};
+	const episode = forcedKind === "movie" ? null : parseEpisodePath(name, directories, options);
 	if (episode) {
 		return episode;
 	}

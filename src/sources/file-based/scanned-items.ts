@@ -16,7 +16,7 @@ import {
 import { isStrmPath, joinTreePath } from "./tree-path";
 
 /** Part of every revision. Increment it when the naming rules change, so that stored items follow. */
-const NAMING_VERSION = 1;
+const NAMING_VERSION = 2;
 
 /** An item as far as the directory listing describes it. */
 export interface ScannedItem {
