@@ -5,8 +5,10 @@ import { createLinkServer } from "~dev/servers/link-server";
 import { createTestContext, type TestContext } from "~test/factories/context";
 import { createPickedFile } from "~test/factories/imports";
 import { listStoredVideos } from "~test/factories/stored-items";
+import { createSrt } from "~test/factories/subtitle-files";
 import { removeSource } from "../sources/remove-source";
 import { getSourceClient } from "../sources/source-clients";
+import { addSubtitleFile } from "../subtitles/added-tracks";
 import { waitForSyncCompletion } from "../sync/sync-source";
 import { addLink } from "./add-link";
 import { removeLink, renameLink } from "./edit-link";
@@ -166,6 +168,19 @@ describe("a saved link", () => {
 		await removeLink(context, (await addProbedLink()).item);
 
 		expect(context.secureStore.secrets.size).toBe(0);
+	});
+
+	it("leaves no added subtitles when it is removed", async () => {
+		const { item } = await addProbedLink();
+		await addSubtitleFile(
+			context,
+			item,
+			createPickedFile(context, "a.srt", Buffer.from(createSrt("Hi"))),
+		);
+
+		await removeLink(context, item);
+
+		expect(context.fileStorage.files.size).toBe(0);
 	});
 
 	it("leaves the keychain when its source is removed", async () => {

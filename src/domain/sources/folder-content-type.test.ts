@@ -1,6 +1,8 @@
 import { describe, expect, it } from "vitest";
+import { getMediaEntry } from "~/database/media-entry-repository";
 import { createTestContext } from "~test/factories/context";
-import { createFolderContext } from "~test/factories/local-folders";
+import { createFolderContext, listItemsOfKind } from "~test/factories/local-folders";
+import { storeProgress } from "~test/factories/progress";
 import { addFakeSource } from "~test/factories/sources";
 import { listStoredVideos } from "~test/factories/stored-items";
 import { getFolderContentType, setFolderContentType } from "./folder-content-type";
@@ -21,6 +23,36 @@ describe("setFolderContentType", () => {
 		await runSync();
 
 		expect((await listStoredVideos(context)).map((video) => video.kind)).toEqual(expectedKinds);
+	});
+
+	it("keeps the progress of a video that it reclassifies", async () => {
+		const { context, source, runSync } = await createFolderContext(["Show S01E01.mp4"]);
+		const [episode] = await listStoredVideos(context);
+		await storeProgress(context, episode, { positionSec: 200 });
+
+		await setFolderContentType(context, {
+			sourceId: source.id,
+			folderPath: "",
+			contentType: "movies",
+		});
+		await runSync();
+
+		expect(await getMediaEntry(context.database, episode.id)).toMatchObject({
+			item: { kind: "movie", seriesId: null },
+			playbackState: { positionSec: 200 },
+		});
+	});
+
+	it("restores the same series when the override is removed", async () => {
+		const { context, source, runSync } = await createFolderContext(["Show S01E01.mp4"]);
+		const expectedSeries = await listItemsOfKind(context, "series");
+
+		for (const contentType of ["home_videos", "automatic"]) {
+			await setFolderContentType(context, { sourceId: source.id, folderPath: "", contentType });
+			await runSync();
+		}
+
+		expect(await listItemsOfKind(context, "series")).toEqual(expectedSeries);
 	});
 });
 

@@ -46,6 +46,22 @@ describe("a folder's grant", () => {
 		await expect(request).rejects.toMatchObject({ code: "access_lost" });
 	});
 
+	it("that is revoked during a scan sets auth_failed and deletes nothing", async () => {
+		const { context, source, runSync } = await createFolderContext(["A/a.mp4", "B/b.mp4"]);
+		const { folderAccess } = context;
+		vi.spyOn(folderAccess, "listChildren")
+			.mockResolvedValueOnce(await folderAccess.listChildren("content://videos/"))
+			.mockImplementation(async () => {
+				folderAccess.grantedBookmarks.clear();
+				throw new Error("Permission denied");
+			});
+
+		await expect(runSync()).rejects.toMatchObject({ code: "access_lost" });
+
+		expect(await getSource(context.database, source.id)).toMatchObject({ status: "auth_failed" });
+		expect(await listStoredVideos(context)).toHaveLength(2);
+	});
+
 	it("is stored again when the system renews it", async () => {
 		const { context, source, runSync } = await createFolderContext([]);
 		const folder = await context.folderAccess.resolveBookmark(source.folderBookmark);

@@ -38,6 +38,15 @@ describe("importFonts", () => {
 		},
 	);
 
+	it("refuses a file above 64 MiB before copying it", async () => {
+		const context = await createTestContext();
+		const file = { uri: "picked://unreadable", name: "a.ttf", sizeBytes: 64 * 1024 * 1024 + 1 };
+
+		const { failures } = await importFonts(context, [file]);
+
+		expect(failures).toMatchObject([{ error: { code: "too_large" } }]);
+	});
+
 	it("reports an invalid file and imports the rest", async () => {
 		const context = await createTestContext();
 
