@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { updateSource } from "~/database/source-repository";
 import type { AppContext } from "~/domain/app-context";
 import { getChannelDraft, listChannelSummaries } from "~/domain/channels/channels";
@@ -32,15 +32,13 @@ async function openEditor(context: AppContext): Promise<void> {
 	await screen.findByText("In this channel");
 }
 
-async function expectEntryTitles(
-	context: AppContext,
-	channelId: string,
-	expectedTitles: string[],
-): Promise<void> {
-	await waitFor(async () => {
-		const { entries } = await getChannelDraft(context, channelId);
-		expect(entries.map(({ item }) => item.title)).toEqual(expectedTitles);
-	});
+async function saveAndCloseEditor(): Promise<void> {
+	await pressByRole("button", "Save");
+	await screen.findByText("Recently added");
+}
+
+async function listEntryTitles(context: AppContext, channelId: string): Promise<string[]> {
+	return (await getChannelDraft(context, channelId)).entries.map(({ item }) => item.title);
 }
 
 describe("channel screen", () => {
@@ -102,9 +100,9 @@ describe("Channel Editor", () => {
 		await fireEvent(screen.getByLabelText("Reorder Show"), "accessibilityAction", {
 			nativeEvent: { actionName: "moveUp" },
 		});
-		await pressByRole("button", "Save");
+		await saveAndCloseEditor();
 
-		await expectEntryTitles(context, channelId, ["Show", "Harbour"]);
+		expect(await listEntryTitles(context, channelId)).toEqual(["Show", "Harbour"]);
 	});
 
 	it("removes an entry", async () => {
@@ -112,9 +110,9 @@ describe("Channel Editor", () => {
 		await openEditor(context);
 
 		await pressByRole("button", "Remove Harbour");
-		await pressByRole("button", "Save");
+		await saveAndCloseEditor();
 
-		await expectEntryTitles(context, channelId, ["Show"]);
+		expect(await listEntryTitles(context, channelId)).toEqual(["Show"]);
 	});
 
 	it("adds an episode found in the picker", async () => {
@@ -125,9 +123,9 @@ describe("Channel Editor", () => {
 		await fireEvent.changeText(await screen.findByRole("searchbox"), "s1e2");
 		await fireEvent.press(await screen.findByRole("checkbox", { name: /^S1E2/ }));
 		await pressByRole("button", "Done");
-		await pressByRole("button", "Save");
+		await saveAndCloseEditor();
 
-		await expectEntryTitles(context, channelId, ["Harbour", "S1E2"]);
+		expect(await listEntryTitles(context, channelId)).toEqual(["Harbour", "S1E2"]);
 	});
 
 	it.each([
@@ -162,8 +160,9 @@ describe("Add to channel", () => {
 
 		await pressByRole("button", "Add to channel");
 		await fireEvent.press(await screen.findByRole("checkbox", { name: /^Sunday night/ }));
+		await screen.findByRole("checkbox", { checked: true });
 
-		await expectEntryTitles(context, channelId, [key]);
+		expect(await listEntryTitles(context, channelId)).toEqual([key]);
 	});
 
 	it("creates a channel that contains the item", async () => {
@@ -174,12 +173,11 @@ describe("Add to channel", () => {
 		await pressByRole("button", "New channel");
 		await fireEvent.changeText(await screen.findByLabelText("Name"), "Classics");
 		await pressByRole("button", "Save");
+		await screen.findByText("Added to “Classics”");
 
-		await waitFor(async () =>
-			expect((await listChannelSummaries(context))[0]).toMatchObject({
-				name: "Classics",
-				videoCount: 1,
-			}),
-		);
+		expect((await listChannelSummaries(context))[0]).toMatchObject({
+			name: "Classics",
+			videoCount: 1,
+		});
 	});
 });
