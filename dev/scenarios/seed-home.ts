@@ -34,8 +34,8 @@ const CHANNELS = [
 ];
 const PINNED_TITLES = ["Films", "Iceland", "Summer by the sea", "Autumn camping"];
 const FAVOURITE_TITLES = ["Night Mail", "The Keeper", "Harbour", "First Light", "A Long Walk"];
-/** Puts the second episode of Night Mail in Next up. */
-const WATCHED_TITLES = ["Departure"];
+/** Puts the third episode of Night Mail in Next up. */
+const WATCHED_TITLES = ["The Crossing"];
 
 export async function seedHome(context: AppContext): Promise<void> {
 	for (const { name, excludeFinished, titles } of CHANNELS) {

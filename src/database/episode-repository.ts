@@ -1,10 +1,11 @@
-import { and, desc, eq, lt, type SQL, type SQLWrapper, sql } from "drizzle-orm";
+import { and, desc, eq, type SQL, type SQLWrapper, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/sqlite-core";
 import { type MediaEntry, SPECIALS_SEASON } from "~/models/media-item";
 import type { Queryable } from "./database";
 import { isVisible } from "./media-conditions";
 import { selectMediaEntries } from "./media-entry-repository";
 import { PLAYED_FRACTION } from "./playback-repository";
+import { listEntriesByIds } from "./queue-repository";
 import { mediaItems } from "./schema/media-items";
 
 /** Sorts a missing season or episode number after every real one. */
@@ -88,21 +89,37 @@ export async function findNextUpEntry(
 	return (await selectMediaEntries(database).where(isNextUp).get()) ?? null;
 }
 
+function selectEpisodeViews(stateCondition: SQL): SQL {
+	return sql`
+		select played.series_id, played_state.last_played_at from playback_states played_state
+		cross join media_items played on played.id = played_state.media_id
+		where played.series_id is not null and ${stateCondition}`;
+}
+
+/**
+ * The started series, the most recently played first. SQLite merges the union's two ranges of
+ * `playback_states_by_recency` on demand, whereas `group by` would read the whole history.
+ * `limit -1` stops it from discarding the subquery's order.
+ */
+const STARTED_SERIES_IDS = sql`(
+	select distinct series_id as id from (
+		${selectEpisodeViews(sql`completed = 1`)}
+		union all ${selectEpisodeViews(sql`completed = 0 and position_sec > 0`)}
+		order by last_played_at desc limit -1
+	)
+)`;
+
 /** Lists each started series' Next up if played below `maxFraction`, the most recently played series first. */
 export async function listNextUpEntries(
 	database: Queryable,
 	{ maxFraction, limit }: { maxFraction: number; limit: number },
 ): Promise<MediaEntry[]> {
-	const startedSeries = sql`(
-		select played.series_id as id, max(played_state.last_played_at) as last_played_at
-		from playback_states played_state
-		cross join media_items played on played.id = played_state.media_id
-		where played.series_id is not null and (played_state.completed or played_state.position_sec > 0)
-		group by played.series_id
-	) started_series`;
-	return selectMediaEntries(database)
-		.innerJoin(startedSeries, eq(mediaItems.id, selectNextUpId(sql`started_series.id`)))
-		.where(lt(PLAYED_FRACTION, maxFraction))
-		.orderBy(sql`started_series.last_played_at desc`)
-		.limit(limit);
+	const rows = await database.values<[string]>(sql`
+		select media_items.id from ${STARTED_SERIES_IDS} started_series
+		cross join media_items on media_items.id = ${selectNextUpId(sql`started_series.id`)}
+		left join playback_states on playback_states.media_id = media_items.id
+		where ${PLAYED_FRACTION} < ${maxFraction}
+		limit ${limit}
+	`);
+	return listEntriesByIds(database, rows.flat());
 }

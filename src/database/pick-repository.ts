@@ -18,9 +18,12 @@ export interface PickCandidate {
 	remainingSec: number;
 }
 
-/** The SQL form of `isAvailable`, which has to apply before the query's limit. */
+/**
+ * The SQL form of `isAvailable`, which has to apply before the query's limit.
+ * The unary plus stops SQLite from preferring an index on `source_id` to the one on duration.
+ */
 const IS_AVAILABLE = sql`(
-	${mediaItems.sourceId} in (select id from sources where status = 'ok')
+	+${mediaItems.sourceId} in (select id from sources where status = 'ok')
 	or ${MEDIA_ROW_ID} in (
 		select downloaded.rowid from downloads
 		cross join media_items downloaded on downloaded.id = downloads.media_id

@@ -21,12 +21,12 @@ test("Home with one source and nothing watched", async ({ page }) => {
 	await captureScreen(page, "home-one-source");
 	await tapButton(page, "20 min");
 	await captureScreen(page, "pick-nothing-fits");
-	await tapButton(page, "Back");
+	await page.goBack();
 	await tapButton(page, /^Make your first channel/);
 	await page.getByRole("textbox", { name: "Name" }).fill("Film club");
 	await tapButton(page, "Save");
 	await captureScreen(page, "channel-editor-empty");
-	await tapButton(page, "Back");
+	await tapButton(page, "Save");
 	await getTile(page, "Film club").tap();
 	await captureScreen(page, "channel-empty");
 });

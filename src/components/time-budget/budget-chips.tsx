@@ -41,5 +41,5 @@ export function BudgetChips({ selectedMinutes, onSelect }: BudgetChipsProps): Re
 }
 
 const styles = StyleSheet.create((theme) => ({
-	chips: { flexDirection: "row", flexWrap: "wrap", columnGap: theme.space(1) },
+	chips: { flexDirection: "row", flexWrap: "wrap", columnGap: theme.space(0.75) },
 }));

@@ -51,10 +51,10 @@ export function PickCard({
 					<Text variant="caption" color="secondaryText" numberOfLines={2}>
 						{joinCaptionParts(formatEpisodeNumber(item) ?? item.year, getOriginText(entry))}
 					</Text>
-					<Text variant="label" style={styles.reason}>
-						{reason}
-					</Text>
-					<ProgressBar fraction={remainingMinutes / budgetMinutes} />
+					<View style={styles.reason}>
+						<Text variant="label">{reason}</Text>
+						<ProgressBar fraction={remainingMinutes / budgetMinutes} />
+					</View>
 				</View>
 			</Pressable>
 			<IconButton
@@ -92,6 +92,6 @@ const styles = StyleSheet.create((theme) => ({
 		backgroundColor: theme.colors.surface,
 	},
 	content: { flex: 1, flexDirection: "row", alignItems: "center", gap: theme.space(1.75) },
-	lines: { flex: 1 },
-	reason: { marginTop: theme.space(1.5), marginBottom: theme.space(1) },
+	lines: { flex: 1, gap: theme.space(0.25) },
+	reason: { gap: theme.space(1), marginTop: theme.space(1.25) },
 }));
