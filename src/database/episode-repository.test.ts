@@ -49,7 +49,11 @@ describe("findNextUpEntry", () => {
 		["the first unwatched episode after a rewatch", { S1E2: "watched", S1E1: "watched" }, "S1E3"],
 		["the unfinished episode played last", { S1E1: "unfinished", S2E1: "unfinished" }, "S2E1"],
 		["an earlier episode in progress", { S2E1: "watched", S1E2: "unfinished" }, "S1E2"],
-		["no episode that was left for a later one", { S1E1: "unfinished", S1E2: "watched" }, "S1E3"],
+		[
+			"an unfinished episode before the last watched",
+			{ S1E1: "unfinished", S1E2: "watched" },
+			"S1E1",
+		],
 		["no episode for being marked unwatched", { S1E1: "watched", S2E1: "unwatched" }, "S1E2"],
 		["no unfinished special", { S1E1: "watched", S0E1: "unfinished" }, "S1E2"],
 		["the same episode after a special", { S1E1: "watched", S0E1: "watched" }, "S1E2"],

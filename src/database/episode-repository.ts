@@ -53,8 +53,8 @@ function selectLastWatchedId(seriesId: SQL): SQL {
 
 /**
  * Selects the id of a series' Next up: the unfinished episode played last, else the first
- * unwatched one after the last watched. It is never a special, nor an unfinished episode that
- * the viewer left to watch a later one. `seriesId` may be a column of the enclosing query.
+ * unwatched one after the last watched. It is never a special.
+ * `seriesId` may be a column of the enclosing query.
  */
 export function selectNextUpId(seriesId: string | SQLWrapper): SQL {
 	const unfinishedAt = sql`iif(candidate_state.position_sec > 0, candidate_state.last_played_at, null)`;
@@ -63,7 +63,6 @@ export function selectNextUpId(seriesId: string | SQLWrapper): SQL {
 		select candidate.id from media_items next_up_series
 		left join media_items last_watched
 			on last_watched.id = ${selectLastWatchedId(sql`next_up_series.id`)}
-		left join playback_states last_watched_state on last_watched_state.media_id = last_watched.id
 		cross join media_items candidate on candidate.series_id = next_up_series.id
 		left join playback_states candidate_state on candidate_state.media_id = candidate.id
 		where next_up_series.id = ${seriesId}
@@ -73,7 +72,7 @@ export function selectNextUpId(seriesId: string | SQLWrapper): SQL {
 			and (
 				last_watched.id is null
 				or ${getPlayOrderTerms(candidate)} > ${getPlayOrderTerms(lastWatched)}
-				or ${unfinishedAt} >= last_watched_state.last_played_at
+				or candidate_state.position_sec > 0
 			)
 		order by ${unfinishedAt} desc, ${sql.join(getPlayOrderTerms(candidate), sql`, `)}
 		limit 1
