@@ -88,3 +88,11 @@ test("download to play", async ({ page, host }) => {
 	await page.getByText(/ of .* left$/).waitFor();
 	await captureScreen(page, "player-downloading");
 });
+
+test("demo downloads on a tablet", async ({ page, host: _host }) => {
+	await page.setViewportSize({ width: 820, height: 1180 });
+	await openApp(page, "demo");
+	await tapTab(page, "Downloads");
+	await tapButton(page, /^Night Mail.*2 episodes/);
+	await captureScreen(page, "downloads-tablet");
+});

@@ -1,29 +1,24 @@
 import { t } from "i18next";
 import type { ReactNode } from "react";
-import { enqueueDownloads } from "~/domain/downloads/download-queue";
 import type { DownloadPlan } from "~/domain/downloads/plan-download";
 import type { DownloadChoice, DownloadOption } from "~/models/download";
 import { Button } from "~/primitives/button";
 import { Icon } from "~/primitives/icon";
 import { DownloadIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
-import { showToast } from "~/primitives/toast";
 import { useWorkflow } from "~/queries/use-workflow";
 import { useSheet } from "~/state/sheet";
 import { formatFileSize } from "~/translations/format-media";
 import { joinCaptionParts } from "~/translations/format-text";
 import { ListRow } from "../list-row";
 import { SheetBody, SheetSection } from "../sheet/sheet-body";
-
-export function showQueuedToast({ mediaIds }: DownloadPlan): void {
-	showToast(t("downloads.added", { count: mediaIds.length }));
-}
+import { enqueueWithToast } from "./download-commands";
 
 /** Offers the options of `plan`, or asks for confirmation if there is nothing to choose. */
 export function DownloadSheet({ title, plan }: { title: string; plan: DownloadPlan }): ReactNode {
 	const { closeSheet } = useSheet();
 	const { mediaIds, options } = plan;
-	const { mutate } = useWorkflow(enqueueDownloads, { onSuccess: () => showQueuedToast(plan) });
+	const { mutate } = useWorkflow(enqueueWithToast);
 
 	function submitChoice(choice?: DownloadChoice): void {
 		closeSheet();

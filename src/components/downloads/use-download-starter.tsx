@@ -1,11 +1,11 @@
 import { t } from "i18next";
-import { enqueueDownloads } from "~/domain/downloads/download-queue";
 import { type DownloadScope, planDownload } from "~/domain/downloads/plan-download";
 import { isVideo } from "~/models/media-item";
 import { showToast } from "~/primitives/toast";
 import { useWorkflow } from "~/queries/use-workflow";
 import { useSheet } from "~/state/sheet";
-import { DownloadSheet, showQueuedToast } from "./download-sheet";
+import { enqueueWithToast } from "./download-commands";
+import { DownloadSheet } from "./download-sheet";
 
 interface DownloadStarter {
 	isPending: boolean;
@@ -23,8 +23,7 @@ export function useDownloadStarter(scope: DownloadScope): DownloadStarter {
 		} else if (needsConfirmation || plan.options.length > 1) {
 			openSheet(<DownloadSheet title={scope.item.title} plan={plan} />);
 		} else {
-			await enqueueDownloads(context, plan);
-			showQueuedToast(plan);
+			await enqueueWithToast(context, plan);
 		}
 	});
 	return { isPending, startDownload: () => mutate() };

@@ -1,22 +1,17 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { resumeWithToast } from "~/components/downloads/download-commands";
 import { useDownloadStarter } from "~/components/downloads/use-download-starter";
 import { ActionRow } from "~/components/sheet/action-row";
 import { ConfirmationSheet } from "~/components/sheet/confirmation-sheet";
 import { createItemFilter } from "~/database/download-repository";
-import {
-	deleteDownloads,
-	pauseDownloads,
-	resumeDownloads,
-} from "~/domain/downloads/download-queue";
-import { isNetworkAllowed } from "~/domain/downloads/scheduler";
+import { deleteDownloads, pauseDownloads } from "~/domain/downloads/download-queue";
 import { isActive } from "~/domain/downloads/transitions";
 import type { DownloadState } from "~/models/download";
 import { isVideo, type MediaEntry, type MediaItem } from "~/models/media-item";
 import { isRemoteSource } from "~/models/source";
 import { PlayIcon } from "~/primitives/custom-icons";
 import { DeleteIcon, DownloadIcon, PauseIcon, RestartIcon } from "~/primitives/icons";
-import { showToast } from "~/primitives/toast";
 import { useWorkflow } from "~/queries/use-workflow";
 import { useSheet } from "~/state/sheet";
 import type { MediaAction } from "./media-action";
@@ -25,16 +20,7 @@ import type { MediaAction } from "./media-action";
 export function useTransferAction(mediaId: string, state: DownloadState): MediaAction {
 	const { t } = useTranslation();
 	const pause = useWorkflow((context) => pauseDownloads(context, { mediaId }));
-	const resume = useWorkflow(async (context) => {
-		await resumeDownloads(context, { mediaId });
-		if (!(await isNetworkAllowed(context))) {
-			const reason = context.networkMonitor.getSnapshot().isConnected ? "wifi" : "offline";
-			showToast(
-				t(`downloads.cannotResume.${reason}.title`),
-				t(`downloads.cannotResume.${reason}.hint`),
-			);
-		}
-	});
+	const resume = useWorkflow((context) => resumeWithToast(context, mediaId));
 	if (isActive({ state })) {
 		return {
 			icon: PauseIcon,
