@@ -9,6 +9,7 @@ import {
 	getStorageUsage,
 	type StorageUsage,
 } from "~/domain/downloads/download-overview";
+import { getTransferProgress } from "~/domain/downloads/queue-state";
 import type { TransferProgress } from "~/domain/downloads/transfer-progress";
 import { getCacheSizeBytes } from "~/domain/thumbnails/cache";
 import type { Download } from "~/models/download";
@@ -35,9 +36,11 @@ export function useDownload(mediaId: string): UseQueryResult<Download | null> {
 }
 
 /** Returns undefined unless the video is being transferred. */
-export function useTransferProgress(mediaId: string): TransferProgress | undefined {
-	const { progress } = useAppContext().downloadQueue;
-	return useSyncExternalStore(progress.subscribe, () => progress.getSnapshot()[mediaId]);
+export function useTransferProgress(download: Download): TransferProgress | undefined {
+	const { downloadQueue } = useAppContext();
+	return useSyncExternalStore(downloadQueue.progress.subscribe, () =>
+		getTransferProgress(downloadQueue, download),
+	);
 }
 
 /** Polls, because neither a running transfer nor another app's files change the database. */

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { listDownloads } from "~/database/download-repository";
 import { getSettings } from "~/database/settings-repository";
 import { createTestContext } from "../factories/context";
 import {
@@ -11,6 +10,11 @@ import {
 import { renderApp } from "./render-app";
 import { renderPlayer } from "./render-player";
 import { expectTileTitles, pressByRole } from "./screen-actions";
+
+/** Each chunk of a response takes one step of the fake timers that rendering installs. */
+const TRANSFER_WAIT = { timeout: 10_000 };
+
+beforeEach(() => jest.useRealTimers());
 
 async function createFixture() {
 	const context = await createTestContext();
@@ -44,7 +48,7 @@ describe("Downloads", () => {
 
 		await pressByRole("button", "Retry download, Harbour");
 
-		expect(await screen.findByText("On this phone")).toBeOnTheScreen();
+		expect(await screen.findByText("On this phone", {}, TRANSFER_WAIT)).toBeOnTheScreen();
 	});
 
 	it("starts a waiting download when Wi-Fi returns", async () => {
@@ -56,7 +60,7 @@ describe("Downloads", () => {
 
 		await act(() => context.networkMonitor.update({ isWifi: true }));
 
-		expect(await screen.findByText("On this phone")).toBeOnTheScreen();
+		expect(await screen.findByText("On this phone", {}, TRANSFER_WAIT)).toBeOnTheScreen();
 	});
 
 	it("deletes a download after confirmation", async () => {
@@ -68,7 +72,7 @@ describe("Downloads", () => {
 		await pressByRole("button", "Delete download");
 		await pressByRole("button", "Delete");
 
-		await waitFor(async () => expect(await listDownloads(context.database)).toEqual([]));
+		expect(await screen.findByText("No downloads yet")).toBeOnTheScreen();
 	});
 
 	it("shows a banner while the phone is offline", async () => {
@@ -101,7 +105,9 @@ describe("Player", () => {
 		await act(() => engine.update({ status: "failed" }));
 
 		await pressByRole("button", "Download to play");
-		await pressByRole("button", "Play in compatibility player");
+		await fireEvent.press(
+			await screen.findByText("Play in compatibility player", {}, TRANSFER_WAIT),
+		);
 
 		await waitFor(() =>
 			expect(context.engines[1]?.loadRequests[0]?.stream.url).toMatch(/^file:.*video\.mkv$/),
@@ -116,9 +122,8 @@ describe("Settings", () => {
 
 		await fireEvent.press(await screen.findByRole("switch", { name: "Download on Wi-Fi only" }));
 
-		await waitFor(async () =>
-			expect((await getSettings(context.database)).downloadOnWifiOnly).toBe(false),
-		);
+		await screen.findByRole("switch", { name: "Download on Wi-Fi only", checked: false });
+		expect(await getSettings(context.database)).toMatchObject({ downloadOnWifiOnly: false });
 	});
 
 	it("clears the cache and keeps downloads", async () => {

@@ -21,7 +21,7 @@ interface DownloadStatusLineProps {
 
 /** The state of an unfinished download in words, above its progress bar. */
 export function DownloadStatusLine({ download, sourceStatus }: DownloadStatusLineProps): ReactNode {
-	const progress = useTransferProgress(download.mediaId);
+	const progress = useTransferProgress(download);
 	const awaitedNetwork = getAwaitedNetwork(useNetworkState(), useSettings());
 	const { state, bytesTotal } = download;
 	const { bytesDone } = progress ?? download;

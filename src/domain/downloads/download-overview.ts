@@ -2,6 +2,7 @@ import { listDownloadEntries, listDownloads } from "~/database/download-reposito
 import { getMediaEntry } from "~/database/media-entry-repository";
 import type { DownloadEntry, MediaEntry } from "~/models/media-item";
 import type { AppContext } from "../app-context";
+import { getTransferProgress } from "./queue-state";
 
 /** One finished video, or a series with its finished episodes. */
 export interface DownloadGroup {
@@ -36,10 +37,9 @@ export async function getDownloadOverview(context: AppContext): Promise<Download
 
 export async function getStorageUsage(context: AppContext): Promise<StorageUsage> {
 	const downloads = await listDownloads(context.database);
-	const progressByMediaId = context.downloadQueue.progress.getSnapshot();
 	return {
 		usedBytes: sumBytesDone(
-			downloads.map((download) => progressByMediaId[download.mediaId] ?? download),
+			downloads.map((download) => getTransferProgress(context.downloadQueue, download) ?? download),
 		),
 		freeBytes: await context.fileStorage.getFreeSpaceBytes(),
 	};

@@ -1,4 +1,5 @@
 import { Mutex } from "async-mutex";
+import type { Download } from "~/models/download";
 import { createObservableStore, type WritableStore } from "~/services/observable-store";
 import type { TransferProgress } from "./transfer-progress";
 
@@ -26,4 +27,15 @@ export function createDownloadQueueState(): DownloadQueueState {
 		stalledAttemptCounts: new Map(),
 		progress: createObservableStore({}),
 	};
+}
+
+/**
+ * Returns undefined unless `download` is running. The last sample outlasts its transfer, so that
+ * a screen whose row is not yet refetched does not fall back to an older `bytesDone`.
+ */
+export function getTransferProgress(
+	{ progress }: DownloadQueueState,
+	{ mediaId, state }: Download,
+): TransferProgress | undefined {
+	return state === "downloading" ? progress.getSnapshot()[mediaId] : undefined;
 }

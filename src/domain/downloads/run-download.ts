@@ -20,12 +20,12 @@ export async function runDownload(
 ): Promise<void> {
 	const { mediaId } = download;
 	const { progress, stalledAttemptCounts } = context.downloadQueue;
+	progress.update({ [mediaId]: undefined });
 	const outcome = await attemptDownload(context, download, controller);
 	const bytesDone = await storePartialSize(context, mediaId);
 	const attemptCount = (stalledAttemptCounts.get(mediaId) ?? 0) + 1;
 	stalledAttemptCounts.set(mediaId, bytesDone > download.bytesDone ? 0 : attemptCount);
 	await applyEvent(context, { mediaId }, outcome);
-	progress.update({ [mediaId]: undefined });
 }
 
 /** Sets `bytesDone` to the size of the data on the device, and returns it. */

@@ -39,8 +39,8 @@ function DownloadStateButton({
 }): ReactNode {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
-	const { state, mediaId, bytesTotal } = download;
-	const progress = useTransferProgress(mediaId);
+	const { state, bytesTotal } = download;
+	const progress = useTransferProgress(download);
 	const fraction = progress && getDownloadedFraction(progress.bytesDone, bytesTotal);
 	const stateText = t(`downloads.state.${state}`);
 	return (
