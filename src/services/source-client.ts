@@ -2,6 +2,7 @@ import type { DownloadChoice, DownloadOption } from "~/models/download";
 import type { FolderContentType } from "~/models/folder-content-type";
 import type { MediaItem } from "~/models/media-item";
 import type { PlaybackProgress } from "~/models/playback-state";
+import type { SkippedEntry } from "~/models/skipped-entry";
 import type { Timeline } from "~/models/timeline";
 import type { DownloadTarget } from "./download-target";
 import type { MediaStream, StreamOptions } from "./media-stream";
@@ -33,6 +34,7 @@ export interface ListingRequest {
 	contentTypes?: ReadonlyMap<string, FolderContentType>;
 	/** Lets a client skip the work for an unchanged item. Returns undefined for a new one. */
 	getStoredRevision?(key: string): string | undefined;
+	onEntrySkipped?(entry: SkippedEntry): void;
 }
 
 export interface SourcePage {

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { listPinnedFolderEntries } from "~/database/pinned-folder-repository";
 import { updateSource } from "~/database/source-repository";
 import { createTestContext } from "../factories/context";
+import { createFolderContext, listItemsOfKind } from "../factories/local-folders";
 import { addFakeSource, createSourceItem } from "../factories/sources";
 import { renderApp } from "./render-app";
 import { expectTileTitles, pressByRole } from "./screen-actions";
@@ -87,6 +88,16 @@ describe("Library", () => {
 		await pressByRole("button", "Play all");
 
 		expect(await screen.findByText("There is nothing to play here")).toBeOnTheScreen();
+	});
+
+	it("says why the scan skipped the opened folder", async () => {
+		const { context, source, tree } = await createFolderContext(["Private/a.mp4"]);
+		const [folder] = await listItemsOfKind(context, "folder");
+		tree.errorCodesByPath.set("Private", "forbidden");
+
+		await renderApp(context, `/(sources)/library/${source.id}/${folder.id}`);
+
+		expect(await screen.findByText(/don't have access to “Private”/)).toBeOnTheScreen();
 	});
 
 	it("pins the opened folder", async () => {

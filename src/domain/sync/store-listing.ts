@@ -1,5 +1,6 @@
 import { getFolderContentTypes } from "~/database/folder-content-type-repository";
 import { getSource, updateSource } from "~/database/source-repository";
+import type { SkippedEntry } from "~/models/skipped-entry";
 import type { SourceClient } from "~/services/source-client";
 import type { AppContext } from "../app-context";
 import { adoptListedProgress } from "../progress-sync/adopt-progress";
@@ -14,12 +15,13 @@ interface StoreListingRequest {
 	client: SourceClient;
 	signal: AbortSignal;
 	onProgress(foundCount: number): void;
+	onEntrySkipped(entry: SkippedEntry): void;
 }
 
 /** Writes the source's listing to the database. Only a complete listing soft-deletes items. */
 export async function storeListing(
 	context: AppContext,
-	{ sourceId, client, signal, onProgress }: StoreListingRequest,
+	{ sourceId, client, signal, onProgress, onEntrySkipped }: StoreListingRequest,
 ): Promise<void> {
 	const { database } = context;
 	const listedAt = new Date();
@@ -30,6 +32,7 @@ export async function storeListing(
 	await writer.loadStoredItems();
 	const pages = client.listItems({
 		signal,
+		onEntrySkipped,
 		sourceName: source.initialName ?? source.name,
 		contentTypes: await getFolderContentTypes(database, sourceId),
 		getStoredRevision: (key) => writer.getStoredRevision(key),

@@ -68,6 +68,7 @@ async function runListing(
 		}
 	}
 
+	const skippedEntries: SyncState["skippedEntries"] = [];
 	publishState({ isScanning: true });
 	try {
 		await requestFromSource(context, sourceId, (client) =>
@@ -76,9 +77,10 @@ async function runListing(
 				client,
 				signal,
 				onProgress: (foundCount) => publishState({ isScanning: true, foundCount }),
+				onEntrySkipped: (entry) => skippedEntries.push(entry),
 			}),
 		);
-		publishState(IDLE_SYNC_STATE);
+		publishState({ skippedEntries });
 	} catch (error) {
 		publishState({ errorCode: getErrorCode(error) });
 		throw error;

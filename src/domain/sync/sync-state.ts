@@ -1,4 +1,5 @@
 import type { ErrorCode } from "~/models/app-error";
+import type { SkippedEntry } from "~/models/skipped-entry";
 import { createObservableStore, type WritableStore } from "~/services/observable-store";
 
 export interface SyncState {
@@ -7,9 +8,16 @@ export interface SyncState {
 	foundCount: number;
 	/** Why the last sync failed; null if it did not. */
 	errorCode: ErrorCode | "unknown" | null;
+	/** What the last complete scan left out. */
+	skippedEntries: SkippedEntry[];
 }
 
-export const IDLE_SYNC_STATE: SyncState = { isScanning: false, foundCount: 0, errorCode: null };
+export const IDLE_SYNC_STATE: SyncState = {
+	isScanning: false,
+	foundCount: 0,
+	errorCode: null,
+	skippedEntries: [],
+};
 
 /** One sync of one source: its listing, then the probe pass. */
 export interface SyncRun {

@@ -81,7 +81,9 @@ export function LibraryPage({ location }: { location: BrowseLocation }): ReactNo
 						menuButton={<MoreButton name={title} onPress={openMenu} />}
 						onChange={updateOptions}
 					/>
-					{source && <SyncStatus source={source} />}
+					{source && (
+						<SyncStatus source={source} folderPath={folderId === null ? "" : folder?.item.path} />
+					)}
 				</>
 			}
 		>

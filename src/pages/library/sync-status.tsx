@@ -8,14 +8,29 @@ import { Spinner } from "~/primitives/spinner";
 import { Text } from "~/primitives/text";
 import { useSyncState } from "~/queries/sources";
 
-/** The source's problem, else the progress of its running scan, else nothing. */
-export function SyncStatus({ source }: { source: Source }): ReactNode {
+interface SyncStatusProps {
+	source: Source;
+	folderPath: string | null | undefined;
+}
+
+/** The source's problem, else what its scan skipped in the folder, else the progress of a running scan. */
+export function SyncStatus({ source, folderPath }: SyncStatusProps): ReactNode {
 	const { t } = useTranslation();
-	const { isScanning, foundCount, errorCode } = useSyncState(source.id);
+	const { isScanning, foundCount, errorCode, skippedEntries } = useSyncState(source.id);
 	if (source.status !== "ok" || errorCode !== null) {
 		return (
 			<View style={styles.margins}>
 				<SourceNotice sourceId={source.id} />
+			</View>
+		);
+	}
+	const skippedEntry = skippedEntries.find((entry) => entry.folderPath === folderPath);
+	if (skippedEntry) {
+		return (
+			<View role="status" style={styles.margins}>
+				<Text variant="caption" color="secondaryText">
+					{t(`library.skipped.${skippedEntry.reason}`, { name: skippedEntry.name })}
+				</Text>
 			</View>
 		);
 	}

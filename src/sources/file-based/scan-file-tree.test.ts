@@ -1,4 +1,5 @@
 import { describe, expect, it, vi } from "vitest";
+import { getSyncState } from "~/domain/sync/sync-state";
 import { createFolderContext, listItemsOfKind } from "~test/factories/local-folders";
 import { listStoredTitles, listStoredVideos } from "~test/factories/stored-items";
 import { MemoryFileTree } from "~test/fakes/memory-file-tree";
@@ -43,6 +44,17 @@ describe("scanFileTree", () => {
 		]);
 
 		expect(await listStoredTitles(context)).toEqual(["Inside"]);
+	});
+
+	it.each([
+		{ reason: "too_deep", name: "Last", files: [`${"d/".repeat(64)}Last/a.mp4`] },
+		{ reason: "too_large", name: "a.nfo", files: { "a.mp4": "video", "a.nfo": "x".repeat(2e6) } },
+	])("reports $name as $reason on every scan", async ({ files, ...expectedEntry }) => {
+		const { context, source, runSync } = await createFolderContext(files);
+
+		await runSync();
+
+		expect(getSyncState(context.syncs, source.id).skippedEntries).toMatchObject([expectedEntry]);
 	});
 
 	it("writes no item when nothing has changed", async () => {

@@ -11,7 +11,7 @@ import { createTimeSlicer } from "~/services/time-slicer";
 import { type Directory, listAncestry } from "./directory";
 import { applyNfo, createFolderItem, createVideoItems, type ScannedItem } from "./scanned-items";
 import { findFolderSidecars, getReferencedPath, NO_SIDECARS } from "./sidecars";
-import { joinTreePath } from "./tree-path";
+import { joinTreePath, splitTreePath } from "./tree-path";
 import { assertTreeReadable, type TreeWalk, walkDirectories } from "./walk-directories";
 
 const PAGE_SIZE = 100;
@@ -119,14 +119,19 @@ async function completeItem(scan: Scan, scanned: ScannedItem): Promise<SourceIte
 		return item;
 	}
 	const { fileTree, nfoQueue, signal } = scan;
+	const nfoPath = getReferencedPath(nfoReference);
 	try {
 		const nfo = await nfoQueue.add(
-			() => readAndClose(fileTree.openReader(getReferencedPath(nfoReference), signal), readNfo),
+			() => readAndClose(fileTree.openReader(nfoPath, signal), readNfo),
 			{ signal },
 		);
 		return applyNfo(scanned, nfo);
 	} catch (error) {
 		await assertTreeReadable(scan, error);
-		return getErrorCode(error) === "too_large" ? item : { ...item, revision: INCOMPLETE_REVISION };
+		if (getErrorCode(error) === "too_large") {
+			const { directoryPath, name } = splitTreePath(nfoPath);
+			scan.onEntrySkipped?.({ folderPath: directoryPath, name, reason: "too_large" });
+		}
+		return { ...item, revision: INCOMPLETE_REVISION };
 	}
 }

@@ -1,4 +1,5 @@
-import { isSourceFailure } from "~/models/app-error";
+import { getErrorCode, isSourceFailure } from "~/models/app-error";
+import type { SkippedEntry } from "~/models/skipped-entry";
 import type { FileTree } from "~/services/file-tree";
 import { type Directory, type DirectoryLocation, indexDirectory } from "./directory";
 import { DirectoryQueue } from "./directory-queue";
@@ -13,11 +14,12 @@ export interface TreeWalk {
 	signal?: AbortSignal;
 	getPriorityPath(): string;
 	yieldIfDue(): Promise<void>;
+	onEntrySkipped?(entry: SkippedEntry): void;
 }
 
 export interface WalkStep {
 	location: DirectoryLocation;
-	/** Null if the directory is unreadable. */
+	/** Null if the directory is unreadable or too deep. */
 	directory: Directory | null;
 }
 
@@ -51,6 +53,9 @@ export async function assertTreeReadable(walk: TreeWalk, error: unknown): Promis
 }
 
 async function readDirectory(walk: TreeWalk, location: DirectoryLocation): Promise<WalkStep> {
+	if (location.path.split("/").length > MAX_DIRECTORY_DEPTH) {
+		return skipDirectory(walk, location, "too_deep");
+	}
 	try {
 		const entries = await walk.fileTree.listDirectory(location.path, walk.signal);
 		return { location, directory: await indexDirectory(location, entries, walk.yieldIfDue) };
@@ -59,14 +64,25 @@ async function readDirectory(walk: TreeWalk, location: DirectoryLocation): Promi
 			throw error;
 		}
 		await assertTreeReadable(walk, error);
-		return { location, directory: null };
+		const code = getErrorCode(error);
+		return skipDirectory(
+			walk,
+			location,
+			code === "forbidden" || code === "too_large" ? code : "unreadable",
+		);
 	}
 }
 
+function skipDirectory(
+	walk: TreeWalk,
+	location: DirectoryLocation,
+	reason: SkippedEntry["reason"],
+): WalkStep {
+	walk.onEntrySkipped?.({ folderPath: location.path, name: location.name, reason });
+	return { location, directory: null };
+}
+
 function enqueueSubdirectories(queue: DirectoryQueue, parent: Directory): void {
-	if (parent.path.split("/").length >= MAX_DIRECTORY_DEPTH) {
-		return;
-	}
 	// The queue returns the last addition first.
 	for (const { name, modifiedAtMs } of [...parent.subdirectories].reverse()) {
 		queue.add({ path: joinTreePath(parent.path, name), name, modifiedAtMs, parent });
