@@ -1,8 +1,11 @@
 /** Settles as `operation` does, or rejects as soon as `signal` aborts. `operation` itself continues. */
 export function rejectOnAbort<Result>(
 	operation: Promise<Result>,
-	signal: AbortSignal,
+	signal?: AbortSignal,
 ): Promise<Result> {
+	if (!signal) {
+		return operation;
+	}
 	return new Promise((resolve, reject) => {
 		const rejectWithReason = (): void => reject(signal.reason);
 		if (signal.aborted) {

@@ -9,7 +9,7 @@ export interface SourceLogin {
 	password: string;
 }
 
-/** Reads a share's password from the keychain. A missing entry needs a new sign-in. */
+/** Reads the source's password or token from the keychain. A missing entry needs a new sign-in. */
 export async function loadSourceLogin(
 	{ id, baseUrl, username, keychainKey }: Source,
 	secureStore: SecureStore,

@@ -1,3 +1,4 @@
+import { rejectOnAbort } from "~/services/cancellation";
 import type { RangeReader } from "~/services/range-reader";
 import type { SmbCredentials, SmbLocation, SmbShare } from "~/services/smb-share";
 import { joinTreePath } from "../file-based/tree-path";
@@ -26,6 +27,7 @@ export function createSmbFileTree(
 			const pendingEntries = connector.runOperation((connection) =>
 				listSmbDirectory(connection, getSharePath(path), signal),
 			);
+			// Other operations share the connection and its handshake, so an abort ends only the wait.
 			return rejectOnAbort(pendingEntries, signal);
 		},
 		openReader,
@@ -41,18 +43,4 @@ export function createSmbFileTree(
 			connector.close();
 		},
 	};
-}
-
-/** Other operations share the connection and its handshake, so an abort ends only the wait. */
-function rejectOnAbort<Result>(
-	pendingResult: Promise<Result>,
-	signal?: AbortSignal,
-): Promise<Result> {
-	return new Promise((resolve, reject) => {
-		const handleAbort = (): void => reject(signal?.reason);
-		signal?.addEventListener("abort", handleAbort);
-		void pendingResult
-			.then(resolve, reject)
-			.finally(() => signal?.removeEventListener("abort", handleAbort));
-	});
 }
