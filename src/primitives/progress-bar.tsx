@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import Animated, { type CSSAnimationProperties, useReducedMotion } from "react-native-reanimated";
 import { StyleSheet, type UnistylesVariants } from "react-native-unistyles";
+import { clamp } from "~/formats/clamp";
 
 const SEGMENT_STYLE = { width: "30%", height: "100%" } as const;
 const SEGMENT_ANIMATION: CSSAnimationProperties = {
@@ -21,8 +22,7 @@ type ProgressBarProps = UnistylesVariants<typeof styles> & {
 export function ProgressBar({ fraction, label, variant = "themed" }: ProgressBarProps): ReactNode {
 	styles.useVariants({ variant });
 	const isMotionReduced = useReducedMotion();
-	const percent =
-		fraction === null ? undefined : Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+	const percent = fraction === null ? undefined : Math.round(clamp(fraction, 0, 1) * 100);
 	return (
 		<View
 			role="progressbar"

@@ -1,5 +1,6 @@
 import { MutationCache, QueryClient } from "@tanstack/react-query";
 import type { Database, TableWrite } from "~/database/database";
+import { waitForDelay } from "~/services/delay";
 
 declare module "@tanstack/react-query" {
 	interface Register {
@@ -47,7 +48,7 @@ function invalidateOnWrites(queryClient: QueryClient, database: Database): void 
 		isInvalidating = true;
 		while (pendingWrites.length > 0) {
 			await invalidateAffectedQueries(queryClient, pendingWrites.splice(0));
-			await new Promise((resolve) => setTimeout(resolve, MIN_REFETCH_INTERVAL_MS));
+			await waitForDelay(MIN_REFETCH_INTERVAL_MS);
 		}
 		isInvalidating = false;
 	});

@@ -1,3 +1,4 @@
+import { clamp } from "~/formats/clamp";
 import { type Canvas, HALF_WIDTH, type Layer, repeatElements } from "./canvas";
 
 /** Returns 257 heights from about -1 to 1, by midpoint displacement. */
@@ -36,7 +37,7 @@ export function drawMesas(baseY: number, height: number, ...colors: string[]): L
 				(value) =>
 					baseY -
 					Math.min(value, 0.25) * 70 -
-					Math.min(1, Math.max(0, (value - 0.12) * 7)) * height -
+					clamp((value - 0.12) * 7, 0, 1) * height -
 					value * 12,
 			),
 			canvas.createGradient(...colors),

@@ -1,5 +1,7 @@
 import { isConnectionFailure } from "~/models/app-error";
 import type { Source } from "~/models/source";
+import { rejectOnAbort } from "~/services/cancellation";
+import { waitForDelay } from "~/services/delay";
 import {
 	authenticateByQuickConnect,
 	initiateQuickConnect,
@@ -37,14 +39,6 @@ export async function connectByQuickConnect(
 				throw error;
 			}
 		}
-		await waitForNextPoll(signal);
+		await rejectOnAbort(waitForDelay(POLL_INTERVAL_MS), signal);
 	}
-}
-
-/** Returns early once `signal` aborts, so that the next request rejects at once. */
-function waitForNextPoll(signal: AbortSignal): Promise<unknown> {
-	return new Promise((resolve) => {
-		setTimeout(resolve, POLL_INTERVAL_MS);
-		signal.addEventListener("abort", resolve);
-	});
 }

@@ -1,4 +1,5 @@
 import PQueue from "p-queue";
+import { clamp } from "~/formats/clamp";
 import type { StoragePath } from "~/services/file-storage";
 import { createObservableStore } from "~/services/observable-store";
 import type { TimeThumbsLayout } from "~/services/time-thumbs";
@@ -65,10 +66,7 @@ export class FrameProvider {
 		let nearestIndex: number | null = null;
 		for (const sheetIndex of this.cachedSheetIndexes) {
 			const firstIndex = sheetIndex * this.framesPerSheet;
-			const candidateIndex = Math.min(
-				Math.max(frameIndex, firstIndex),
-				firstIndex + this.framesPerSheet - 1,
-			);
+			const candidateIndex = clamp(frameIndex, firstIndex, firstIndex + this.framesPerSheet - 1);
 			if (
 				nearestIndex === null ||
 				Math.abs(candidateIndex - frameIndex) < Math.abs(nearestIndex - frameIndex)

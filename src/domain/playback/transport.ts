@@ -1,3 +1,4 @@
+import { clamp } from "~/formats/clamp";
 import { isPlaying } from "~/services/engine-store";
 import type { PlaybackEngine, PlaybackSnapshot } from "~/services/playback-engine";
 
@@ -10,7 +11,7 @@ const MAX_EXTRAPOLATION_SEC = 1;
 export function seekByOffset(engine: PlaybackEngine, offsetSec: number): void {
 	const { positionSec, durationSec } = engine.getSnapshot();
 	if (durationSec !== null) {
-		engine.seek(Math.min(durationSec, Math.max(0, positionSec + offsetSec)));
+		engine.seek(clamp(positionSec + offsetSec, 0, durationSec));
 	}
 }
 

@@ -1,4 +1,5 @@
 import { type SubtitlePrefs, updateSubtitlePrefs } from "~/database/subtitle-repository";
+import { clamp } from "~/formats/clamp";
 import type { PickedFile } from "~/services/file-picker";
 import { createObservableStore } from "~/services/observable-store";
 import type { SubtitleTrack } from "~/services/subtitle-provider";
@@ -90,8 +91,7 @@ export class SubtitleSession {
 
 	/** Adds `deltaMs` to the offset, which stays within ±10 s. */
 	shiftOffset(deltaMs: number): void {
-		const unclampedMs = this.getSnapshot().offsetMs + deltaMs;
-		const offsetMs = Math.min(MAX_OFFSET_MS, Math.max(-MAX_OFFSET_MS, unclampedMs));
+		const offsetMs = clamp(this.getSnapshot().offsetMs + deltaMs, -MAX_OFFSET_MS, MAX_OFFSET_MS);
 		this.store.update({ offsetMs });
 		this.savePrefs({ offsetMs });
 	}

@@ -1,4 +1,5 @@
 import { AppError, getErrorCode, isConnectionFailure } from "~/models/app-error";
+import { waitForDelay } from "~/services/delay";
 import { LazyResource } from "./lazy-resource";
 import type { SmbConnection } from "./protocol/connection";
 
@@ -57,7 +58,7 @@ export class ShareConnector {
 				if (this.isClosed || getErrorCode(error) !== "unreachable") {
 					throw error;
 				}
-				await new Promise((resolve) => setTimeout(resolve, delayMs));
+				await waitForDelay(delayMs);
 			}
 		}
 		return this.getConnection();

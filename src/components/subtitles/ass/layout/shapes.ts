@@ -1,3 +1,4 @@
+import { clamp } from "~/formats/clamp";
 import type { TextStyle } from "~/formats/subtitles/ass/script";
 import {
 	getBoundingRect,
@@ -49,9 +50,10 @@ function getContentBounds(fragment: Fragment): Rect {
 }
 
 function getBlurSigma(style: TextStyle, viewport: Viewport): number {
-	const limitAmount = (amount: number): number => Math.min(Math.max(amount, 0), MAX_BLUR_AMOUNT);
-	const gaussianSigma = limitAmount(style.blurRadius) * SIGMA_PER_BLUR_RADIUS * viewport.blurScale;
-	return Math.sqrt(gaussianSigma ** 2 + limitAmount(style.edgeBlurPassCount) * EDGE_BLUR_VARIANCE);
+	const blurRadius = clamp(style.blurRadius, 0, MAX_BLUR_AMOUNT);
+	const edgeBlurPassCount = clamp(style.edgeBlurPassCount, 0, MAX_BLUR_AMOUNT);
+	const gaussianSigma = blurRadius * SIGMA_PER_BLUR_RADIUS * viewport.blurScale;
+	return Math.sqrt(gaussianSigma ** 2 + edgeBlurPassCount * EDGE_BLUR_VARIANCE);
 }
 
 export function transformCorners(matrix: Matrix, rect: Rect): Point[] {

@@ -1,5 +1,6 @@
 import type { ReservedInsets } from "~/components/subtitles/collisions";
 import type { Settings } from "~/database/settings-repository";
+import { clamp } from "~/formats/clamp";
 import type { Rect, Size } from "~/formats/subtitles/geometry";
 import type { ContentFit } from "~/services/playback-engine";
 
@@ -37,7 +38,6 @@ export function getHiddenInsets(videoRect: Rect, minY: number, maxY: number): Re
 }
 
 export function getFontSize(videoRect: Rect, subtitleSize: Settings["subtitleSize"]): number {
-	const proportionalSize = videoRect.width * FONT_SIZE_PER_WIDTH;
-	const mediumSize = Math.min(MAX_FONT_SIZE, Math.max(MIN_FONT_SIZE, proportionalSize));
+	const mediumSize = clamp(videoRect.width * FONT_SIZE_PER_WIDTH, MIN_FONT_SIZE, MAX_FONT_SIZE);
 	return Math.round(mediumSize * FONT_SCALES[subtitleSize]);
 }
