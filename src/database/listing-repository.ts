@@ -2,6 +2,7 @@
 import { and, type Column, eq, getTableColumns, gt, inArray, type SQL, sql } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import type { Queryable } from "./database";
+import { selectValues } from "./media-conditions";
 import type { MediaItemRow } from "./media-item-repository";
 import { mediaItems } from "./schema/media-items";
 
@@ -60,8 +61,10 @@ export async function setItemsDeletedAt(
 	if (mediaIds.length === 0) {
 		return;
 	}
-	const idList = sql`(select value from json_each(${JSON.stringify(mediaIds)}))`;
-	await database.update(mediaItems).set({ deletedAt }).where(inArray(mediaItems.id, idList));
+	await database
+		.update(mediaItems)
+		.set({ deletedAt })
+		.where(inArray(mediaItems.id, selectValues(mediaIds)));
 }
 
 export type StoredItem = Pick<

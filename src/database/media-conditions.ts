@@ -35,3 +35,8 @@ export function matchesSearchText(searchText: string): SQL | undefined {
 	const words = normalizeForSearch(searchText).match(/\S+/g) ?? [];
 	return and(...words.map((word) => sql`instr(${mediaItems.searchText}, ${word})`));
 }
+
+/** Selects each of `values`. They are bound as one JSON parameter, so their number is unlimited. */
+export function selectValues(values: string[]): SQL {
+	return sql`(select value from json_each(${JSON.stringify(values)}))`;
+}

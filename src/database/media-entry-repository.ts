@@ -83,6 +83,16 @@ export async function getMediaEntry(database: Queryable, mediaId: string): Promi
 	return entry;
 }
 
+/** Lists entries in the order of `mediaIds`, omitting ids that no longer exist. */
+export async function listEntriesByIds(
+	database: Queryable,
+	mediaIds: string[],
+): Promise<MediaEntry[]> {
+	const entries = await selectMediaEntries(database).where(inArray(mediaItems.id, mediaIds));
+	const entriesById = new Map(entries.map((entry) => [entry.item.id, entry]));
+	return mediaIds.flatMap((mediaId) => entriesById.get(mediaId) ?? []);
+}
+
 interface ItemQuery {
 	/** Like `orderBy`, refers to the columns of `media_items` only. */
 	where: SQL | undefined;

@@ -2,6 +2,7 @@ import { and, eq, inArray, sql } from "drizzle-orm";
 import type { MediaItem } from "~/models/media-item";
 import type { PlaybackProgress, PlaybackState } from "~/models/playback-state";
 import type { Queryable } from "./database";
+import { selectValues } from "./media-conditions";
 import { mediaItems } from "./schema/media-items";
 import { playbackStates } from "./schema/playback";
 
@@ -47,12 +48,11 @@ export async function listStatesByKeys(
 	sourceId: string,
 	keys: string[],
 ): Promise<{ mediaId: string; key: string; state: PlaybackState | null }[]> {
-	const keyList = sql`(select value from json_each(${JSON.stringify(keys)}))`;
 	return database
 		.select({ mediaId: mediaItems.id, key: mediaItems.key, state: playbackStates })
 		.from(mediaItems)
 		.leftJoin(playbackStates, eq(playbackStates.mediaId, mediaItems.id))
-		.where(and(eq(mediaItems.sourceId, sourceId), inArray(mediaItems.key, keyList)));
+		.where(and(eq(mediaItems.sourceId, sourceId), inArray(mediaItems.key, selectValues(keys))));
 }
 
 /** Stores progress that came from a server, so none of it is pending. */

@@ -7,6 +7,7 @@ import { listClipIds, listEntryPage, type RowRange } from "./media-entry-reposit
 import { mediaItems } from "./schema/media-items";
 
 const LAST_CODE_POINT = "\u{10ffff}";
+const NAME_ORDER = [sql`${mediaItems.sortKey}`, MEDIA_ROW_ID];
 
 /** Searches the titles of all sources. Those that start with `searchText` come first, each part by name. */
 export async function searchEntries(
@@ -21,20 +22,19 @@ export async function searchEntries(
 	const hasPrefix = hasTitlePrefix(searchText);
 	const isPrefixMatch = and(hasPrefix, matchesText, isVisible(mediaItems));
 	const isOtherMatch = and(matchesText, not(hasPrefix), isVisible(mediaItems));
-	const orderBy = [sql`${mediaItems.sortKey}`, MEDIA_ROW_ID];
 
 	const row = await database.select({ count: count() }).from(mediaItems).where(isPrefixMatch).get();
 	const prefixMatchCount = row?.count ?? 0;
 	const prefixMatches =
 		offset < prefixMatchCount
-			? await listEntryPage(database, { where: isPrefixMatch, orderBy, offset, limit })
+			? await listEntryPage(database, { where: isPrefixMatch, orderBy: NAME_ORDER, offset, limit })
 			: [];
 	if (prefixMatches.length === limit) {
 		return prefixMatches;
 	}
 	const otherMatches = await listEntryPage(database, {
 		where: isOtherMatch,
-		orderBy,
+		orderBy: NAME_ORDER,
 		offset: Math.max(0, offset - prefixMatchCount),
 		limit: limit - prefixMatches.length,
 	});
@@ -45,7 +45,7 @@ export async function searchEntries(
 export function searchClipIds(database: Queryable, searchText: string): Promise<string[]> {
 	return listClipIds(database, {
 		where: and(matchesSearchText(searchText), isVisible(mediaItems)),
-		orderBy: [desc(hasTitlePrefix(searchText)), sql`${mediaItems.sortKey}`, MEDIA_ROW_ID],
+		orderBy: [desc(hasTitlePrefix(searchText)), ...NAME_ORDER],
 	});
 }
 
@@ -61,9 +61,5 @@ export function listEntriesOfKind(
 	range: RowRange,
 ): Promise<MediaEntry[]> {
 	const where = and(eq(mediaItems.kind, kind), isVisible(mediaItems));
-	return listEntryPage(database, {
-		where,
-		orderBy: [sql`${mediaItems.sortKey}`, MEDIA_ROW_ID],
-		...range,
-	});
+	return listEntryPage(database, { where, orderBy: NAME_ORDER, ...range });
 }

@@ -1,6 +1,9 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import { getMediaEntry, MEDIA_ENTRY_TABLES } from "~/database/media-entry-repository";
-import { listEntriesByIds } from "~/database/queue-repository";
+import {
+	getMediaEntry,
+	listEntriesByIds,
+	MEDIA_ENTRY_TABLES,
+} from "~/database/media-entry-repository";
 import type { MediaEntry } from "~/models/media-item";
 import { useDatabaseQuery } from "./use-database-query";
 

@@ -8,7 +8,7 @@ import {
 	uniqueIndex,
 } from "drizzle-orm/sqlite-core";
 import type { MediaFormat, MediaKind } from "~/models/media-item";
-import { sources } from "./sources";
+import { createSourceIdColumn } from "./sources";
 
 /**
  * True for the rows that have their own tile in the Media view. SQLite uses a partial
@@ -23,9 +23,7 @@ export const mediaItems = sqliteTable(
 	"media_items",
 	{
 		id: text().primaryKey(),
-		sourceId: text()
-			.notNull()
-			.references(() => sources.id, { onDelete: "cascade" }),
+		sourceId: createSourceIdColumn(),
 		/** `SourceItem.key`. */
 		key: text().notNull(),
 		/** `SourceItem.revision`. */
@@ -91,7 +89,7 @@ export const mediaItems = sqliteTable(
 	],
 );
 
-/** Declares a column whose row is deleted with its media item. */
+/** Declares a column whose row is deleted with its media item. Its builder type is inferred. */
 export function createMediaIdColumn() {
 	return text()
 		.notNull()

@@ -23,9 +23,7 @@ export const sources = sqliteTable("sources", {
 export const folderContentTypes = sqliteTable(
 	"folder_content_types",
 	{
-		sourceId: text()
-			.notNull()
-			.references(() => sources.id, { onDelete: "cascade" }),
+		sourceId: createSourceIdColumn(),
 		folderPath: text().notNull(),
 		contentType: text().$type<FolderContentType>().notNull(),
 	},
@@ -35,9 +33,7 @@ export const folderContentTypes = sqliteTable(
 /** The directory listing of the `imported` source. */
 export const importedFiles = sqliteTable("imported_files", {
 	name: text().primaryKey(),
-	sourceId: text()
-		.notNull()
-		.references(() => sources.id, { onDelete: "cascade" }),
+	sourceId: createSourceIdColumn(),
 	storagePath: text().$type<StoragePath>().notNull(),
 	sizeBytes: integer().notNull(),
 	importedAt: integer({ mode: "timestamp_ms" }).notNull(),
@@ -46,9 +42,14 @@ export const importedFiles = sqliteTable("imported_files", {
 /** The listing of the `link` source. Each link's address is in the keychain. */
 export const links = sqliteTable("links", {
 	id: text().primaryKey(),
-	sourceId: text()
-		.notNull()
-		.references(() => sources.id, { onDelete: "cascade" }),
+	sourceId: createSourceIdColumn(),
 	title: text().notNull(),
 	addedAt: integer({ mode: "timestamp_ms" }).notNull(),
 });
+
+/** Declares a column whose row is deleted with its source. Its builder type is inferred. */
+export function createSourceIdColumn() {
+	return text()
+		.notNull()
+		.references(() => sources.id, { onDelete: "cascade" });
+}

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { listSeriesEpisodes } from "~/database/episode-repository";
-import { listEntriesByIds } from "~/database/queue-repository";
+import { listEntriesByIds } from "~/database/media-entry-repository";
 import type { Channel } from "~/models/channel";
 import { libraryArbitrary, storeLibrary } from "~test/factories/arbitrary-library";
 import { addChannel } from "~test/factories/channels";

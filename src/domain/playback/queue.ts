@@ -1,6 +1,5 @@
 import { listSeriesEpisodes } from "~/database/episode-repository";
-import { getMediaEntry } from "~/database/media-entry-repository";
-import { listEntriesByIds } from "~/database/queue-repository";
+import { getMediaEntry, listEntriesByIds } from "~/database/media-entry-repository";
 import { type MediaEntry, type MediaItem, SPECIALS_SEASON } from "~/models/media-item";
 import type { AppContext } from "../app-context";
 import { isAvailable } from "../library/availability";

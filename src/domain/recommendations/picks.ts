@@ -1,10 +1,10 @@
+import { listEntriesByIds } from "~/database/media-entry-repository";
 import {
 	type CandidateQuery,
 	listResumableCandidates,
 	listUnstartedCandidates,
 	type PickCandidate,
 } from "~/database/pick-repository";
-import { listEntriesByIds } from "~/database/queue-repository";
 import type { MediaEntry } from "~/models/media-item";
 import type { AppContext } from "../app-context";
 import { MIN_RESUME_POSITION_SEC } from "../playback/progress-rules";
