@@ -33,6 +33,11 @@ export function isPlaying({ status, isPaused }: PlaybackSnapshot): boolean {
 	return status === "ready" && !isPaused;
 }
 
+/** True from when the video has reached its start position, unless it has failed since. */
+export function isVideoLoaded({ status }: PlaybackSnapshot): boolean {
+	return status !== "loading" && status !== "failed";
+}
+
 export function isNearPosition(positionSec: number, targetSec: number): boolean {
 	return Math.abs(positionSec - targetSec) <= SEEK_TOLERANCE_SEC;
 }

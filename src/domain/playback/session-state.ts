@@ -1,5 +1,5 @@
 import type { Settings } from "~/database/settings-repository";
-import type { MediaEntry } from "~/models/media-item";
+import type { MediaEntry, MediaFormat } from "~/models/media-item";
 import type { MediaStream } from "~/services/media-stream";
 import type { PlaybackEngine } from "~/services/playback-engine";
 import { isActiveLoop, type LoopPoints, NO_LOOP } from "./loop-rules";
@@ -52,4 +52,9 @@ export function isSameFile(first: LoadedVideo, second: LoadedVideo): boolean {
 		first.entry === second.entry &&
 		first.stream.session?.versionId === second.stream.session?.versionId
 	);
+}
+
+/** Returns the stored format of the version that `video` plays. */
+export function findPlayingFormat({ entry, stream }: LoadedVideo): MediaFormat | undefined {
+	return entry.item.formats.find(({ versionId }) => versionId === stream.session?.versionId);
 }

@@ -1,3 +1,4 @@
+import { isVideoLoaded } from "~/services/engine-store";
 import type { PlaybackEngine, PlaybackSnapshot } from "~/services/playback-engine";
 import type { PlaybackPosition } from "./save-progress";
 
@@ -31,8 +32,9 @@ export function trackProgress(
 		}
 	}
 
-	function handleSnapshot({ status, isPaused, positionSec, durationSec }: PlaybackSnapshot): void {
-		if (status === "loading" || status === "failed" || durationSec === null) {
+	function handleSnapshot(snapshot: PlaybackSnapshot): void {
+		const { status, isPaused, positionSec, durationSec } = snapshot;
+		if (!isVideoLoaded(snapshot) || durationSec === null) {
 			return;
 		}
 		latestPosition = { positionSec, durationSec };

@@ -1,6 +1,7 @@
 import { getMediaEntry } from "~/database/media-entry-repository";
 import { acknowledgeProgress } from "~/database/progress-sync-repository";
 import type { MediaItem } from "~/models/media-item";
+import { isVideoLoaded } from "~/services/engine-store";
 import type { PlaybackReport, ServerSession } from "~/services/media-stream";
 import type { PlaybackEngine, PlaybackSnapshot } from "~/services/playback-engine";
 import type { AppContext } from "../app-context";
@@ -35,7 +36,7 @@ export function reportPlayback(
 	}
 
 	const unsubscribe = engine.subscribe((snapshot) => {
-		if (snapshot.status === "loading" || snapshot.status === "failed") {
+		if (!isVideoLoaded(snapshot)) {
 			return;
 		}
 		const isDue = unsentCount === 0 && Date.now() - reportedAtMs >= REPORT_INTERVAL_MS;

@@ -1,5 +1,6 @@
 import { getSettings } from "~/database/settings-repository";
 import { findSubtitlePrefs, findTrackChoices } from "~/database/subtitle-repository";
+import { isVideoLoaded } from "~/services/engine-store";
 import { waitForState } from "~/services/observable-store";
 import {
 	EMPTY_SUBTITLE_LISTING,
@@ -31,7 +32,7 @@ export async function discoverSubtitles(
 ): Promise<DiscoveredSubtitles> {
 	const { database } = context;
 	const { entry, engine, stream } = video;
-	await waitForState(engine, ({ status }) => status !== "loading" && status !== "failed", signal);
+	await waitForState(engine, isVideoLoaded, signal);
 	const versionId = stream.session?.versionId;
 	const listing = await attemptListing(context, { item: entry.item, versionId, signal });
 	// These reads come last, so that they include what the user changed during a slow listing.

@@ -1,4 +1,6 @@
 /** The subtitle tracks that the playback engine draws itself. */
+
+import { isVideoLoaded } from "~/services/engine-store";
 import type { ObservableStore } from "~/services/observable-store";
 import type { MediaTrack, PlaybackEngine, PlaybackSnapshot } from "~/services/playback-engine";
 import type { SubtitleTrack } from "~/services/subtitle-provider";
@@ -55,7 +57,7 @@ export function followNativeTrack(
 	function updateEngine(): void {
 		const snapshot = engine.getSnapshot();
 		const { primary, tracks } = store.getSnapshot();
-		if (snapshot.status === "loading" || snapshot.status === "failed") {
+		if (!isVideoLoaded(snapshot)) {
 			return;
 		}
 		const limitation = primary && getOverlayLimitation(primary.track, snapshot);

@@ -7,7 +7,7 @@ import { Screen } from "~/components/screen/screen";
 import { ScreenScrollView } from "~/components/screen/screen-scroll";
 import { isOnDevice } from "~/domain/library/availability";
 import type { PlaybackSession } from "~/domain/playback/playback-session";
-import type { LoadedVideo } from "~/domain/playback/session-state";
+import { findPlayingFormat, type LoadedVideo } from "~/domain/playback/session-state";
 import { getErrorCode } from "~/models/app-error";
 import { Button } from "~/primitives/button";
 import { ErrorIcon, UnplayableIcon } from "~/primitives/icons";
@@ -75,13 +75,11 @@ function OtherEngineButton({ session, video }: PlayerProps): ReactNode {
 }
 
 /** Returns null if the video's format is unknown. */
-function getFormatHint({ entry, stream, engineKind }: LoadedVideo): string | null {
-	if (engineKind === "compat") {
+function getFormatHint(video: LoadedVideo): string | null {
+	if (video.engineKind === "compat") {
 		return t("player.failure.compatHint");
 	}
-	const format = entry.item.formats.find(
-		({ versionId }) => versionId === stream.session?.versionId,
-	);
+	const format = findPlayingFormat(video);
 	if (!format?.videoCodec) {
 		return null;
 	}

@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEngineState } from "~/components/playback/use-engine-state";
 import type { LoadedVideo } from "~/domain/playback/session-state";
-import { EMPTY_TIMELINE, loadTimeline } from "~/domain/playback/timeline";
+import { EMPTY_TIMELINE, findChapterIndex, loadTimeline } from "~/domain/playback/timeline";
 import type { Timeline } from "~/models/timeline";
 import { useAppContext } from "~/state/app-context";
 
@@ -15,4 +15,10 @@ export function useTimeline({ entry: { item }, engine }: LoadedVideo): Timeline 
 		enabled: hasLoaded,
 	});
 	return data ?? EMPTY_TIMELINE;
+}
+
+/** Returns the index of the chapter that is playing, or -1. */
+export function useChapterIndex(video: LoadedVideo): number {
+	const { chapters } = useTimeline(video);
+	return useEngineState(video.engine, ({ positionSec }) => findChapterIndex(chapters, positionSec));
 }

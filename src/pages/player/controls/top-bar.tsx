@@ -3,16 +3,14 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { TitleBar } from "~/components/playback/title-bar";
-import { useEngineState } from "~/components/playback/use-engine-state";
 import type { LoadedVideo } from "~/domain/playback/session-state";
-import { findChapterIndex } from "~/domain/playback/timeline";
 import { IconButton } from "~/primitives/icon-button";
 import { FillScreenIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
 import { joinCaptionParts } from "~/translations/format-text";
 import type { ContentFitProps } from "../player-props";
 import { formatChapterName, formatEntryTitle } from "../player-text";
-import { useTimeline } from "../use-timeline";
+import { useChapterIndex, useTimeline } from "../use-timeline";
 import { CastButton, PictureInPictureButton } from "./output-buttons";
 
 export function TopBar({
@@ -21,11 +19,9 @@ export function TopBar({
 	onContentFitChange,
 }: ContentFitProps & { video: LoadedVideo }): ReactNode {
 	const { t } = useTranslation();
-	const { entry, engine } = video;
+	const { entry } = video;
 	const { chapters } = useTimeline(video);
-	const chapterIndex = useEngineState(engine, ({ positionSec }) =>
-		findChapterIndex(chapters, positionSec),
-	);
+	const chapterIndex = useChapterIndex(video);
 	const caption = joinCaptionParts(
 		entry.seriesTitle,
 		formatChapterName(chapters, chapterIndex) ?? entry.item.year,

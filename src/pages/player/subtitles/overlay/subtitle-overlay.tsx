@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { useEngineState } from "~/components/playback/use-engine-state";
 import type { ReservedInsets } from "~/components/subtitles/collisions";
-import type { LoadedVideo } from "~/domain/playback/session-state";
+import { findPlayingFormat, type LoadedVideo } from "~/domain/playback/session-state";
 import type { Rect, Size } from "~/formats/subtitles/geometry";
 import { useSettings } from "~/queries/settings";
 import type { ContentFit } from "~/services/playback-engine";
@@ -79,11 +79,9 @@ function SelectedTracks(props: SubtitleOverlayProps): ReactNode {
 }
 
 /** Prefers the item's format, because an engine reports the size before rotation. */
-function useVideoSize({ entry, stream, engine }: LoadedVideo): Size | null {
-	const engineSize = useEngineState(engine, ({ videoSize }) => videoSize);
-	const format = entry.item.formats.find(
-		({ versionId }) => versionId === stream.session?.versionId,
-	);
+function useVideoSize(video: LoadedVideo): Size | null {
+	const engineSize = useEngineState(video.engine, ({ videoSize }) => videoSize);
+	const format = findPlayingFormat(video);
 	const { width, height } = (format?.width ? format : engineSize) ?? {};
 	return width && height ? { width, height } : null;
 }
