@@ -3,9 +3,8 @@ import { alias } from "drizzle-orm/sqlite-core";
 import { type MediaEntry, SPECIALS_SEASON } from "~/models/media-item";
 import type { Queryable } from "./database";
 import { isVisible } from "./media-conditions";
-import { selectMediaEntries } from "./media-entry-repository";
+import { listEntriesByIds, selectMediaEntries } from "./media-entry-repository";
 import { PLAYED_FRACTION } from "./playback-repository";
-import { listEntriesByIds } from "./queue-repository";
 import { mediaItems } from "./schema/media-items";
 
 /** Sorts a missing season or episode number after every real one. */
