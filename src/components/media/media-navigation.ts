@@ -4,7 +4,7 @@ import type { AppContext } from "~/domain/app-context";
 import { findFirstClipId, listPlayOrderIds } from "~/domain/library/play-order";
 import { storeQueue } from "~/domain/playback/queue";
 import type { PlaybackRequest } from "~/domain/playback/resolve-playback";
-import type { BrowseLocation, BrowseScope } from "~/models/browse-scope";
+import type { BrowseScope } from "~/models/browse-scope";
 import type { FeedScope } from "~/models/feed-scope";
 import type { MediaEntry, MediaItem } from "~/models/media-item";
 import { showToast } from "~/primitives/toast";
@@ -19,10 +19,6 @@ export function playEntry({ item }: MediaEntry): void {
 
 export function openSeries(seriesId: string): void {
 	router.navigate(`/series/${seriesId}`);
-}
-
-function openFolder({ sourceId, folderId }: BrowseLocation): void {
-	router.navigate(folderId === null ? `/library/${sourceId}` : `/library/${sourceId}/${folderId}`);
 }
 
 function openFeed(mediaId: string, scope: FeedScope): void {
@@ -50,19 +46,23 @@ export async function playScope(context: AppContext, scope: BrowseScope): Promis
 	}
 }
 
-/** Returns the handler for a tap on a tile. `feedScope` defaults to a home video's own folder. */
-export function useEntryOpener(feedScope?: FeedScope): (entry: MediaEntry) => void {
-	return function openEntry({ item }) {
-		if (item.kind === "folder") {
-			openFolder({ sourceId: item.sourceId, folderId: item.id });
-		} else if (item.kind === "movie") {
+/** Handles a tap on a tile. `feedScope` defaults to a home video's own folder. */
+export function openEntry({ item }: MediaEntry, feedScope?: FeedScope): void {
+	switch (item.kind) {
+		case "folder":
+			router.navigate(`/library/${item.sourceId}/${item.id}`);
+			break;
+		case "movie":
 			router.navigate(`/movie/${item.id}`);
-		} else if (item.kind === "series") {
+			break;
+		case "series":
 			openSeries(item.id);
-		} else if (item.kind === "home_video") {
-			openFeed(item.id, feedScope ?? getParentFolderScope(item));
-		} else {
+			break;
+		case "episode":
 			openPlayer({ mediaId: item.id });
-		}
-	};
+			break;
+		case "home_video":
+			openFeed(item.id, feedScope ?? getParentFolderScope(item));
+			break;
+	}
 }

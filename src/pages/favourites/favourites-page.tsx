@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "~/components/empty-state";
 import { MediaGrid } from "~/components/media/media-grid";
-import { useEntryOpener } from "~/components/media/media-navigation";
+import { openEntry } from "~/components/media/media-navigation";
 import { Screen } from "~/components/screen/screen";
 import { StarIcon } from "~/primitives/custom-icons";
 import { useFavouriteEntries } from "~/queries/home";
@@ -10,7 +10,6 @@ import { useFavouriteEntries } from "~/queries/home";
 export function FavouritesPage(): ReactNode {
 	const { t } = useTranslation();
 	const entries = useFavouriteEntries();
-	const openEntry = useEntryOpener({ type: "favourites" });
 	const emptyState = (
 		<EmptyState
 			icon={StarIcon}
@@ -20,7 +19,11 @@ export function FavouritesPage(): ReactNode {
 	);
 	return (
 		<Screen title={t("home.favourites")}>
-			<MediaGrid entries={entries} emptyState={emptyState} onEntryPress={openEntry} />
+			<MediaGrid
+				entries={entries}
+				emptyState={emptyState}
+				onEntryPress={(entry) => openEntry(entry, { type: "favourites" })}
+			/>
 		</Screen>
 	);
 }

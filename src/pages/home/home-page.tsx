@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { AddSourceButton } from "~/components/add-source-button";
 import { EmptyState } from "~/components/empty-state";
 import { ErrorState } from "~/components/error-state";
-import { playEntry, useEntryOpener } from "~/components/media/media-navigation";
+import { openEntry, playEntry } from "~/components/media/media-navigation";
 import { MediaRow } from "~/components/media/media-row";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScrollView } from "~/components/screen/screen-scroll";
@@ -68,8 +68,6 @@ function HomeSections({
 	channels: ChannelSummary[];
 }): ReactNode {
 	const { t } = useTranslation();
-	const openEntry = useEntryOpener();
-	const openFavourite = useEntryOpener({ type: "favourites" });
 	return (
 		<>
 			<MediaRow
@@ -98,7 +96,7 @@ function HomeSections({
 				action={<SeeAllButton href="/favourites" />}
 				entries={rows.favouriteEntries}
 				shape="portrait"
-				onEntryPress={openFavourite}
+				onEntryPress={(entry) => openEntry(entry, { type: "favourites" })}
 			/>
 			<MediaRow
 				title={t("home.recentlyAdded")}

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { MediaGrid } from "~/components/media/media-grid";
-import { useEntryOpener } from "~/components/media/media-navigation";
+import { openEntry } from "~/components/media/media-navigation";
 import { MoreButton } from "~/components/more-button";
 import { Screen } from "~/components/screen/screen";
 import { SearchField } from "~/components/search/search-field";
@@ -37,7 +37,6 @@ export function LibraryPage({ location }: { location: BrowseLocation }): ReactNo
 	const { inputText, searchText, setInputText } = useSearchText();
 	const scope: BrowseScope = { ...location, ...options, searchText };
 	const entries = useScopeEntries(scope);
-	const openEntry = useEntryOpener({ type: "library", ...location, searchText });
 	const title = (folderId === null ? source?.name : folder?.item.title) ?? "";
 
 	function toggleSearch(): void {
@@ -93,7 +92,7 @@ export function LibraryPage({ location }: { location: BrowseLocation }): ReactNo
 					<LibraryEmptyState scope={scope} onChange={updateOptions} onRefresh={refreshSource} />
 				}
 				refreshControl={<SyncRefreshControl sourceId={sourceId} />}
-				onEntryPress={openEntry}
+				onEntryPress={(entry) => openEntry(entry, { type: "library", ...location, searchText })}
 			/>
 		</Screen>
 	);

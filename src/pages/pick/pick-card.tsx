@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Artwork } from "~/components/media/artwork";
 import { MediaActionSheet } from "~/components/media/media-action-sheet";
 import { getOriginText, getTimeLeftText } from "~/components/media/media-caption";
-import { playEntry, useEntryOpener } from "~/components/media/media-navigation";
+import { openEntry, playEntry } from "~/components/media/media-navigation";
 import { useActionSheetProps } from "~/components/sheet/use-action-sheet-props";
 import { getRemainingSec } from "~/domain/playback/progress-rules";
 import type { MediaEntry } from "~/models/media-item";
@@ -29,7 +29,6 @@ export function PickCard({
 }): ReactNode {
 	const { item } = entry;
 	const title = entry.seriesTitle ?? item.title;
-	const openEntry = useEntryOpener();
 	const actionSheetProps = useActionSheetProps(title, <MediaActionSheet entry={entry} />);
 	const remainingMinutes = (getRemainingSec(entry) ?? 0) / 60;
 	const timeLeft = getTimeLeftText(entry);

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { AddSourceButton } from "~/components/add-source-button";
 import { EmptyState } from "~/components/empty-state";
 import { MediaGrid } from "~/components/media/media-grid";
-import { useEntryOpener } from "~/components/media/media-navigation";
+import { openEntry } from "~/components/media/media-navigation";
 import { Screen } from "~/components/screen/screen";
 import { NoResults } from "~/components/search/no-results";
 import { SearchField } from "~/components/search/search-field";
@@ -17,7 +17,6 @@ export function SearchPage(): ReactNode {
 	const { t } = useTranslation();
 	const { inputText, searchText, setInputText } = useSearchText();
 	const results = useSearchResults(searchText);
-	const openEntry = useEntryOpener({ type: "search", searchText });
 	return (
 		<Screen
 			title={t("library.search.title")}
@@ -33,7 +32,7 @@ export function SearchPage(): ReactNode {
 			<MediaGrid
 				entries={results}
 				emptyState={searchText === "" ? <SearchPrompt /> : <NoResults searchText={searchText} />}
-				onEntryPress={openEntry}
+				onEntryPress={(entry) => openEntry(entry, { type: "search", searchText })}
 			/>
 		</Screen>
 	);
