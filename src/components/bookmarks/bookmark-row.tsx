@@ -5,15 +5,13 @@ import { bookmarkNameSchema, renameBookmark } from "~/domain/bookmarks/bookmarks
 import type { Bookmark } from "~/models/bookmark";
 import { BookmarkIcon } from "~/primitives/custom-icons";
 import { Icon } from "~/primitives/icon";
-import { DeleteIcon, EditIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
 import { useSheet } from "~/state/sheet";
 import { formatTimecode } from "~/translations/format-text";
 import { ListRow } from "../list-row";
 import { MoreButton } from "../more-button";
-import { ActionRow } from "../sheet/action-row";
-import { ConfirmationSheet } from "../sheet/confirmation-sheet";
-import { NameSheet } from "../sheet/name-sheet";
+import { DeleteRow } from "../sheet/delete-row";
+import { RenameRow } from "../sheet/rename-row";
 import { SheetBody } from "../sheet/sheet-body";
 
 export function BookmarkRow({
@@ -46,35 +44,21 @@ export function BookmarkRow({
 
 function BookmarkActionSheet({ bookmark }: { bookmark: Bookmark }): ReactNode {
 	const { t } = useTranslation();
-	const { openSheet } = useSheet();
-	const renameSheet = (
-		<NameSheet
-			title={t("bookmarks.rename")}
-			initialName={bookmark.name}
-			nameSchema={bookmarkNameSchema}
-			onSave={(context, name) => renameBookmark(context, bookmark.id, name)}
-		/>
-	);
-	const deleteSheet = (
-		<ConfirmationSheet
-			title={t("bookmarks.delete.title", { name: bookmark.name })}
-			message={t("bookmarks.delete.message", { time: formatTimecode(bookmark.timeSec) })}
-			confirmLabel={t("bookmarks.delete.confirm")}
-			onConfirm={({ database }) => deleteBookmark(database, bookmark.id)}
-		/>
-	);
 	return (
 		<SheetBody title={bookmark.name}>
-			<ActionRow
-				icon={EditIcon}
+			<RenameRow
 				label={t("common.rename")}
-				onPress={() => openSheet(renameSheet)}
+				title={t("bookmarks.rename")}
+				initialName={bookmark.name}
+				nameSchema={bookmarkNameSchema}
+				onSave={(context, name) => renameBookmark(context, bookmark.id, name)}
 			/>
-			<ActionRow
-				icon={DeleteIcon}
+			<DeleteRow
 				label={t("common.delete")}
-				isDestructive
-				onPress={() => openSheet(deleteSheet)}
+				title={t("bookmarks.delete.title", { name: bookmark.name })}
+				message={t("bookmarks.delete.message", { time: formatTimecode(bookmark.timeSec) })}
+				confirmLabel={t("bookmarks.delete.confirm")}
+				onConfirm={({ database }) => deleteBookmark(database, bookmark.id)}
 			/>
 		</SheetBody>
 	);

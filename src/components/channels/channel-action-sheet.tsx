@@ -3,11 +3,10 @@ import { useTranslation } from "react-i18next";
 import { deleteChannel } from "~/database/channel-repository";
 import { channelNameSchema, renameChannel } from "~/domain/channels/channels";
 import type { Channel } from "~/models/channel";
-import { ChannelIcon, DeleteIcon, EditIcon } from "~/primitives/icons";
-import { useSheet } from "~/state/sheet";
+import { ChannelIcon } from "~/primitives/icons";
 import { ActionRow } from "../sheet/action-row";
-import { ConfirmationSheet } from "../sheet/confirmation-sheet";
-import { NameSheet } from "../sheet/name-sheet";
+import { DeleteRow } from "../sheet/delete-row";
+import { RenameRow } from "../sheet/rename-row";
 import { SheetBody } from "../sheet/sheet-body";
 import { openChannelEditor } from "./channel-navigation";
 
@@ -21,23 +20,6 @@ export function ChannelActionSheet({
 	onDeleted,
 }: ChannelActionSheetProps): ReactNode {
 	const { t } = useTranslation();
-	const { openSheet } = useSheet();
-	const renameSheet = (
-		<NameSheet
-			title={t("channels.rename")}
-			initialName={name}
-			nameSchema={channelNameSchema}
-			onSave={(context, newName) => renameChannel(context, id, newName)}
-		/>
-	);
-	const deleteSheet = (
-		<ConfirmationSheet
-			title={t("channels.delete.title", { name })}
-			message={t("channels.delete.message")}
-			confirmLabel={t("common.delete")}
-			onConfirm={({ database }) => deleteChannel(database, id).then(onDeleted)}
-		/>
-	);
 	return (
 		<SheetBody title={name}>
 			<ActionRow
@@ -45,16 +27,19 @@ export function ChannelActionSheet({
 				label={t("channels.edit")}
 				onPress={() => openChannelEditor(id)}
 			/>
-			<ActionRow
-				icon={EditIcon}
+			<RenameRow
 				label={t("common.rename")}
-				onPress={() => openSheet(renameSheet)}
+				title={t("channels.rename")}
+				initialName={name}
+				nameSchema={channelNameSchema}
+				onSave={(context, newName) => renameChannel(context, id, newName)}
 			/>
-			<ActionRow
-				icon={DeleteIcon}
+			<DeleteRow
 				label={t("channels.delete.action")}
-				isDestructive
-				onPress={() => openSheet(deleteSheet)}
+				title={t("channels.delete.title", { name })}
+				message={t("channels.delete.message")}
+				confirmLabel={t("common.delete")}
+				onConfirm={({ database }) => deleteChannel(database, id).then(onDeleted)}
 			/>
 		</SheetBody>
 	);

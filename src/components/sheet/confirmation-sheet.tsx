@@ -7,7 +7,7 @@ import { useWorkflow } from "~/queries/use-workflow";
 import { useSheet } from "~/state/sheet";
 import { SheetBody, SheetSection } from "./sheet-body";
 
-interface ConfirmationSheetProps {
+export interface ConfirmationSheetProps {
 	title: string;
 	/** States what will be lost. */
 	message: string;

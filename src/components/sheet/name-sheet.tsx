@@ -11,7 +11,7 @@ import { useSheet } from "~/state/sheet";
 import { getNameErrorText } from "~/translations/name-error-text";
 import { SheetBody, SheetSection } from "./sheet-body";
 
-interface NameSheetProps {
+export interface NameSheetProps {
 	title: string;
 	initialName?: string;
 	/** The domain's rule for this name: trimmed, not blank, with a maximum length. */

@@ -1,19 +1,18 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionRow } from "~/components/sheet/action-row";
-import { ConfirmationSheet } from "~/components/sheet/confirmation-sheet";
-import { NameSheet } from "~/components/sheet/name-sheet";
+import { DeleteRow } from "~/components/sheet/delete-row";
+import { RenameRow } from "~/components/sheet/rename-row";
 import { SheetBody } from "~/components/sheet/sheet-body";
 import { hasSourceForm, openSourceForm } from "~/components/source-navigation";
 import { removeSource } from "~/domain/sources/remove-source";
 import { renameSource, sourceNameSchema } from "~/domain/sources/rename-source";
 import { cancelSync, syncSource } from "~/domain/sync/sync-source";
 import type { Source, SourceType } from "~/models/source";
-import { ClearIcon, DeleteIcon, EditIcon, SettingsIcon, SyncIcon } from "~/primitives/icons";
+import { ClearIcon, SettingsIcon, SyncIcon } from "~/primitives/icons";
 import { useSyncState } from "~/queries/sources";
 import { useWorkflow } from "~/queries/use-workflow";
 import { useAppContext } from "~/state/app-context";
-import { useSheet } from "~/state/sheet";
 
 const REMOVAL_MESSAGE_KEYS = {
 	local_folder: "localFolder",
@@ -27,27 +26,16 @@ const REMOVAL_MESSAGE_KEYS = {
 
 export function SourceActionSheet({ source }: { source: Source }): ReactNode {
 	const { t } = useTranslation();
-	const { openSheet } = useSheet();
-	const nameSheet = (
-		<NameSheet
-			title={t("sources.rename")}
-			initialName={source.name}
-			nameSchema={sourceNameSchema}
-			onSave={(context, name) => renameSource(context, source.id, name)}
-		/>
-	);
-	const confirmationSheet = (
-		<ConfirmationSheet
-			title={t("sources.remove.title", { name: source.name })}
-			message={t(`sources.remove.messages.${REMOVAL_MESSAGE_KEYS[source.type]}`)}
-			confirmLabel={t("sources.remove.action")}
-			onConfirm={(context) => removeSource(context, source.id)}
-		/>
-	);
 	return (
 		<SheetBody title={source.name}>
 			<SyncAction sourceId={source.id} />
-			<ActionRow icon={EditIcon} label={t("common.rename")} onPress={() => openSheet(nameSheet)} />
+			<RenameRow
+				label={t("common.rename")}
+				title={t("sources.rename")}
+				initialName={source.name}
+				nameSchema={sourceNameSchema}
+				onSave={(context, name) => renameSource(context, source.id, name)}
+			/>
 			{hasSourceForm(source) && (
 				<ActionRow
 					icon={SettingsIcon}
@@ -55,11 +43,12 @@ export function SourceActionSheet({ source }: { source: Source }): ReactNode {
 					onPress={() => openSourceForm(source)}
 				/>
 			)}
-			<ActionRow
-				icon={DeleteIcon}
+			<DeleteRow
 				label={t("sources.remove.action")}
-				isDestructive
-				onPress={() => openSheet(confirmationSheet)}
+				title={t("sources.remove.title", { name: source.name })}
+				message={t(`sources.remove.messages.${REMOVAL_MESSAGE_KEYS[source.type]}`)}
+				confirmLabel={t("sources.remove.action")}
+				onConfirm={(context) => removeSource(context, source.id)}
 			/>
 		</SheetBody>
 	);
