@@ -2,16 +2,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ListRow } from "~/components/list-row";
 import { SheetBody, SheetSection } from "~/components/sheet/sheet-body";
-import type { ImportResult } from "~/domain/imports/import-files";
+import type { ImportOutcome } from "~/domain/imports/import-outcome";
 import { Button } from "~/primitives/button";
 import { Text } from "~/primitives/text";
 import { useSheet } from "~/state/sheet";
 import { getErrorText } from "~/translations/error-text";
 
-export function ImportFailuresSheet({
-	failures,
-	importedCount,
-}: Omit<ImportResult, "sourceId">): ReactNode {
+export function ImportFailuresSheet({ failures, importedCount }: ImportOutcome): ReactNode {
 	const { t } = useTranslation();
 	const { closeSheet } = useSheet();
 	return (

@@ -1,6 +1,6 @@
 /** SQL fragments that the queries over `media_items` share. */
 import { and, type Column, type SQL, type SQLWrapper, sql, type Table } from "drizzle-orm";
-import { normalizeForSearch } from "~/formats/text/collation";
+import { splitSearchWords } from "~/formats/text/collation";
 import { mediaItems } from "./schema/media-items";
 
 /** Every index ends with the rowid, so a query reads it without a table lookup. */
@@ -32,7 +32,7 @@ export function selectFolderTreeIds(folderId: string | SQLWrapper): SQL {
 
 /** True if the title contains every word of `searchText`. Unlike `like`, `instr` has no wildcards. */
 export function matchesSearchText(searchText: string): SQL | undefined {
-	const words = normalizeForSearch(searchText).match(/\S+/g) ?? [];
+	const words = splitSearchWords(searchText);
 	return and(...words.map((word) => sql`instr(${mediaItems.searchText}, ${word})`));
 }
 

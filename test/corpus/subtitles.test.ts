@@ -1,8 +1,8 @@
 import { readFileSync } from "node:fs";
 import { describe, expect, it } from "vitest";
 import { readFontFaces } from "~/formats/fonts/read-font-faces";
+import { getBoundingRect, type Point } from "~/formats/geometry";
 import type { Cue } from "~/formats/subtitles/cue";
-import { getBoundingRect, type Point } from "~/formats/subtitles/geometry";
 import { parseSubtitles } from "~/formats/subtitles/parse-subtitles";
 import { decodeDisplaySet, type PgsBitmap } from "~/formats/subtitles/pgs/decode-display-set";
 import { indexDisplaySets } from "~/formats/subtitles/pgs/index-display-sets";

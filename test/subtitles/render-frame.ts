@@ -6,8 +6,8 @@ import {
 	createAssRenderer,
 } from "~/components/subtitles/ass/ass-renderer";
 import { createFontLibrary } from "~/components/subtitles/ass/fonts/font-library";
+import { getBoundingRect, type Point, type Rect } from "~/formats/geometry";
 import type { AssScript } from "~/formats/subtitles/ass/script";
-import { getBoundingRect, type Point, type Rect } from "~/formats/subtitles/geometry";
 import { createSystemFonts } from "../factories/subtitles";
 
 export const FRAME_SIZE = { width: 1280, height: 720 };

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { clamp } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 import type { FrameProvider } from "~/domain/frames/frame-provider";
 import { getPreviewTimeSec } from "~/domain/frames/preview-time";
+import { clamp } from "~/formats/clamp";
 import { Text } from "~/primitives/text";
 import { useSettings } from "~/queries/settings";
 import { formatTimecode, joinCaptionParts } from "~/translations/format-text";

@@ -1,4 +1,4 @@
-import { intersectRects, type Rect, type Size } from "~/formats/subtitles/geometry";
+import { intersectRects, type Rect, type Size } from "~/formats/geometry";
 
 /** The heights of the bands along the top and bottom edges of the video that dialogue avoids. */
 export interface ReservedInsets {

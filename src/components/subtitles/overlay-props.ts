@@ -1,5 +1,5 @@
+import type { Rect, Size } from "~/formats/geometry";
 import type { AssScript } from "~/formats/subtitles/ass/script";
-import type { Rect, Size } from "~/formats/subtitles/geometry";
 import type { DisplaySet } from "~/formats/subtitles/pgs/index-display-sets";
 import type { RangeReader } from "~/services/range-reader";
 import type { ReservedInsets } from "./collisions";

@@ -1,7 +1,7 @@
 import { type SkCanvas, Skia, SkiaPictureView, type SkPicture } from "@shopify/react-native-skia";
 import { type ReactNode, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
-import type { Rect } from "~/formats/subtitles/geometry";
+import type { Rect } from "~/formats/geometry";
 
 interface PictureLayerProps {
 	/** Disposed of when another picture replaces it. */

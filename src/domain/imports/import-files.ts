@@ -7,6 +7,7 @@ import type { AppContext } from "../app-context";
 import { removeSource } from "../sources/remove-source";
 import { restartSync, waitForSyncCompletion } from "../sync/sync-source";
 import { copyPickedVideo } from "./copy-picked-video";
+import type { ImportFailure, ImportOutcome } from "./import-outcome";
 
 export interface ImportProgress {
 	fileName: string;
@@ -22,15 +23,8 @@ export interface ImportRequest {
 	onProgress?: (progress: ImportProgress) => void;
 }
 
-interface ImportFailure {
-	file: PickedFile;
-	error: unknown;
-}
-
-export interface ImportResult {
+export interface ImportResult extends ImportOutcome {
 	sourceId: string;
-	importedCount: number;
-	failures: ImportFailure[];
 }
 
 /** Copies `files` into the app. A file that fails is reported and does not stop the others. */

@@ -8,7 +8,8 @@ import type { StreamLocation } from "~/services/stream-location";
 import { testLink } from "~/sources/link/link-connection";
 import type { AppContext } from "../app-context";
 import { connectWithPermission } from "../connections/local-network-access";
-import type { ImportRequest, ImportResult } from "../imports/import-files";
+import type { ImportRequest } from "../imports/import-files";
+import type { ImportOutcome } from "../imports/import-outcome";
 import { copyPickedFile } from "../storage/copy-picked-file";
 import { saveLinks, type TestedLink } from "./save-links";
 
@@ -18,7 +19,7 @@ const TEST_CONCURRENCY = 6;
 /** Notepad and TextEdit append `.txt`. */
 const STRM_EXTENSION_PATTERN = /\.strm(\.txt)?$/i;
 
-export interface StrmImportResult extends Omit<ImportResult, "sourceId"> {
+export interface StrmImportResult extends ImportOutcome {
 	/** Null if every file failed. */
 	source: Source | null;
 }

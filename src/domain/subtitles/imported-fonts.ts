@@ -4,7 +4,7 @@ import type { PickedFile } from "~/services/file-picker";
 import type { StoragePath } from "~/services/file-storage";
 import { readWholeFile } from "~/services/range-reader";
 import type { AppContext } from "../app-context";
-import type { ImportResult } from "../imports/import-files";
+import type { ImportFailure, ImportOutcome } from "../imports/import-outcome";
 import { storePickedFile } from "./store-picked-file";
 
 export const FONT_DIRECTORY = "documents/fonts";
@@ -13,8 +13,8 @@ export const FONT_DIRECTORY = "documents/fonts";
 export async function importFonts(
 	context: AppContext,
 	files: PickedFile[],
-): Promise<Omit<ImportResult, "sourceId">> {
-	const failures: ImportResult["failures"] = [];
+): Promise<ImportOutcome> {
+	const failures: ImportFailure[] = [];
 	for (const file of files) {
 		await importFont(context, file).catch((error) => failures.push({ file, error }));
 	}

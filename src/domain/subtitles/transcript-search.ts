@@ -1,5 +1,5 @@
 import { compareStartTimes } from "~/formats/subtitles/cue";
-import { normalizeForSearch } from "~/formats/text/collation";
+import { normalizeForSearch, splitSearchWords } from "~/formats/text/collation";
 import type { TranscriptLine } from "./transcript";
 
 /** Thai, kana and Han have no spaces between words, so a line can break inside a search term. */
@@ -13,8 +13,8 @@ export interface TextSegment {
 
 /** Returns the pattern that finds `query` in `TranscriptLine.searchText`; null for a blank query. */
 export function createSearchPattern(query: string): RegExp | null {
-	const words = normalizeForSearch(query).match(/\S+/g);
-	return words && new RegExp(words.map(createWordPattern).join(" *"), "g");
+	const words = splitSearchWords(query);
+	return words.length === 0 ? null : new RegExp(words.map(createWordPattern).join(" *"), "g");
 }
 
 function createWordPattern(word: string): string {

@@ -1,6 +1,7 @@
+import { SPECIALS_SEASON } from "~/models/media-item";
 import { NUMERAL, parseNumeral } from "./numerals";
 import { DAY, hasReleaseSignature, MONTH, YEAR } from "./release-name";
-import { EPISODE_WORD, SEASON_WORD, SPECIALS_SEASON } from "./season-name";
+import { EPISODE_WORD, SEASON_WORD } from "./season-name";
 
 export interface EpisodeMarker {
 	season: number | null;

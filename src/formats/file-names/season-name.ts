@@ -1,3 +1,4 @@
+import { SPECIALS_SEASON } from "~/models/media-item";
 import { NUMERAL, parseNumeral } from "./numerals";
 import { hasReleaseTag, YEAR } from "./release-name";
 
@@ -6,7 +7,6 @@ export const SEASON_WORD =
 export const EPISODE_WORD =
 	"(?:[eé]pisode|epis[oó]dio|folge|aflevering|avsnitt|odcinek|cap[ií]tulo|серия|эпизод|ep)";
 
-export const SPECIALS_SEASON = 0;
 /** A higher number is a year, as in `Ski Season 2019`. */
 const MAX_ORDINAL_SEASON = 99;
 

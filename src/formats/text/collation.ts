@@ -26,6 +26,11 @@ export function normalizeForSearch(text: string): string {
 		.replace(REPLACED_CHARACTER, (character) => REPLACEMENTS[character] ?? character);
 }
 
+/** Returns the normalized words of `searchText`; none if it is blank. */
+export function splitSearchWords(searchText: string): string[] {
+	return normalizeForSearch(searchText).match(/\S+/g) ?? [];
+}
+
 /**
  * Returns a key whose byte order is the natural order of `title`, so that SQLite
  * can index it. Each number is prefixed with its digit count: 2 sorts before 10.

@@ -1,6 +1,6 @@
 import { useWindowDimensions, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import type { Rect } from "~/formats/subtitles/geometry";
+import type { Rect } from "~/formats/geometry";
 
 const PANEL_GAP = 10;
 const SIDE_PANEL_WIDTH = 380;

@@ -10,7 +10,6 @@ import { Text } from "~/primitives/text";
 
 /** Leaves room below the focused field for the next field or the submit button. */
 const KEYBOARD_OFFSET = 120;
-const MAX_FORM_WIDTH = 560;
 
 interface SourceFormLayoutProps {
 	form: { isBusy: boolean; submitForm(): void };
@@ -65,7 +64,7 @@ function FormScrollView({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create((theme) => ({
 	form: {
 		width: "100%",
-		maxWidth: MAX_FORM_WIDTH,
+		maxWidth: theme.maxContentWidth,
 		alignSelf: "center",
 		gap: theme.space(2),
 		paddingHorizontal: theme.screenMargin,

@@ -1,10 +1,10 @@
 import type { SkCanvas } from "@shopify/react-native-skia";
+import type { Rect, Size } from "~/formats/geometry";
 import { type EventState, evaluateEvent } from "~/formats/subtitles/ass/evaluate-event";
 import { parseMarkup, type TaggedSegment } from "~/formats/subtitles/ass/parse-markup";
 import type { AssEvent, AssScript } from "~/formats/subtitles/ass/script";
 import { type CueTiming, coversTime } from "~/formats/subtitles/cue";
 import { createCueIndex } from "~/formats/subtitles/cue-index";
-import type { Rect, Size } from "~/formats/subtitles/geometry";
 import { findCollisionOffset, getReservedRects, type ReservedInsets } from "../collisions";
 import {
 	type DrawableEvent,

@@ -6,7 +6,7 @@ import {
 	type SkCanvas,
 	Skia,
 } from "@shopify/react-native-skia";
-import { type Rect, type Size, scaleRect } from "~/formats/subtitles/geometry";
+import { type Rect, type Size, scaleRect } from "~/formats/geometry";
 import type { PgsBitmap } from "~/formats/subtitles/pgs/decode-display-set";
 import { findCollisionOffset, getReservedRects, type ReservedInsets } from "../collisions";
 

@@ -1,5 +1,5 @@
+import type { Point } from "../../geometry";
 import type { CueTiming } from "../cue";
-import type { Point } from "../geometry";
 import { type AnimationClock, createAnimationClock } from "./animation-clock";
 import {
 	applyClipTag,

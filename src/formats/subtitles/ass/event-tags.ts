@@ -1,5 +1,5 @@
 /** The tags that apply to a whole event. Except for clips, the first valid tag of a kind wins. */
-import type { Point, Rect } from "../geometry";
+import type { Point, Rect } from "../../geometry";
 import { type AnimationClock, interpolate } from "./animation-clock";
 import type { OverrideTag } from "./override-tags";
 import { type Drawing, parseDrawing } from "./parse-drawing";

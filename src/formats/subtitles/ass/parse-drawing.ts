@@ -1,4 +1,4 @@
-import { getBoundingRect, type Point, type Rect } from "../geometry";
+import { getBoundingRect, type Point, type Rect } from "../../geometry";
 import { parseNumber } from "./values";
 
 const COMMAND = /([mnlbspc])([^mnlbspc]*)/g;

@@ -1,4 +1,4 @@
-import type { Size } from "../geometry";
+import type { Size } from "../../geometry";
 import { parseTimestampMs } from "../timestamp";
 import type { AssEvent, AssHeader, AssStyle, Color, Margins, TextStyle } from "./script";
 import {

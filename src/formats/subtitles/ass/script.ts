@@ -1,5 +1,5 @@
+import type { Size } from "../../geometry";
 import type { CueTiming } from "../cue";
-import type { Size } from "../geometry";
 
 /** Any other value wraps into lines of similar width. */
 export const WrapStyle = { greedy: 1, none: 2 } as const;

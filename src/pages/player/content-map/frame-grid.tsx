@@ -1,9 +1,10 @@
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
 import { FlatList, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import { clamp } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 import { createMapRows, findRowIndex } from "~/domain/frames/content-map";
+import { clamp } from "~/formats/clamp";
+import type { Size } from "~/formats/geometry";
 import { usePinchSteps } from "../gestures/use-pinch-steps";
 import { CHAPTER_HEADING_HEIGHT, FrameRow, type MapContent, TILE_PADDING } from "./frame-row";
 import { getOffsetAtTime, getTimeAtOffset, layOutRows } from "./grid-layout";
@@ -18,11 +19,6 @@ const ORIGIN = { x: 0, y: 0 };
 interface FrameGridProps {
 	content: MapContent;
 	viewport: MapViewport;
-}
-
-interface Size {
-	width: number;
-	height: number;
 }
 
 export function FrameGrid({ content, viewport }: FrameGridProps): ReactNode {

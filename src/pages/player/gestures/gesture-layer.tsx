@@ -7,8 +7,8 @@ import {
 	useExclusiveGestures,
 	useTapGesture,
 } from "react-native-gesture-handler";
-import { clamp } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
+import { clamp } from "~/formats/clamp";
 import type { PlaybackEngine } from "~/services/playback-engine";
 import type { ControlsVisibility } from "../controls/use-controls-visibility";
 import type { ContentFitProps } from "../player-props";

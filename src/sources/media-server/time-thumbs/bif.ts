@@ -2,7 +2,7 @@ import { type BifFrame, readBifFrames } from "~/formats/bif/read-bif";
 import { getErrorCode } from "~/models/app-error";
 import type { MediaItem } from "~/models/media-item";
 import { openHttpReader } from "~/services/http/http-reader";
-import type { HttpResponse } from "~/services/http/http-response";
+import { createMemoryReader } from "~/services/memory-reader";
 import type { RangeReader } from "~/services/range-reader";
 import type { TimeThumbs } from "~/services/time-thumbs";
 import type { ApiRequest, ServerApi } from "../server-api";
@@ -36,17 +36,8 @@ async function openReader(api: ServerApi, request: ApiRequest): Promise<RangeRea
 		if (getErrorCode(error) !== "range_unsupported") {
 			throw error;
 		}
-		return createBodyReader(await api.sendRequest(request));
+		return createMemoryReader((await api.sendRequest(request)).body);
 	}
-}
-
-function createBodyReader({ body }: HttpResponse): RangeReader {
-	return {
-		sizeBytes: body.length,
-		readRange: async (offsetBytes, lengthBytes) =>
-			body.slice(offsetBytes, offsetBytes + lengthBytes),
-		close: () => Promise.resolve(),
-	};
 }
 
 /** Returns null for the header-only file of a video without thumbnails. */

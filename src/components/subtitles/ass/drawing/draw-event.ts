@@ -1,6 +1,4 @@
 import { ClipOp, type SkCanvas, type SkImage, Skia } from "@shopify/react-native-skia";
-import type { EventState } from "~/formats/subtitles/ass/evaluate-event";
-import type { Clips } from "~/formats/subtitles/ass/event-tags";
 import {
 	getBoundingRect,
 	getCorners,
@@ -8,7 +6,9 @@ import {
 	type Point,
 	type Rect,
 	scaleRect,
-} from "~/formats/subtitles/geometry";
+} from "~/formats/geometry";
+import type { EventState } from "~/formats/subtitles/ass/evaluate-event";
+import type { Clips } from "~/formats/subtitles/ass/event-tags";
 import type { TextShaper } from "../fonts/text-shaper";
 import type { Shape } from "../layout/shapes";
 import type { Viewport } from "../layout/viewport";

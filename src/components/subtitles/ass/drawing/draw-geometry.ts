@@ -7,8 +7,8 @@ import {
 	type SkPath,
 	StrokeJoin,
 } from "@shopify/react-native-skia";
+import { inflateRect, type Point } from "~/formats/geometry";
 import type { Drawing } from "~/formats/subtitles/ass/parse-drawing";
-import { inflateRect, type Point } from "~/formats/subtitles/geometry";
 import type { TextShaper } from "../fonts/text-shaper";
 import { getLineBox, type Shape } from "../layout/shapes";
 

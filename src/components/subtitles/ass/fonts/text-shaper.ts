@@ -6,8 +6,8 @@ import {
 	type SkParagraph,
 	type SkTextStyle,
 } from "@shopify/react-native-skia";
+import type { Rect } from "~/formats/geometry";
 import type { TextStyle } from "~/formats/subtitles/ass/script";
-import type { Rect } from "~/formats/subtitles/geometry";
 import type { TextMeasurer } from "../layout/fragments";
 import type { FontLibrary } from "./font-library";
 

@@ -1,6 +1,6 @@
+import { type Point, scalePoint } from "~/formats/geometry";
 import type { StyledRun } from "~/formats/subtitles/ass/evaluate-event";
 import type { TextStyle } from "~/formats/subtitles/ass/script";
-import { type Point, scalePoint } from "~/formats/subtitles/geometry";
 import type { Viewport } from "./viewport";
 
 /** A line that holds only its line break has half the height of the font. */

@@ -1,5 +1,3 @@
-import { interpolate } from "~/formats/subtitles/ass/animation-clock";
-import type { EventState, StyledRun } from "~/formats/subtitles/ass/evaluate-event";
 import {
 	getBoundingRect,
 	getCorners,
@@ -7,7 +5,9 @@ import {
 	type Point,
 	type Rect,
 	scalePoint,
-} from "~/formats/subtitles/geometry";
+} from "~/formats/geometry";
+import { interpolate } from "~/formats/subtitles/ass/animation-clock";
+import type { EventState, StyledRun } from "~/formats/subtitles/ass/evaluate-event";
 import { createFragment, type Fragment, joinExtents, type TextMeasurer } from "./fragments";
 import type { Viewport } from "./viewport";
 import { tokenizeText, wrapLines } from "./wrap-lines";

@@ -1,5 +1,4 @@
 import { clamp } from "~/formats/clamp";
-import type { TextStyle } from "~/formats/subtitles/ass/script";
 import {
 	getBoundingRect,
 	getCorners,
@@ -8,7 +7,8 @@ import {
 	type Rect,
 	scalePoint,
 	scaleRect,
-} from "~/formats/subtitles/geometry";
+} from "~/formats/geometry";
+import type { TextStyle } from "~/formats/subtitles/ass/script";
 import type { Fragment } from "./fragments";
 import type { EventLayout } from "./layout-event";
 import { createFragmentMatrix, type Matrix, transformPoint } from "./transform";

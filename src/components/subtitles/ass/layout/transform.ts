@@ -1,4 +1,4 @@
-import type { Point } from "~/formats/subtitles/geometry";
+import type { Point } from "~/formats/geometry";
 import type { PlacedFragment } from "./layout-event";
 
 /** VSFilter's distance from the camera to the screen, in video pixels. */

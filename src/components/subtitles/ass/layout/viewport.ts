@@ -1,5 +1,5 @@
+import type { Point, Rect, Size } from "~/formats/geometry";
 import type { AssHeader } from "~/formats/subtitles/ass/script";
-import type { Point, Rect, Size } from "~/formats/subtitles/geometry";
 
 /** The output area in pixels, with the pixels per unit of each kind of length in a script. */
 export interface Viewport extends Rect {

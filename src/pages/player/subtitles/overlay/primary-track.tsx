@@ -1,7 +1,7 @@
 import { type ReactNode, useRef } from "react";
 import { PgsOverlay } from "~/components/subtitles/overlays";
 import type { SelectedTrack } from "~/domain/subtitles/subtitle-state";
-import type { Size } from "~/formats/subtitles/geometry";
+import type { Size } from "~/formats/geometry";
 import type { PlayerProps } from "../../player-props";
 import { StyledTrack } from "./styled-track";
 import { PrimaryTextTrack, type TrackLayout } from "./text-tracks";

@@ -1,7 +1,7 @@
 import type { ReservedInsets } from "~/components/subtitles/collisions";
 import type { Settings } from "~/database/settings-repository";
 import { clamp } from "~/formats/clamp";
-import type { Rect, Size } from "~/formats/subtitles/geometry";
+import type { Rect, Size } from "~/formats/geometry";
 import type { ContentFit } from "~/services/playback-engine";
 
 const DEFAULT_VIDEO_SIZE = { width: 16, height: 9 };

@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { useEngineState } from "~/components/playback/use-engine-state";
 import type { ReservedInsets } from "~/components/subtitles/collisions";
 import { findPlayingFormat, type LoadedVideo } from "~/domain/playback/session-state";
-import type { Rect, Size } from "~/formats/subtitles/geometry";
+import type { Rect, Size } from "~/formats/geometry";
 import { useSettings } from "~/queries/settings";
 import type { ContentFit } from "~/services/playback-engine";
 import type { PlayerProps } from "../../player-props";

@@ -5,7 +5,7 @@ import { Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { SHEET_ANIMATION, SheetHandle } from "~/components/sheet/sheet-host";
-import type { Rect } from "~/formats/subtitles/geometry";
+import type { Rect } from "~/formats/geometry";
 import { createRectStyle } from "../../player-layout";
 import { useBackOverride } from "../../use-back-override";
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import type { TrackRole } from "~/domain/subtitles/track-selection";
-import type { Rect } from "~/formats/subtitles/geometry";
+import type { Rect } from "~/formats/geometry";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import type { PlayerProps } from "../../player-props";
 import { Transcript } from "../transcript/transcript";
