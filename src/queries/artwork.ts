@@ -6,9 +6,9 @@ import { sources } from "~/database/schema/sources";
 import type { AppContext } from "~/domain/app-context";
 import {
 	type ArtworkShape,
-	borrowsArtwork,
 	findArtworkOwner,
 	getArtworkUri,
+	usesDescendantArtwork,
 } from "~/domain/thumbnails/artwork";
 import type { MediaItem } from "~/models/media-item";
 import { useAppContext } from "~/state/app-context";
@@ -48,23 +48,23 @@ export function useArtworkUri(
 /** Follows the database, because a scan stores a folder before its contents. */
 function useArtworkOwner(item: MediaItem | undefined): MediaItem | undefined {
 	const context = useAppContext();
-	const borrower = item && borrowsArtwork(item) ? item : undefined;
+	const container = item && usesDescendantArtwork(item) ? item : undefined;
 	const { data: owner } = useQuery({
-		queryKey: ["artworkOwner", borrower?.id],
-		queryFn: borrower
-			? async () => (await findArtworkOwner(context, borrower)) ?? borrower
+		queryKey: ["artworkOwner", container?.id],
+		queryFn: container
+			? async () => (await findArtworkOwner(context, container)) ?? container
 			: skipToken,
 		meta: { tableNames: [getTableName(mediaItems)] },
 		gcTime: ARTWORK_GC_TIME_MS,
 		subscribed: use(ScreenFocusContext),
 	});
-	return borrower ? owner : item;
+	return container ? owner : item;
 }
 
 /** Retries failed artwork when a source syncs or changes status, and all artwork when the cache is cleared. */
 export function reloadArtworkOnChanges(queryClient: QueryClient, context: AppContext): void {
 	const queryKey = [ARTWORK_QUERY_NAME];
-	context.cache.clearings.subscribe(() => queryClient.resetQueries({ queryKey }));
+	context.cache.generation.subscribe(() => queryClient.resetQueries({ queryKey }));
 	context.database.subscribeToWrites(({ tableName }) => {
 		if (tableName === getTableName(sources)) {
 			void queryClient.resetQueries({

@@ -8,16 +8,16 @@ import {
 } from "./support/player-actions";
 
 const LEFT_SIDE = { x: 60, y: 300 };
-const CENTRE = { x: 195, y: 300 };
+const CENTER = { x: 195, y: 300 };
 const RIGHT_SIDE = { x: 330, y: 300 };
 
 test.beforeEach(({ page, touch }) => openPausedFilm(page, touch));
 
 test("a tap hides the controls, and another shows them", async ({ page }) => {
-	await page.touchscreen.tap(CENTRE.x, CENTRE.y);
+	await page.touchscreen.tap(CENTER.x, CENTER.y);
 	await expect(getSeekBar(page)).toBeHidden();
 
-	await page.touchscreen.tap(CENTRE.x, CENTRE.y);
+	await page.touchscreen.tap(CENTER.x, CENTER.y);
 	await expect(getSeekBar(page)).toBeVisible();
 });
 
@@ -37,7 +37,7 @@ test("a hold plays at 2×, and releasing it returns to 1.25×", async ({ page, t
 	await dismissSheet(page);
 	await tapButton(page, "Play");
 
-	await touch.pressAt(CENTRE);
+	await touch.pressAt(CENTER);
 	await expect(page.locator("video")).toHaveJSProperty("playbackRate", 2);
 	await touch.releaseAll();
 
@@ -63,10 +63,10 @@ test("a swipe down on the right lowers the volume", async ({ page, touch }) => {
 });
 
 test("a pinch fills the screen, and the opposite pinch fits the video", async ({ page, touch }) => {
-	await touch.pinchAt(CENTRE, 2);
+	await touch.pinchAt(CENTER, 2);
 	await expect(page.locator("video")).toHaveCSS("object-fit", "cover");
 
-	await touch.pinchAt(CENTRE, 0.4);
+	await touch.pinchAt(CENTER, 0.4);
 	await expect(page.locator("video")).toHaveCSS("object-fit", "contain");
 });
 

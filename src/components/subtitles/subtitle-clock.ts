@@ -23,15 +23,15 @@ export function scheduleFrames(
 
 	function scheduleUpdate(delayMs: number): void {
 		if (delayMs <= 0) {
-			const requestId = requestAnimationFrame(update);
+			const requestId = requestAnimationFrame(updateFrame);
 			cancelUpdate = () => cancelAnimationFrame(requestId);
 		} else if (Number.isFinite(delayMs)) {
-			const timeoutId = setTimeout(update, delayMs);
+			const timeoutId = setTimeout(updateFrame, delayMs);
 			cancelUpdate = () => clearTimeout(timeoutId);
 		}
 	}
 
-	function update(): void {
+	function updateFrame(): void {
 		cancelUpdate?.();
 		const timeMs = clock.getTimeMs();
 		const isCurrent = timeMs === drawnTimeMs || (timeMs > drawnTimeMs && timeMs < nextChangeMs);
@@ -44,8 +44,8 @@ export function scheduleFrames(
 		}
 	}
 
-	const unsubscribe = clock.subscribe(update);
-	update();
+	const unsubscribe = clock.subscribe(updateFrame);
+	updateFrame();
 	return () => {
 		unsubscribe();
 		cancelUpdate?.();

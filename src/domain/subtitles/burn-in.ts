@@ -11,7 +11,7 @@ export interface BurnInHost extends ObservableStore<SessionState> {
  * Has the server burn in the primary track whenever it needs that.
  * Calls `onFailure`, which must deselect the track, if the server refuses or its stream fails.
  */
-export function followBurnIn(
+export function synchronizeBurnIn(
 	host: BurnInHost,
 	store: ObservableStore<SubtitleState>,
 	onFailure: () => void,

@@ -47,7 +47,7 @@ export function findNativeTrack(
  * Has the engine draw the primary track whenever the overlay cannot, and calls `onNotice` if the
  * engine lacks that track. Returns the function that stops this.
  */
-export function followNativeTrack(
+export function synchronizeNativeTrack(
 	engine: PlaybackEngine,
 	store: ObservableStore<SubtitleState>,
 	onNotice: (notice: SubtitleNotice) => void,

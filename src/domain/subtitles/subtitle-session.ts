@@ -8,9 +8,9 @@ import { isOnDevice } from "../library/availability";
 import { observeVideo } from "../playback/observe-video";
 import { type EngineKind, isSameFile, type LoadedVideo } from "../playback/session-state";
 import { type AddedTrack, addSubtitleFile, deleteAddedTrack } from "./added-tracks";
-import { type BurnInHost, followBurnIn } from "./burn-in";
+import { type BurnInHost, synchronizeBurnIn } from "./burn-in";
 import { discoverSubtitles } from "./discover-subtitles";
-import { findNativeTrack, followNativeTrack } from "./native-tracks";
+import { findNativeTrack, synchronizeNativeTrack } from "./native-tracks";
 import { INITIAL_SUBTITLE_STATE, MAX_OFFSET_MS, type SubtitleNotice } from "./subtitle-state";
 import { canFillRole, createTrackChoice, TRACK_ROLES, type TrackRole } from "./track-selection";
 import { TrackSlot } from "./track-slot";
@@ -40,7 +40,7 @@ export class SubtitleSession {
 			secondary: new TrackSlot(context, this.store, "secondary", showNotice),
 		};
 		observeVideo(host, (video) => this.attachVideo(video));
-		followBurnIn(host, this.store, () => {
+		synchronizeBurnIn(host, this.store, () => {
 			showNotice({ kind: "burnInFailed" });
 			this.slots.primary.clear();
 		});
@@ -153,7 +153,7 @@ export class SubtitleSession {
 		if (this.getSnapshot().isListing) {
 			void this.loadTracks();
 		}
-		return followNativeTrack(video.engine, this.store, this.showNotice);
+		return synchronizeNativeTrack(video.engine, this.store, this.showNotice);
 	}
 
 	private needsEngineSwitch(track: SubtitleTrack): boolean {

@@ -13,7 +13,7 @@ import { getPreviewUri } from "./preview";
 export type ArtworkShape = "portrait" | "landscape";
 
 /** True for a folder or series without an image of its own. */
-export function borrowsArtwork(item: MediaItem): boolean {
+export function usesDescendantArtwork(item: MediaItem): boolean {
 	return !isVideo(item) && item.posterPath === null && item.backdropPath === null;
 }
 
@@ -22,7 +22,7 @@ export async function findArtworkOwner(
 	context: AppContext,
 	item: MediaItem,
 ): Promise<MediaItem | null> {
-	if (!borrowsArtwork(item)) {
+	if (!usesDescendantArtwork(item)) {
 		return item;
 	}
 	const descendant =

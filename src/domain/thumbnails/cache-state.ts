@@ -6,13 +6,13 @@ export interface CacheState {
 	pendingRequests: Map<StoragePath, Promise<void>>;
 	writtenBytesSinceTrim: number;
 	/** Each increment invalidates every URI that the cache has returned. */
-	clearings: WritableStore<{ count: number }>;
+	generation: WritableStore<{ value: number }>;
 }
 
 export function createCacheState(): CacheState {
 	return {
 		pendingRequests: new Map(),
 		writtenBytesSinceTrim: 0,
-		clearings: createObservableStore({ count: 0 }),
+		generation: createObservableStore({ value: 0 }),
 	};
 }

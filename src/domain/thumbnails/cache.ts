@@ -38,7 +38,7 @@ export async function getCacheSizeBytes({ fileStorage }: AppContext): Promise<nu
 export async function clearCache({ cache, fileStorage }: AppContext): Promise<void> {
 	await fileStorage.deletePath(CACHE_DIRECTORY);
 	cache.writtenBytesSinceTrim = 0;
-	cache.clearings.update({ count: cache.clearings.getSnapshot().count + 1 });
+	cache.generation.update({ value: cache.generation.getSnapshot().value + 1 });
 }
 
 /** Evicts the least recently used files until the cache is within its limit. */

@@ -17,7 +17,7 @@ import { useSessionState } from "./use-playback-session";
 export function PlayerLoading({ title }: { title: string }): ReactNode {
 	return (
 		<>
-			<View style={styles.centre}>
+			<View style={styles.centered}>
 				<Spinner size="large" />
 			</View>
 			<OverlayLayer>
@@ -34,7 +34,7 @@ export function PlaybackStatus({ session, video: { engine } }: PlayerProps): Rea
 	const isWaiting = useEngineState(engine, isWaitingForData);
 	const isPlayingExternally = useEngineState(engine, (snapshot) => snapshot.isPlayingExternally);
 	return (
-		<View style={styles.centre}>
+		<View style={styles.centered}>
 			{(isResolving || isWaiting) && <Spinner size="large" />}
 			{isPlayingExternally && (
 				<OverlayBadge>
@@ -47,7 +47,7 @@ export function PlaybackStatus({ session, video: { engine } }: PlayerProps): Rea
 }
 
 const styles = StyleSheet.create({
-	centre: {
+	centered: {
 		...StyleSheet.absoluteFillObject,
 		alignItems: "center",
 		justifyContent: "center",

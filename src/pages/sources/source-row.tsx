@@ -27,13 +27,13 @@ export function SourceRow({ source }: { source: SourceSummary }): ReactNode {
 	const { isScanning, foundCount, errorCode } = useSyncState(source.id);
 	// A failing source keeps showing its problem until the retry has succeeded.
 	const showsProgress = isScanning && source.status === "ok";
-	const isGreyedOut = source.status === "unreachable";
+	const isDimmed = source.status === "unreachable";
 	const openActionSheet = (): void => openSheet(<SourceActionSheet source={source} />);
 
 	return (
 		<ListRow
 			title={source.name}
-			titleColor={isGreyedOut ? "secondaryText" : "text"}
+			titleColor={isDimmed ? "secondaryText" : "text"}
 			caption={joinCaptionParts(
 				t(`sources.types.${source.type}`),
 				showsProgress
@@ -41,7 +41,7 @@ export function SourceRow({ source }: { source: SourceSummary }): ReactNode {
 					: t("sources.videoCount", { count: source.videoCount }),
 			)}
 			leading={
-				<View style={styles.icon(isGreyedOut)}>
+				<View style={styles.icon(isDimmed)}>
 					<IconTile icon={SOURCE_ICONS[source.type]} />
 				</View>
 			}
@@ -82,7 +82,7 @@ function estimateScanFraction(source: SourceSummary, foundCount: number): number
 }
 
 const styles = StyleSheet.create((theme) => ({
-	icon: (isGreyedOut: boolean) => ({ opacity: isGreyedOut ? 0.4 : 1 }),
+	icon: (isDimmed: boolean) => ({ opacity: isDimmed ? 0.4 : 1 }),
 	progress: { paddingVertical: theme.space(1) },
 	stopButton: { marginRight: -theme.space(1) },
 }));

@@ -6,7 +6,7 @@ export class DirectoryQueue {
 	private readonly backgroundStack: DirectoryLocation[] = [];
 	private priorityPath = "";
 
-	add(location: DirectoryLocation): void {
+	addDirectory(location: DirectoryLocation): void {
 		const prefix = `${location.path}/`;
 		const priorityPrefix = `${this.priorityPath}/`;
 		const hasPriority = prefix.startsWith(priorityPrefix) || priorityPrefix.startsWith(prefix);
@@ -14,7 +14,7 @@ export class DirectoryQueue {
 	}
 
 	/** Removes and returns at most `maxCount` directories. */
-	take(maxCount: number): DirectoryLocation[] {
+	takeDirectories(maxCount: number): DirectoryLocation[] {
 		return Array.from(
 			{ length: maxCount },
 			() => this.priorityStack.pop() ?? this.backgroundStack.pop(),
@@ -27,7 +27,7 @@ export class DirectoryQueue {
 		}
 		this.priorityPath = priorityPath;
 		for (const location of [...this.backgroundStack.splice(0), ...this.priorityStack.splice(0)]) {
-			this.add(location);
+			this.addDirectory(location);
 		}
 	}
 }

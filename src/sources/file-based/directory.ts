@@ -68,6 +68,6 @@ function addEntry(directory: Directory, entry: FileTreeEntry): void {
 }
 
 /** Returns `directory` and its ancestors, nearest first. */
-export function listAncestry(directory: Directory): Directory[] {
-	return directory.parent ? [directory, ...listAncestry(directory.parent)] : [directory];
+export function listSelfAndAncestors(directory: Directory): Directory[] {
+	return directory.parent ? [directory, ...listSelfAndAncestors(directory.parent)] : [directory];
 }

@@ -8,7 +8,7 @@ import type { FileTree } from "~/services/file-tree";
 import { readAndClose } from "~/services/range-reader";
 import type { ListingRequest, SourceItem, SourcePage } from "~/services/source-client";
 import { createTimeSlicer } from "~/services/time-slicer";
-import { type Directory, listAncestry } from "./directory";
+import { type Directory, listSelfAndAncestors } from "./directory";
 import { applyNfo, createFolderItem, createVideoItems, type ScannedItem } from "./scanned-items";
 import { findFolderSidecars, getReferencedPath, NO_SIDECARS } from "./sidecars";
 import { joinTreePath, splitTreePath } from "./tree-path";
@@ -86,7 +86,7 @@ async function scanDirectory(scan: Scan, directory: Directory): Promise<ScannedI
 
 /** The nearest folder with an override decides. */
 function findForcedKind({ contentTypes }: Scan, directory: Directory): VideoKind | undefined {
-	return listAncestry(directory)
+	return listSelfAndAncestors(directory)
 		.map(({ path }) => FORCED_KINDS[contentTypes?.get(path) ?? "automatic"])
 		.find((kind) => kind !== undefined);
 }

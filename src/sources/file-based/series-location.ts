@@ -1,7 +1,7 @@
 import type { MediaPath } from "~/formats/file-names/media-path";
 import { normalizeName } from "~/formats/file-names/release-name";
 import { createTitleKey, parseTitleAndYear } from "~/formats/file-names/title-and-year";
-import { type Directory, listAncestry } from "./directory";
+import { type Directory, listSelfAndAncestors } from "./directory";
 
 export interface SeriesLocation {
 	/** Contains `//`, so it differs from every path. */
@@ -20,10 +20,10 @@ export function isNamedAfter(directory: Directory, title: string): boolean {
 
 /** Locates the series of `episode`, which is stored in `episodeDirectory`. */
 export function locateSeries(episodeDirectory: Directory, episode: MediaPath): SeriesLocation {
-	const ancestry = listAncestry(episodeDirectory);
+	const directories = listSelfAndAncestors(episodeDirectory);
 	const directory =
-		ancestry.find(({ path }) => path === episode.seriesDirectory) ??
-		ancestry.find((ancestor) => isNamedAfter(ancestor, episode.title)) ??
+		directories.find(({ path }) => path === episode.seriesDirectory) ??
+		directories.find((ancestor) => isNamedAfter(ancestor, episode.title)) ??
 		null;
 	if (directory?.parent) {
 		return { key: `${directory.path}//`, parent: directory.parent, directory };
@@ -33,7 +33,7 @@ export function locateSeries(episodeDirectory: Directory, episode: MediaPath): S
 	const titleKey = createTitleKey(episode.title);
 	const parent =
 		directory ??
-		ancestry.find(({ name }) => !createTitleKey(name).includes(titleKey)) ??
+		directories.find(({ name }) => !createTitleKey(name).includes(titleKey)) ??
 		episodeDirectory;
 	return { key: `${parent.path}//${titleKey}`, parent, directory };
 }

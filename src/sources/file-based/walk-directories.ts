@@ -36,7 +36,7 @@ export async function* walkDirectories(walk: TreeWalk): AsyncGenerator<WalkStep>
 		if (step.directory) {
 			enqueueSubdirectories(queue, step.directory);
 		}
-		const locations = queue.take(LISTING_CONCURRENCY - pendingSteps.length);
+		const locations = queue.takeDirectories(LISTING_CONCURRENCY - pendingSteps.length);
 		const startedSteps = locations.map((location) => readDirectory(walk, location));
 		// A step can reject while an earlier one is awaited, or after the walk has ended.
 		void Promise.allSettled(startedSteps);
@@ -85,6 +85,6 @@ function skipDirectory(
 function enqueueSubdirectories(queue: DirectoryQueue, parent: Directory): void {
 	// The queue returns the last addition first.
 	for (const { name, modifiedAtMs } of [...parent.subdirectories].reverse()) {
-		queue.add({ path: joinTreePath(parent.path, name), name, modifiedAtMs, parent });
+		queue.addDirectory({ path: joinTreePath(parent.path, name), name, modifiedAtMs, parent });
 	}
 }

@@ -47,7 +47,7 @@ function compareDrawOrder(first: AssEvent, second: AssEvent): number {
 	return first.layer - second.layer || first.readOrder - second.readOrder;
 }
 
-function clearCache(activeEvent: ActiveEvent): void {
+function disposeCachedBitmap(activeEvent: ActiveEvent): void {
 	activeEvent.cache?.bitmap?.image.dispose();
 	activeEvent.cache = undefined;
 }
@@ -69,7 +69,7 @@ export function createAssRenderer(options: AssRendererOptions): AssRenderer {
 			);
 			previousEvents.delete(event);
 		}
-		previousEvents.forEach(clearCache);
+		previousEvents.forEach(disposeCachedBitmap);
 	}
 
 	function findPlacement(layer: number, state: EventState, box: Rect): ActiveEvent["placement"] {
@@ -96,7 +96,7 @@ export function createAssRenderer(options: AssRendererOptions): AssRenderer {
 	/** Draws a static event from its bitmap. Returns the next time at which the event changes. */
 	function drawActiveEvent(canvas: SkCanvas, activeEvent: ActiveEvent, timeMs: number): number {
 		if (!activeEvent.cache || !coversTime(activeEvent.cache.validity, timeMs)) {
-			clearCache(activeEvent);
+			disposeCachedBitmap(activeEvent);
 			const drawableEvent = prepareEvent(activeEvent, timeMs);
 			const { validity } = drawableEvent.state;
 			if (!coversTime(validity, timeMs)) {

@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import type { PgsOverlayProps } from "../overlay-props";
 import { PictureLayer, recordPicture } from "../picture-layer";
 import { drawBitmaps, type PgsFrame } from "./draw-bitmaps";
-import { followDisplaySets } from "./follow-display-sets";
+import { scheduleDisplaySets } from "./schedule-display-sets";
 
 export function PgsCanvas(props: PgsOverlayProps): ReactNode {
 	const { reader, displaySets, clock, videoRect, topInset = 0, bottomInset = 0 } = props;
@@ -14,7 +14,7 @@ export function PgsCanvas(props: PgsOverlayProps): ReactNode {
 
 	useEffect(
 		() =>
-			followDisplaySets({ reader, displaySets, clock, onFrame: setFrame, onError: reportError }),
+			scheduleDisplaySets({ reader, displaySets, clock, onFrame: setFrame, onError: reportError }),
 		[reader, displaySets, clock],
 	);
 

@@ -39,11 +39,18 @@ function blendPoints(points: Point[], weights: number[]): Point {
 /** Converts a uniform cubic B-spline to one Bézier curve per four consecutive control points. */
 function createSplineCommands(controlPoints: Point[]): PathCommand[] {
 	return controlPoints.slice(3).flatMap((_, index): PathCommand[] => {
-		const blend = (...weights: number[]): Point =>
+		const blendControlPoints = (...weights: number[]): Point =>
 			blendPoints(controlPoints.slice(index, index + 4), weights);
 		return [
-			{ verb: "line", points: [blend(1, 4, 1, 0)] },
-			{ verb: "cubic", points: [blend(0, 4, 2, 0), blend(0, 2, 4, 0), blend(0, 1, 4, 1)] },
+			{ verb: "line", points: [blendControlPoints(1, 4, 1, 0)] },
+			{
+				verb: "cubic",
+				points: [
+					blendControlPoints(0, 4, 2, 0),
+					blendControlPoints(0, 2, 4, 0),
+					blendControlPoints(0, 1, 4, 1),
+				],
+			},
 		];
 	});
 }

@@ -31,13 +31,13 @@ export function ContentMap(props: ContentMapProps): ReactNode {
 		<View accessibilityViewIsModal style={StyleSheet.absoluteFillObject}>
 			<Backdrop item={props.video.entry.item} />
 			<OverlayLayer>
-				<MapContent {...props} />
+				<MapBody {...props} />
 			</OverlayLayer>
 		</View>
 	);
 }
 
-function MapContent({ video, providerQuery, onClose }: ContentMapProps): ReactNode {
+function MapBody({ video, providerQuery, onClose }: ContentMapProps): ReactNode {
 	const { t } = useTranslation();
 	const { data: provider, error, isFetching, refetch } = providerQuery;
 	const durationSec = useEngineState(video.engine, (snapshot) => snapshot.durationSec);

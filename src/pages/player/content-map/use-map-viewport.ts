@@ -26,7 +26,7 @@ export interface MapViewport {
 	zoomByStep(direction: ZoomDirection, viewFraction?: number): void;
 }
 
-const CENTRE_FRACTION = 0.5;
+const CENTER_FRACTION = 0.5;
 
 /** The interval of the Content Map and the range that it shows. */
 export function useMapViewport(
@@ -36,10 +36,10 @@ export function useMapViewport(
 ): MapViewport {
 	const intervalsSec = listMapIntervals(durationSec, minIntervalSec);
 	const [intervalSec, setIntervalSec] = useState(getInitialIntervalSec(durationSec, intervalsSec));
-	const [anchor, setAnchor] = useState({ timeSec: positionSec, viewFraction: CENTRE_FRACTION });
+	const [anchor, setAnchor] = useState({ timeSec: positionSec, viewFraction: CENTER_FRACTION });
 	const [visibleRange, setVisibleRange] = useState({ startSec: positionSec, endSec: positionSec });
 
-	function selectInterval(selectedIntervalSec: number, viewFraction = CENTRE_FRACTION): void {
+	function selectInterval(selectedIntervalSec: number, viewFraction = CENTER_FRACTION): void {
 		const { startSec, endSec } = visibleRange;
 		const timeSec = startSec + (endSec - startSec) * viewFraction;
 		setAnchor({ timeSec, viewFraction });
@@ -59,7 +59,7 @@ export function useMapViewport(
 		visibleRange,
 		setVisibleRange,
 		selectInterval,
-		scrollToTime: (timeSec) => setAnchor({ timeSec, viewFraction: CENTRE_FRACTION }),
+		scrollToTime: (timeSec) => setAnchor({ timeSec, viewFraction: CENTER_FRACTION }),
 		canZoom: (direction) => findAdjacentInterval(direction) !== undefined,
 		zoomByStep(direction, viewFraction) {
 			const adjacentIntervalSec = findAdjacentInterval(direction);

@@ -16,7 +16,7 @@ import { TopBar } from "./top-bar";
 import { TransportButtons } from "./transport-buttons";
 import type { ControlsVisibility } from "./use-controls-visibility";
 
-const CENTRED_LAYER = { position: "absolute", inset: 0, justifyContent: "center" } as const;
+const CENTERED_LAYER = { position: "absolute", inset: 0, justifyContent: "center" } as const;
 
 interface PlayerControlsProps extends ToolbarProps, ContentFitProps {
 	visibility: ControlsVisibility;
@@ -42,7 +42,7 @@ export function PlayerControls({
 	return (
 		<>
 			{isVisible && isLandscape && (
-				<FadingView style={CENTRED_LAYER} onTouchStart={keepVisible}>
+				<FadingView style={CENTERED_LAYER} onTouchStart={keepVisible}>
 					{transportButtons}
 				</FadingView>
 			)}

@@ -19,12 +19,12 @@ export function useDoubleTapSeek(
 		maxDelay: MAX_TAP_DELAY_MS,
 		maxDistance: MAX_TAP_DISTANCE,
 		onActivate: ({ x }) => {
-			const offsetFromCentre = x - width / 2;
-			if (Math.abs(offsetFromCentre) < width / 6) {
+			const offsetFromCenter = x - width / 2;
+			if (Math.abs(offsetFromCenter) < width / 6) {
 				togglePlayback(engine);
 				return;
 			}
-			const offsetSec = Math.sign(offsetFromCentre) * SEEK_STEP_SEC;
+			const offsetSec = Math.sign(offsetFromCenter) * SEEK_STEP_SEC;
 			seekByOffset(engine, offsetSec);
 			onSeek(offsetSec);
 		},

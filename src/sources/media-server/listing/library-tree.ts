@@ -12,7 +12,7 @@ const FLAT_COLLECTION_TYPES = ["movies", "tvshows"];
 export class LibraryTree {
 	readonly libraryId: string;
 	/** Each folder below the library, preceded by its ancestors. */
-	private readonly lineageByFolderId = new Map<string | undefined, SourceItem[]>();
+	private readonly folderChainsById = new Map<string | undefined, SourceItem[]>();
 	private readonly seriesById = new Map<string | undefined, ItemDto>();
 	private readonly seriesByName = new Map<string | undefined, ItemDto>();
 
@@ -25,15 +25,14 @@ export class LibraryTree {
 		let level = topFolders;
 		while (level.length > 0) {
 			for (const folder of level) {
-				const ancestors = this.lineageByFolderId.get(folder.ParentId) ?? [];
-				this.lineageByFolderId.set(folder.Id, [
+				const ancestors = this.folderChainsById.get(folder.ParentId) ?? [];
+				this.folderChainsById.set(folder.Id, [
 					...ancestors,
 					mapFolder(folder, this.getParentKey(folder)),
 				]);
 			}
 			level = allFolders.filter(
-				({ Id, ParentId }) =>
-					this.lineageByFolderId.has(ParentId) && !this.lineageByFolderId.has(Id),
+				({ Id, ParentId }) => this.folderChainsById.has(ParentId) && !this.folderChainsById.has(Id),
 			);
 		}
 	}
@@ -55,11 +54,11 @@ export class LibraryTree {
 
 	/** Lists the folders above `items`, parents first. So a folder of photos alone is never listed. */
 	listAncestors(items: ItemDto[]): SourceItem[] {
-		return [...new Set(items.flatMap((item) => this.lineageByFolderId.get(item.ParentId) ?? []))];
+		return [...new Set(items.flatMap((item) => this.folderChainsById.get(item.ParentId) ?? []))];
 	}
 
 	private getParentKey({ ParentId }: ItemDto): string {
-		return ParentId && this.lineageByFolderId.has(ParentId) ? ParentId : this.libraryId;
+		return ParentId && this.folderChainsById.has(ParentId) ? ParentId : this.libraryId;
 	}
 }
 

@@ -2,7 +2,7 @@ import { splitFileName } from "~/formats/file-names/file-name";
 import type { RangeReader } from "~/services/range-reader";
 import type { TcpSocket } from "~/services/tcp-transport";
 import { copyRange } from "./copy-range";
-import { type HttpRequest, parseByteRange, writeResponseHeader } from "./http-messages";
+import { parseByteRange, type RangeRequest, writeResponseHeader } from "./http-messages";
 
 /** AVPlayer selects its parser by media type. The other consumers inspect the content. */
 const MEDIA_TYPE_BY_EXTENSION = new Map([
@@ -15,7 +15,7 @@ const MEDIA_TYPE_BY_EXTENSION = new Map([
 
 export async function writeFileResponse(
 	socket: TcpSocket,
-	request: HttpRequest,
+	request: RangeRequest,
 	reader: RangeReader,
 ): Promise<void> {
 	const { sizeBytes } = reader;

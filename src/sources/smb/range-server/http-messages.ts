@@ -15,7 +15,7 @@ const REASON_PHRASES = {
 	502: "Bad Gateway",
 };
 
-export interface HttpRequest {
+export interface RangeRequest {
 	method: string;
 	target: string;
 	rangeHeader: string;
@@ -28,9 +28,9 @@ export interface ByteRange {
 }
 
 /** Returns null if the request is incomplete, oversized or late. */
-export function readRequest(socket: TcpSocket): Promise<HttpRequest | null> {
+export function readRequest(socket: TcpSocket): Promise<RangeRequest | null> {
 	const timer = setTimeout(() => socket.close(), REQUEST_TIMEOUT_MS);
-	return new Promise<HttpRequest | null>((resolve) => {
+	return new Promise<RangeRequest | null>((resolve) => {
 		let text = "";
 		socket.onClose(() => resolve(null));
 		socket.onData((chunk) => {
@@ -44,7 +44,7 @@ export function readRequest(socket: TcpSocket): Promise<HttpRequest | null> {
 	}).finally(() => clearTimeout(timer));
 }
 
-function parseRequest(text: string): HttpRequest {
+function parseRequest(text: string): RangeRequest {
 	const [method = "", target = ""] = text.split(" ", 2);
 	return { method, target, rangeHeader: /^range:(.*)$/im.exec(text)?.[1]?.trim() ?? "" };
 }

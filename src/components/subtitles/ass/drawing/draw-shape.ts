@@ -60,8 +60,8 @@ function hasOutline({ outlineRadius }: Shape): boolean {
 export function drawShadow(context: DrawingContext, shape: Shape, opacity: number): void {
 	const { canvas } = context;
 	const { shadowOffset, blurSigma, run } = shape;
-	const isCast = hasOutline(shape) || run.style.fillColor.alpha > 0;
-	if (!isCast || (shadowOffset.x === 0 && shadowOffset.y === 0)) {
+	const hasShadow = hasOutline(shape) || run.style.fillColor.alpha > 0;
+	if (!hasShadow || (shadowOffset.x === 0 && shadowOffset.y === 0)) {
 		return;
 	}
 	canvas.save();

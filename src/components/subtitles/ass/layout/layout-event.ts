@@ -59,15 +59,17 @@ function correctLetterSpacing(run: StyledRun, { scale }: Viewport): StyledRun {
 
 /** Runs stay in left-to-right order even in Arabic, because scripts are authored for that. */
 function breakLines(state: EventState, viewport: Viewport, measurer: TextMeasurer): Fragment[][] {
-	const measure = (run: StyledRun, text: string): Fragment =>
+	const measureFragment = (run: StyledRun, text: string): Fragment =>
 		createFragment(run, text, viewport, measurer);
 	const runs = state.runs.map((run) => correctLetterSpacing(run, viewport));
 	const tokens = runs.flatMap((run) =>
-		run.drawing ? measure(run, "") : tokenizeText(run.text).map((text) => measure(run, text)),
+		run.drawing
+			? measureFragment(run, "")
+			: tokenizeText(run.text).map((text) => measureFragment(run, text)),
 	);
 	const maxWidth = viewport.width - (state.margins.left + state.margins.right) * viewport.scale.x;
 	return wrapLines(tokens, maxWidth, state.wrapStyle).map((line) =>
-		joinTextByRun(line).map(([run, text]) => measure(run, text)),
+		joinTextByRun(line).map(([run, text]) => measureFragment(run, text)),
 	);
 }
 

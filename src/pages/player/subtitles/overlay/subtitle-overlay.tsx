@@ -49,7 +49,7 @@ function SelectedTracks(props: SubtitleOverlayProps): ReactNode {
 
 	const secondaryCues = secondaryContent?.format === "pgs" ? undefined : secondaryContent?.cues;
 	// The app cannot move a track that a server or the engine draws, so the other one goes to the top.
-	const isBottomTaken = primary !== null && primary.track.renderer !== "app";
+	const isBottomOccupied = primary !== null && primary.track.renderer !== "app";
 	const layout = { videoRect, clock, topInset };
 	return (
 		<View style={styles.layer}>
@@ -68,7 +68,9 @@ function SelectedTracks(props: SubtitleOverlayProps): ReactNode {
 			{secondaryCues && (
 				<SecondaryTextTrack
 					{...layout}
-					bottomInset={isBottomTaken ? videoRect.height - topInset - secondaryHeight : bottomInset}
+					bottomInset={
+						isBottomOccupied ? videoRect.height - topInset - secondaryHeight : bottomInset
+					}
 					cues={secondaryCues}
 					fontSize={Math.round(fontSize * SECONDARY_FONT_SCALE)}
 					onHeightChange={setSecondaryHeight}

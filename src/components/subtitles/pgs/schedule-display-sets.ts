@@ -5,20 +5,20 @@ import type { PgsOverlayProps } from "../overlay-props";
 import { scheduleFrames } from "../subtitle-clock";
 import type { PgsFrame } from "./draw-bitmaps";
 
-interface FollowOptions
+interface ScheduleOptions
 	extends Pick<PgsOverlayProps, "reader" | "displaySets" | "clock" | "onError"> {
 	/** Receives null while no display set is shown. */
 	onFrame(frame: PgsFrame | null): void;
 }
 
 /** Decodes each display set when `clock` reaches it. Returns the function that stops it. */
-export function followDisplaySets({
+export function scheduleDisplaySets({
 	reader,
 	displaySets,
 	clock,
 	onFrame,
 	onError,
-}: FollowOptions): () => void {
+}: ScheduleOptions): () => void {
 	const index = createCueIndex(displaySets);
 	let latestRequestId = 0;
 
