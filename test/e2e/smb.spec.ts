@@ -1,7 +1,7 @@
 import { tapButton } from "./support/app-actions";
 import { expect, test } from "./support/fixtures";
 import { getVideoPositionSec, openActionSheet } from "./support/player-actions";
-import { openSmbForm, submitSmbForm } from "./support/smb-actions";
+import { openSmbForm, submitSmbForm } from "./support/source-form-actions";
 
 test("a network share added by its UNC path lists and plays its film", async ({
 	page,

@@ -2,15 +2,10 @@ import type { Page } from "@playwright/test";
 import { IMAGE_SUBTITLE_PATH } from "~dev/sample-library/sample-paths";
 import { createSrt } from "../factories/subtitle-files";
 import { createAssText } from "../factories/subtitles";
-import { createUpload, tapButton } from "./support/app-actions";
+import { createFile, createUpload, tapButton } from "./support/app-actions";
 import { expect, test } from "./support/fixtures";
 import { openPausedFilm, setVideoPosition, waitUntilLoaded } from "./support/player-actions";
-import {
-	addSubtitleFile,
-	createFile,
-	listRowsWithColor,
-	openSubtitlePanel,
-} from "./support/subtitle-actions";
+import { addSubtitleFile, listRowsWithColor, openSubtitlePanel } from "./support/subtitle-actions";
 
 const GREEN = [0, 255, 0];
 const WHITE = [255, 255, 255];

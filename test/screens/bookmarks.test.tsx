@@ -4,7 +4,8 @@ import { addBookmark } from "~/domain/bookmarks/bookmarks";
 import { createTestContext } from "../factories/context";
 import { importVideo } from "../factories/imports";
 import { renderApp } from "./render-app";
-import { pressControl, renderPlayer } from "./render-player";
+import { renderPlayer } from "./render-player";
+import { pressByRole } from "./screen-actions";
 
 /** Opens the Player's bookmark sheet for a video with the bookmark "Sunrise" at 0:12. */
 async function openBookmarks() {
@@ -12,13 +13,13 @@ async function openBookmarks() {
 	const { id: mediaId } = await importVideo(context);
 	await addBookmark(context, { mediaId, name: "Sunrise", timeSec: 12 });
 	const engine = await renderPlayer(context, mediaId, 300);
-	await pressControl("Bookmark");
+	await pressByRole("button", "Bookmark");
 	return { engine, listStored: () => listBookmarks(context.database, mediaId) };
 }
 
 async function submitName(name: string) {
 	await fireEvent.changeText(await screen.findByLabelText("Name"), name);
-	await pressControl("Save");
+	await pressByRole("button", "Save");
 }
 
 describe("Bookmarks", () => {
@@ -27,7 +28,7 @@ describe("Bookmarks", () => {
 		["x".repeat(61), "Use 60 characters or fewer"],
 	])("show an inline error for the name %j", async (name, expectedError) => {
 		await openBookmarks();
-		await pressControl("Add bookmark at 5:00");
+		await pressByRole("button", "Add bookmark at 5:00");
 
 		await submitName(name);
 
@@ -37,7 +38,7 @@ describe("Bookmarks", () => {
 	it("play from their time", async () => {
 		const { engine } = await openBookmarks();
 
-		await pressControl(/^Sunrise/);
+		await pressByRole("button", /^Sunrise/);
 
 		expect(engine.getSnapshot()).toMatchObject({ positionSec: 12, isPaused: false });
 	});
@@ -55,8 +56,8 @@ describe("Bookmarks", () => {
 
 	it("can be renamed", async () => {
 		const { listStored } = await openBookmarks();
-		await pressControl("More options for Sunrise");
-		await pressControl("Rename");
+		await pressByRole("button", "More options for Sunrise");
+		await pressByRole("button", "Rename");
 
 		await submitName("Dawn");
 
@@ -65,10 +66,10 @@ describe("Bookmarks", () => {
 
 	it("can be deleted", async () => {
 		const { listStored } = await openBookmarks();
-		await pressControl("More options for Sunrise");
-		await pressControl("Delete");
+		await pressByRole("button", "More options for Sunrise");
+		await pressByRole("button", "Delete");
 
-		await pressControl("Delete bookmark");
+		await pressByRole("button", "Delete bookmark");
 
 		expect(await listStored()).toEqual([]);
 	});

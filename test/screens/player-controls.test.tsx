@@ -6,7 +6,8 @@ import { createTestContext } from "../factories/context";
 import { importVideo } from "../factories/imports";
 import { addFakeSeries } from "../factories/series";
 import { renderApp } from "./render-app";
-import { pressControl, renderPlayer } from "./render-player";
+import { renderPlayer } from "./render-player";
+import { pressByRole } from "./screen-actions";
 
 const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const CHAPTERS = [
@@ -32,21 +33,21 @@ beforeAll(() => Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE }));
 
 describe("Player controls", () => {
 	it.each([
-		["the back button", () => pressControl("Back")],
+		["the back button", () => pressByRole("button", "Back")],
 		["the back gesture", () => act(() => router.back())],
 		[
 			"the error screen",
 			async (engine) => {
 				await act(() => engine.update({ status: "failed" }));
 				await screen.findByText("Can't play this format");
-				await pressControl("Back");
+				await pressByRole("button", "Back");
 			},
 		],
 	])(
 		"restore portrait and the system brightness on leaving through %s",
 		async (_exit, leavePlayer) => {
 			const { context, engine } = await openLocalVideo();
-			await pressControl("Rotate");
+			await pressByRole("button", "Rotate");
 			await fireEvent(
 				screen.getByRole("button", { name: "Hide controls" }),
 				"accessibilityAction",
@@ -64,7 +65,7 @@ describe("Player controls", () => {
 		const { engine } = await openLocalVideo();
 		await act(() => engine.update({ status: "failed" }));
 
-		await pressControl("Try compatibility player");
+		await pressByRole("button", "Try compatibility player");
 
 		expect(await screen.findByText("Compatibility player")).toBeOnTheScreen();
 	});
@@ -72,7 +73,7 @@ describe("Player controls", () => {
 	it("explain that a remote video has no player switch", async () => {
 		await openRemoteEpisode();
 
-		await pressControl("Player");
+		await pressByRole("button", "Player");
 
 		expect(await screen.findByText(/local files and finished downloads only/)).toBeOnTheScreen();
 	});
@@ -80,7 +81,7 @@ describe("Player controls", () => {
 	it("start picture-in-picture", async () => {
 		const { engine } = await openLocalVideo();
 
-		await pressControl("Picture-in-picture");
+		await pressByRole("button", "Picture-in-picture");
 
 		expect(engine.getSnapshot().isInPictureInPicture).toBe(true);
 	});
@@ -88,7 +89,7 @@ describe("Player controls", () => {
 	it("open the cast picker", async () => {
 		const { context } = await openLocalVideo();
 
-		await pressControl("Cast");
+		await pressByRole("button", "Cast");
 
 		expect(context.castPicker.openCount).toBe(1);
 	});
@@ -99,14 +100,14 @@ describe("Player controls", () => {
 	])("disable %s with a hint in the compatibility player", async (buttonName, hint) => {
 		await openLocalVideo("compat");
 
-		await pressControl(buttonName);
+		await pressByRole("button", buttonName);
 
 		expect(await screen.findByText(hint)).toBeOnTheScreen();
 	});
 
 	it("play a haptic effect on lock and on unlock", async () => {
 		const { context } = await openLocalVideo();
-		await pressControl("Lock");
+		await pressByRole("button", "Lock");
 
 		await fireEvent(screen.getByRole("button", { name: "Unlock" }), "longPress");
 
@@ -123,18 +124,18 @@ describe("Player controls", () => {
 				],
 			}),
 		);
-		await pressControl("Audio");
+		await pressByRole("button", "Audio");
 
-		await pressControl("French", "radio");
+		await pressByRole("radio", "French");
 
 		expect(engine.getSnapshot().audioTrackId).toBe("b");
 	});
 
 	it("seek to a chapter", async () => {
 		const { engine } = await openRemoteEpisode();
-		await pressControl("Chapters");
+		await pressByRole("button", "Chapters");
 
-		await pressControl(/The pier/, "radio");
+		await pressByRole("radio", /The pier/);
 
 		expect(engine.getSnapshot().positionSec).toBe(90);
 	});
@@ -142,7 +143,7 @@ describe("Player controls", () => {
 	it("skip the intro", async () => {
 		const { engine } = await openRemoteEpisode(20);
 
-		await pressControl("Skip intro");
+		await pressByRole("button", "Skip intro");
 
 		expect(engine.getSnapshot().positionSec).toBe(90);
 	});
@@ -158,7 +159,7 @@ describe("Player controls", () => {
 
 	it("offer to play again after a cancelled countdown", async () => {
 		const { engine } = await openRemoteEpisode(592);
-		await pressControl("Cancel");
+		await pressByRole("button", "Cancel");
 
 		await act(() => engine.update({ status: "ended", positionSec: 600 }));
 
@@ -169,7 +170,7 @@ describe("Player controls", () => {
 		const { context } = await openLocalVideo();
 		context.thumbnailGenerator.generateThumbnail = () => Promise.reject(new Error("No decoder"));
 
-		await pressControl("Map");
+		await pressByRole("button", "Map");
 
 		expect(await screen.findByText("No timeline thumbnails for this video")).toBeOnTheScreen();
 	});
@@ -185,9 +186,9 @@ describe("Playback settings", () => {
 	])("store the choice for %s", async (rowName, optionName, expectedSettings) => {
 		const context = await createTestContext();
 		await renderApp(context, "/settings");
-		await pressControl(rowName);
+		await pressByRole("button", rowName);
 
-		await pressControl(optionName, "radio");
+		await pressByRole("radio", optionName);
 
 		expect(await getSettings(context.database)).toMatchObject(expectedSettings);
 	});

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import type { TestContext } from "../factories/context";
 import type { FakeEngine } from "../fakes/fake-engine";
 import { renderApp } from "./render-app";
@@ -16,8 +16,4 @@ export async function renderPlayer(
 		engine.update({ status: "ready", isPaused: true, positionSec, durationSec: 600 }),
 	);
 	return engine;
-}
-
-export async function pressControl(name: string | RegExp, role = "button"): Promise<void> {
-	await fireEvent.press(await screen.findByRole(role, { name }));
 }

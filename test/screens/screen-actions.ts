@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import type { Role } from "react-native";
 
-export async function pressByRole(role: "button" | "radio", name: string | RegExp): Promise<void> {
+export async function pressByRole(role: Role, name: string | RegExp): Promise<void> {
 	await fireEvent.press(await screen.findByRole(role, { name }));
 }
 

@@ -11,7 +11,7 @@ const ACCESSIBILITY_RULES = [
 	"label",
 ];
 
-const OTHER_VIEWPORTS = {
+export const OTHER_VIEWPORTS = {
 	narrow: { width: 320, height: 568 },
 	landscape: { width: 844, height: 390 },
 	tablet: { width: 834, height: 1194 },

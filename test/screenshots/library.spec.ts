@@ -6,7 +6,7 @@ import {
 	searchAllSources,
 	tapOption,
 } from "../e2e/support/library-actions";
-import { captureScreen } from "./capture-screen";
+import { captureInEachViewport, captureScreen, OTHER_VIEWPORTS } from "./capture-screen";
 
 test.beforeEach(({ page }) => openApp(page, "demo"));
 

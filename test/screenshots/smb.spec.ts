@@ -1,5 +1,5 @@
 import { expect, test } from "../e2e/support/fixtures";
-import { openSmbForm, submitSmbForm } from "../e2e/support/smb-actions";
+import { openSmbForm, submitSmbForm } from "../e2e/support/source-form-actions";
 import { captureScreen } from "./capture-screen";
 
 test("network share form", async ({ page, host }) => {

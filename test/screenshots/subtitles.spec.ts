@@ -1,14 +1,9 @@
 import type { Page } from "@playwright/test";
-import { openApp, tapButton, tapTab } from "../e2e/support/app-actions";
+import { createFile, openApp, pickFiles, tapButton, tapTab } from "../e2e/support/app-actions";
 import { test } from "../e2e/support/fixtures";
 import { getTile, searchAllSources, tapOption } from "../e2e/support/library-actions";
 import { openPausedFilm, setVideoPosition, waitUntilLoaded } from "../e2e/support/player-actions";
-import {
-	chooseTrack,
-	createFile,
-	openSubtitlePanel,
-	pickFiles,
-} from "../e2e/support/subtitle-actions";
+import { chooseTrack, openSubtitlePanel } from "../e2e/support/subtitle-actions";
 import { readRubikFont } from "../factories/subtitles";
 import { captureScreen } from "./capture-screen";
 

@@ -20,23 +20,35 @@ export function tapButton(page: Page, name: string | RegExp): Promise<void> {
 	return page.getByRole("button", { name, exact: true }).tap();
 }
 
+export interface UploadFile {
+	name: string;
+	mimeType: string;
+	buffer: Buffer;
+}
+
+export function createFile(name: string, content: string | Uint8Array): UploadFile {
+	return { name, mimeType: "application/octet-stream", buffer: Buffer.from(content) };
+}
+
 /** Returns a picker file named `name` with the content of the sample at `samplePath`. */
-export function createUpload(name: string, samplePath: string) {
-	return {
-		name,
-		mimeType: "application/octet-stream",
-		buffer: readFileSync(`dev/public${samplePath}`),
-	};
+export function createUpload(name: string, samplePath: string): UploadFile {
+	return createFile(name, readFileSync(`dev/public${samplePath}`));
+}
+
+/** Answers the picker that the button named `buttonName` opens. */
+export async function pickFiles(
+	page: Page,
+	buttonName: string | RegExp,
+	files: UploadFile[],
+): Promise<void> {
+	const fileChooser = page.waitForEvent("filechooser");
+	await tapButton(page, buttonName);
+	await (await fileChooser).setFiles(files);
 }
 
 /** Imports `files` through Sources → Add → Import files. */
-export async function importThroughPicker(
-	page: Page,
-	files: ReturnType<typeof createUpload>[],
-): Promise<void> {
+export async function importThroughPicker(page: Page, files: UploadFile[]): Promise<void> {
 	await tapTab(page, "Sources");
 	await tapButton(page, "Add");
-	const fileChooser = page.waitForEvent("filechooser");
-	await tapButton(page, /^Import files/);
-	await (await fileChooser).setFiles(files);
+	await pickFiles(page, /^Import files/, files);
 }

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import type { StandInHost } from "~dev/servers/stand-in-host";
-import { openApp, tapButton, tapTab } from "./app-actions";
+import { openApp, pickFiles, tapButton, tapTab } from "./app-actions";
 
 /** Opens the empty app, then the form behind the Add Source row that starts with `choice`. */
 export async function openNewSourceForm(page: Page, choice: string): Promise<void> {
@@ -31,17 +31,23 @@ export async function submitWebDavForm(
 	await tapButton(page, "Connect");
 }
 
-export async function pickStrmFiles(
+export function openSmbForm(page: Page): Promise<void> {
+	return openNewSourceForm(page, "Network share");
+}
+
+export async function submitSmbForm(
 	page: Page,
-	textsByName: Record<string, string>,
+	valuesByLabel: Record<string, string>,
 ): Promise<void> {
-	const fileChooser = page.waitForEvent("filechooser");
-	await tapButton(page, "Choose STRM files");
-	await (await fileChooser).setFiles(
-		Object.entries(textsByName).map(([name, text]) => ({
-			name,
-			mimeType: "text/plain",
-			buffer: Buffer.from(text),
-		})),
-	);
+	await fillFields(page, valuesByLabel);
+	await tapButton(page, "Connect");
+}
+
+export function pickStrmFiles(page: Page, textsByName: Record<string, string>): Promise<void> {
+	const files = Object.entries(textsByName).map(([name, text]) => ({
+		name,
+		mimeType: "text/plain",
+		buffer: Buffer.from(text),
+	}));
+	return pickFiles(page, "Choose STRM files", files);
 }

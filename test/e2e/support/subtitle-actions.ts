@@ -1,10 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 import sharp from "sharp";
-import { tapButton } from "./app-actions";
-
-export function createFile(name: string, content: string | Uint8Array) {
-	return { name, mimeType: "application/octet-stream", buffer: Buffer.from(content) };
-}
+import { pickFiles, tapButton, type UploadFile } from "./app-actions";
 
 /** Waits for the end of the slide, because a tap during it would scroll the panel's container. */
 export async function openSubtitlePanel(page: Page): Promise<void> {
@@ -12,22 +8,11 @@ export async function openSubtitlePanel(page: Page): Promise<void> {
 	await expect(page.getByRole("dialog", { name: "Subtitles" })).toBeInViewport({ ratio: 0.99 });
 }
 
-/** Answers the picker that the button named `buttonName` opens. */
-export async function pickFiles(
-	page: Page,
-	buttonName: string,
-	files: ReturnType<typeof createFile>[],
-): Promise<void> {
-	const fileChooser = page.waitForEvent("filechooser");
-	await tapButton(page, buttonName);
-	await (await fileChooser).setFiles(files);
-}
-
 /** Needs the open Subtitle Panel. */
 export async function addSubtitleFile(
 	page: Page,
 	role: "Primary" | "Secondary",
-	file: ReturnType<typeof createFile>,
+	file: UploadFile,
 ): Promise<void> {
 	await tapButton(page, new RegExp(`^${role}`));
 	await pickFiles(page, "Add subtitle file", [file]);
