@@ -1,3 +1,4 @@
+import about from "./en/about.json";
 import bookmarks from "./en/bookmarks.json";
 import channels from "./en/channels.json";
 import common from "./en/common.json";
@@ -18,6 +19,7 @@ import sources from "./en/sources.json";
 import subtitles from "./en/subtitles.json";
 
 export const english = {
+	about,
 	bookmarks,
 	channels,
 	common,

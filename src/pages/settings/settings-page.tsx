@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScrollView } from "~/components/screen/screen-scroll";
+import { AboutSection } from "./sections/about-section";
 import { AppearanceSection } from "./sections/appearance-section";
 import { PlaybackSection } from "./sections/playback-section";
 import { StorageSection } from "./sections/storage-section";
@@ -16,6 +17,7 @@ export function SettingsPage(): ReactNode {
 				<PlaybackSection />
 				<SubtitlesSection />
 				<StorageSection />
+				<AboutSection />
 			</ScreenScrollView>
 		</Screen>
 	);
