@@ -1,3 +1,4 @@
+import { createSeededRandom } from "~/formats/seeded-random";
 import { SAMPLE_CLIPS } from "./catalog";
 import type { SampleFile } from "./sample-folder";
 import { getClipPath, getLongVideoPath } from "./sample-paths";
@@ -16,45 +17,50 @@ const CLIPS_PER_ALBUM = 500;
 
 type FileFactory = (index: number, date: Date) => Omit<SampleFile, "modifiedAtMs">;
 
-/** Lists `videoCount` movies, episodes and phone clips, for the `large` scenario and the scan benchmark. */
-export function listLargeFolderFiles(videoCount: number): SampleFile[] {
-	const albumFraction = 1 - MOVIE_FRACTION - EPISODE_FRACTION - CAMERA_FRACTION;
+/**
+ * Lists `videoCount` movies, episodes and phone clips, for the `large` scenario and the scan
+ * benchmark. `seed` determines their titles and dates.
+ */
+export function listLargeFolderFiles(videoCount: number, seed = 1): SampleFile[] {
+	const random = createSeededRandom(seed);
+	const titles = ADJECTIVES.flatMap((adjective) => NOUNS.map((noun) => `${adjective} ${noun}`))
+		.map((title) => ({ title, rank: random() }))
+		.sort((first, second) => first.rank - second.rank);
+
+	function getTitle(index: number): string {
+		return `${titles[index % titles.length]?.title} ${Math.floor(index / titles.length) + 1}`;
+	}
+
+	/** Each file is modified within its own interval, so that no two clips have the same name. */
+	function createFiles(fraction: number, createFile: FileFactory): SampleFile[] {
+		const fileCount = Math.round(videoCount * fraction);
+		const intervalMs = (NEWEST_FILE_MS - OLDEST_FILE_MS) / fileCount;
+		return Array.from({ length: fileCount }, (_, index) => {
+			const modifiedAtMs = OLDEST_FILE_MS + Math.floor((index + random() / 2) * intervalMs);
+			return { ...createFile(index, new Date(modifiedAtMs)), modifiedAtMs };
+		});
+	}
+
 	return [
-		...createFiles(videoCount * CAMERA_FRACTION, (index, date) =>
-			createClip("Camera", index, date),
+		...createFiles(CAMERA_FRACTION, (index, date) => createClip("Camera", index, date)),
+		...createFiles(MOVIE_FRACTION, (index) => createMovie(getTitle(index), index)),
+		...createFiles(EPISODE_FRACTION, (index) =>
+			createEpisode(getTitle(Math.floor(index / EPISODES_PER_SERIES)), index),
 		),
-		...createFiles(videoCount * MOVIE_FRACTION, createMovie),
-		...createFiles(videoCount * EPISODE_FRACTION, createEpisode),
-		...createFiles(videoCount * albumFraction, (index, date) =>
+		...createFiles(1 - MOVIE_FRACTION - EPISODE_FRACTION - CAMERA_FRACTION, (index, date) =>
 			createClip(`Albums/Album ${Math.floor(index / CLIPS_PER_ALBUM) + 1}`, index, date),
 		),
 	];
 }
 
-/** The modification times are spread evenly from the oldest to the newest. */
-function createFiles(fileCount: number, createFile: FileFactory): SampleFile[] {
-	const intervalMs = Math.floor((NEWEST_FILE_MS - OLDEST_FILE_MS) / fileCount);
-	return Array.from({ length: Math.round(fileCount) }, (_, index) => {
-		const modifiedAtMs = OLDEST_FILE_MS + index * intervalMs;
-		return { ...createFile(index, new Date(modifiedAtMs)), modifiedAtMs };
-	});
-}
-
-function createTitle(index: number): string {
-	const adjective = ADJECTIVES[index % ADJECTIVES.length];
-	const noun = NOUNS[Math.floor(index / ADJECTIVES.length) % NOUNS.length];
-	return `${adjective} ${noun} ${Math.floor(index / ADJECTIVES.length / NOUNS.length) + 1}`;
-}
-
-function createMovie(index: number): ReturnType<FileFactory> {
+function createMovie(title: string, index: number): ReturnType<FileFactory> {
 	return {
-		path: `Films/${createTitle(index)} (${1970 + (index % 57)}).mp4`,
+		path: `Films/${title} (${1970 + (index % 57)}).mp4`,
 		contentUrl: getLongVideoPath(index % 3 === 0 ? "short-film" : "feature-film"),
 	};
 }
 
-function createEpisode(index: number): ReturnType<FileFactory> {
-	const title = createTitle(Math.floor(index / EPISODES_PER_SERIES));
+function createEpisode(title: string, index: number): ReturnType<FileFactory> {
 	const season = Math.floor((index % EPISODES_PER_SERIES) / EPISODES_PER_SEASON) + 1;
 	const episode = String((index % EPISODES_PER_SEASON) + 1).padStart(2, "0");
 	return {
