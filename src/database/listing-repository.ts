@@ -1,6 +1,7 @@
 /** The statements of a sync. Each takes its rows as one JSON parameter. */
 import { and, type Column, eq, getTableColumns, gt, inArray, type SQL, sql } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
+import type { MediaKind } from "~/models/media-item";
 import type { Queryable } from "./database";
 import { selectValues } from "./media-conditions";
 import type { MediaItemRow } from "./media-item-repository";
@@ -31,24 +32,29 @@ function joinFragments(fragments: string[]): SQL {
 	return sql.raw(fragments.join(", "));
 }
 
-function getDriverValues(row: MediaItemRow): unknown[] {
-	return COLUMNS.map(({ field, column }) => {
+/** Returns the JSON array of the row's column values. */
+export function serializeMediaItem(row: MediaItemRow): string {
+	const values = COLUMNS.map(({ field, column }) => {
 		const value = row[field] ?? column.default;
 		return value === undefined ? null : column.mapToDriverValue(value);
 	});
+	return JSON.stringify(values);
 }
 
 /**
- * Inserts `rows`. A row whose key is already stored replaces it and keeps the stored `id`.
+ * Inserts rows from `serializeMediaItem`. One whose key is already stored replaces it and keeps its `id`.
  * Drizzle's insert builder is avoided because it builds SQL for every value, which would dominate a scan.
  */
-export async function upsertMediaItems(database: Queryable, rows: MediaItemRow[]): Promise<void> {
+export async function upsertMediaItems(database: Queryable, rows: string[]): Promise<void> {
 	if (rows.length === 0) {
 		return;
 	}
+	const rowsJson = `[${rows.join(",")}]`;
+	// Materializing each row as JSONB parses it once instead of once for each column.
 	// Without "where true", SQLite parses "on conflict" as a join constraint.
 	await database.run(sql`insert into ${mediaItems} (${COLUMN_NAMES})
-		select ${COLUMN_VALUES} from json_each(${JSON.stringify(rows.map(getDriverValues))}) where true
+		with new_items as materialized (select jsonb(value) as value from json_each(${rowsJson}))
+		select ${COLUMN_VALUES} from new_items where true
 		on conflict (source_id, key) do update set ${UPSERT_ASSIGNMENTS}`);
 }
 
@@ -67,10 +73,16 @@ export async function setItemsDeletedAt(
 		.where(inArray(mediaItems.id, selectValues(mediaIds)));
 }
 
-export type StoredItem = Pick<
-	typeof mediaItems.$inferSelect,
-	"id" | "key" | "kind" | "revision" | "seriesId" | "deletedAt"
->;
+export interface StoredItem {
+	id: string;
+	key: string;
+	kind: MediaKind;
+	revision: string;
+	seriesId: string | null;
+	isDeleted: boolean;
+}
+
+type StoredItemValues = [string, string, MediaKind, string, string | null, number | null];
 
 /** Lists the source's items in key order, soft-deleted ones included. */
 export async function listStoredItems(
@@ -79,7 +91,7 @@ export async function listStoredItems(
 	page: { afterKey: string | undefined; limit: number },
 ): Promise<StoredItem[]> {
 	const { id, key, kind, revision, seriesId, deletedAt } = mediaItems;
-	return database
+	const query = database
 		.select({ id, key, kind, revision, seriesId, deletedAt })
 		.from(mediaItems)
 		.where(
@@ -90,4 +102,11 @@ export async function listStoredItems(
 		)
 		.orderBy(key)
 		.limit(page.limit);
+	// `values` skips drizzle's mapping of each row, which takes longer than the query.
+	return (await database.values<StoredItemValues>(query.getSQL())).map(createStoredItem);
+}
+
+function createStoredItem(values: StoredItemValues): StoredItem {
+	const [id, key, kind, revision, seriesId, deletedAtMs] = values;
+	return { id, key, kind, revision, seriesId, isDeleted: deletedAtMs !== null };
 }

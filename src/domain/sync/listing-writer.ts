@@ -1,9 +1,4 @@
-import {
-	listStoredItems,
-	type StoredItem,
-	setItemsDeletedAt,
-	upsertMediaItems,
-} from "~/database/listing-repository";
+import { listStoredItems, type StoredItem, setItemsDeletedAt } from "~/database/listing-repository";
 import type { MediaItemRow } from "~/database/media-item-repository";
 import { splitIntoBatches } from "~/formats/batches";
 import { createSortKey, normalizeForSearch } from "~/formats/text/collation";
@@ -11,6 +6,7 @@ import { isVideo } from "~/models/media-item";
 import type { SourceItem, SourcePage } from "~/services/source-client";
 import { createTimeSlicer } from "~/services/time-slicer";
 import type { AppContext } from "../app-context";
+import { ItemWriteBuffer } from "./item-write-buffer";
 import { createUuidSequence } from "./uuid-sequence";
 
 /** Each takes about 2 ms to process without a JIT compiler. */
@@ -24,6 +20,7 @@ export class ListingWriter {
 	private readonly sourceId: string;
 	private readonly signal: AbortSignal;
 	private readonly createItemId: () => string;
+	private readonly writeBuffer: ItemWriteBuffer;
 	private readonly storedItemsByKey = new Map<string, StoredItem>();
 	private readonly unlistedItemsByKey = new Map<string, StoredItem>();
 	private readonly unreadableKeyPrefixes: string[] = [];
@@ -34,6 +31,7 @@ export class ListingWriter {
 		this.sourceId = sourceId;
 		this.signal = signal;
 		this.createItemId = createUuidSequence(context.createUuid());
+		this.writeBuffer = new ItemWriteBuffer(context.database, signal);
 	}
 
 	async loadStoredItems(): Promise<void> {
@@ -46,7 +44,7 @@ export class ListingWriter {
 			});
 			for (const item of items) {
 				this.storedItemsByKey.set(item.key, item);
-				if (!item.deletedAt) {
+				if (!item.isDeleted) {
 					this.unlistedItemsByKey.set(item.key, item);
 				}
 			}
@@ -56,9 +54,10 @@ export class ListingWriter {
 	/** Returns undefined for a new or soft-deleted item. */
 	getStoredRevision(key: string): string | undefined {
 		const stored = this.storedItemsByKey.get(key);
-		return stored?.deletedAt ? undefined : stored?.revision;
+		return stored?.isDeleted ? undefined : stored?.revision;
 	}
 
+	/** Can resolve before the page's items are stored; see `flushPages`. */
 	async writePage(page: SourcePage): Promise<void> {
 		for (const items of splitIntoBatches(page.items, WRITE_BATCH_SIZE)) {
 			await this.yieldOrAbort();
@@ -70,6 +69,11 @@ export class ListingWriter {
 		}
 		this.unreadableKeyPrefixes.push(...(page.unreadableKeyPrefixes ?? []));
 		await this.yieldOrAbort();
+	}
+
+	/** Resolves once the items of all written pages are stored. */
+	flushPages(): Promise<void> {
+		return this.writeBuffer.flushRows();
 	}
 
 	/** Keeps the contents of unreadable folders, and the series of the episodes among them. */
@@ -100,15 +104,15 @@ export class ListingWriter {
 			}
 			this.markListed(item);
 		}
-		await upsertMediaItems(this.context.database, rows);
+		await this.writeBuffer.addRows(rows);
 	}
 
 	private async keepUnchangedItems(keys: string[]): Promise<void> {
 		const restoredIds: string[] = [];
 		for (const item of keys.flatMap((key) => this.storedItemsByKey.get(key) ?? [])) {
-			if (item.deletedAt) {
+			if (item.isDeleted) {
 				restoredIds.push(item.id);
-				item.deletedAt = null;
+				item.isDeleted = false;
 			}
 			this.markListed(item);
 		}
@@ -125,7 +129,7 @@ export class ListingWriter {
 		const { key, kind, revision } = item;
 		const id = this.findId(key) ?? this.createItemId();
 		const seriesId = this.findId(item.seriesKey);
-		this.storedItemsByKey.set(key, { id, key, kind, revision, seriesId, deletedAt: null });
+		this.storedItemsByKey.set(key, { id, key, kind, revision, seriesId, isDeleted: false });
 		return {
 			id,
 			sourceId: this.sourceId,

@@ -40,19 +40,28 @@ export async function storeListing(
 
 	let { status } = source;
 	let reportedAtMs = 0;
-	for await (const page of pages) {
-		await writer.writePage(page);
-		if (page.progressByKey) {
-			await adoptListedProgress(context, { sourceId, progressByKey: page.progressByKey, listedAt });
+	try {
+		for await (const page of pages) {
+			await writer.writePage(page);
+			if (page.progressByKey) {
+				await writer.flushPages();
+				await adoptListedProgress(context, {
+					sourceId,
+					progressByKey: page.progressByKey,
+					listedAt,
+				});
+			}
+			if (status !== "ok") {
+				status = "ok";
+				await updateSource(database, sourceId, { status });
+			}
+			if (writer.videoCount > 0 && Date.now() - reportedAtMs >= PROGRESS_INTERVAL_MS) {
+				reportedAtMs = Date.now();
+				onProgress(writer.videoCount);
+			}
 		}
-		if (status !== "ok") {
-			status = "ok";
-			await updateSource(database, sourceId, { status });
-		}
-		if (writer.videoCount > 0 && Date.now() - reportedAtMs >= PROGRESS_INTERVAL_MS) {
-			reportedAtMs = Date.now();
-			onProgress(writer.videoCount);
-		}
+	} finally {
+		await writer.flushPages();
 	}
 
 	await writer.deleteUnlistedItems();

@@ -1,0 +1,66 @@
+import { describe, expect, it, vi } from "vitest";
+import { createTestContext } from "~test/factories/context";
+import { addFakeSource, createSourceItem } from "~test/factories/sources";
+import { listStoredTitles } from "~test/factories/stored-items";
+import { ItemWriteBuffer } from "./item-write-buffer";
+
+function createRow(title: string, sourceId = "nas") {
+	const columns = { id: title, sourceId, sortKey: title, searchText: title, needsProbe: false };
+	return { ...createSourceItem(title), ...columns };
+}
+
+/** Returns a buffer whose write of row "A" waits until `unlockDatabase` is called. */
+async function createBusyBuffer() {
+	const context = await createTestContext();
+	await addFakeSource(context, [], { id: "nas" });
+	const controller = new AbortController();
+	const buffer = new ItemWriteBuffer(context.database, controller.signal);
+	const lock = Promise.withResolvers<void>();
+	void context.database.runTransaction(() => lock.promise);
+	await buffer.addRows([createRow("A")]);
+	return { context, controller, buffer, unlockDatabase: lock.resolve };
+}
+
+describe("ItemWriteBuffer", () => {
+	it("stores rows without a flush", async () => {
+		const { context, buffer, unlockDatabase } = await createBusyBuffer();
+
+		await buffer.addRows([createRow("B")]);
+		unlockDatabase();
+
+		await expect.poll(() => listStoredTitles(context)).toEqual(["A", "B"]);
+	});
+
+	it("writes the rows added during a statement in one further statement", async () => {
+		const { context, buffer, unlockDatabase } = await createBusyBuffer();
+		const onWrite = vi.fn();
+		context.database.subscribeToWrites(onWrite);
+
+		await buffer.addRows([createRow("B")]);
+		await buffer.addRows([createRow("C")]);
+		unlockDatabase();
+		await buffer.flushRows();
+
+		expect(onWrite).toHaveBeenCalledTimes(2);
+	});
+
+	it("drops pending rows once signal aborts", async () => {
+		const { context, controller, buffer, unlockDatabase } = await createBusyBuffer();
+		await buffer.addRows([createRow("B")]);
+
+		controller.abort();
+		unlockDatabase();
+		await Promise.allSettled([buffer.flushRows()]);
+
+		expect(await listStoredTitles(context)).toEqual(["A"]);
+	});
+
+	it("rejects flushRows after a failed write", async () => {
+		const { buffer, unlockDatabase } = await createBusyBuffer();
+
+		await buffer.addRows([createRow("B", "missing source")]);
+		unlockDatabase();
+
+		await expect(buffer.flushRows()).rejects.toThrow();
+	});
+});
