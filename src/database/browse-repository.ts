@@ -100,10 +100,12 @@ async function isLargeFolder(database: Queryable, folderId: string | null): Prom
 	if (folderId === null) {
 		return true;
 	}
+	// Unlike `in`, a join stops walking the folder tree at the limit.
 	const firstItems = database
 		.select({ parentId: mediaItems.parentId })
-		.from(mediaItems)
-		.where(inArray(mediaItems.parentId, selectFolderTreeIds(folderId)))
+		.from(sql`${selectFolderTreeIds(folderId)} folder`)
+		.crossJoin(mediaItems)
+		.where(eq(mediaItems.parentId, sql`folder.id`))
 		.limit(LARGE_FOLDER_ITEM_COUNT)
 		.as("first_items");
 	const row = await database.select({ itemCount: count() }).from(firstItems).get();
