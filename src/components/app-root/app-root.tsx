@@ -5,8 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import type { AppContext } from "~/domain/app-context";
 import { AppContextProvider } from "~/state/app-context";
-import { AutomaticSync } from "./automatic-sync";
-import { DownloadManager } from "./download-manager";
+import { BackgroundTasks } from "./background-tasks";
 import { FailureScreen } from "./failure-screen";
 import { ThemeProvider } from "./theme-provider";
 import { useStartup } from "./use-startup";
@@ -27,8 +26,7 @@ export function AppRoot({ createContext, children }: AppRootProps): ReactNode {
 	}
 	return (
 		<AppContextProvider value={startup.context}>
-			<AutomaticSync />
-			<DownloadManager />
+			<BackgroundTasks />
 			<AtomProvider store={startup.atomStore}>
 				<QueryClientProvider client={startup.queryClient}>
 					<GestureHandlerRootView>
