@@ -1,10 +1,4 @@
-import {
-	createVideoPlayer,
-	type VideoPlayer,
-	type VideoPlayerStatus,
-	type VideoSource,
-	type VideoView,
-} from "expo-video";
+import type { VideoPlayer, VideoPlayerStatus, VideoView } from "expo-video";
 import { createRef, type ReactNode } from "react";
 import { createEngineStore, isNearPosition } from "~/services/engine-store";
 import type {
@@ -15,36 +9,9 @@ import type {
 	PlaybackSnapshot,
 	VideoSurfaceProps,
 } from "~/services/playback-engine";
-import { canDecodeAudio } from "./audio-decoders";
+import { createConfiguredPlayer, createVideoSource } from "./expo-video-setup";
 import { ExpoVideoSurface } from "./expo-video-surface";
 import { convertSourceLoad, convertTracks, findNativeTrack, getTrackId } from "./expo-video-tracks";
-
-const TIME_UPDATE_INTERVAL_SEC = 0.25;
-
-function createConfiguredPlayer({
-	forwardBufferSec,
-	playsInBackground,
-}: EngineOptions): VideoPlayer {
-	const player = createVideoPlayer(null);
-	player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
-	player.keepScreenOnWhilePlaying = true;
-	// Documented as the default, but initialised to false on Android.
-	player.preservesPitch = true;
-	if (forwardBufferSec !== undefined) {
-		player.bufferOptions = { preferredForwardBufferDuration: forwardBufferSec };
-	}
-	if (playsInBackground) {
-		player.staysActiveInBackground = true;
-		player.showNowPlayingNotification = true;
-	}
-	return player;
-}
-
-/** Returns null if no audio track can be decoded: both platforms would play silence without an error. */
-function createVideoSource({ stream, metadata }: LoadRequest): VideoSource {
-	const { url, headers, contentType, audioCodecs } = stream;
-	return canDecodeAudio(audioCodecs) ? { uri: url, headers, contentType, metadata } : null;
-}
 
 /** The system player: AVPlayer on iOS and Media3 on Android. */
 export class ExpoVideoEngine implements PlaybackEngine {
@@ -125,10 +92,6 @@ export class ExpoVideoEngine implements PlaybackEngine {
 		this.applyState({ volume });
 	}
 
-	setMuted(isMuted: boolean): void {
-		this.applyState({ isMuted });
-	}
-
 	selectAudioTrack(trackId: string): void {
 		// Assigning null would turn the audio off on Android.
 		const track =
@@ -168,12 +131,8 @@ export class ExpoVideoEngine implements PlaybackEngine {
 		if (!this.hasCurrentSource) {
 			return;
 		}
-		const { status, isPaused, rate, volume, isMuted } = this.getSnapshot();
+		const { status, isPaused, rate, volume } = this.getSnapshot();
 		this.player.volume = volume;
-		// Each assignment reconfigures the audio session on iOS.
-		if (this.player.muted !== isMuted) {
-			this.player.muted = isMuted;
-		}
 		if (isPaused || status === "failed") {
 			this.player.pause();
 		} else {

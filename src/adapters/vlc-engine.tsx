@@ -91,10 +91,6 @@ export class VlcEngine implements PlaybackEngine {
 		this.store.update({ volume });
 	}
 
-	setMuted(isMuted: boolean): void {
-		this.store.update({ isMuted });
-	}
-
 	selectAudioTrack(audioTrackId: string): void {
 		this.store.update({ audioTrackId });
 	}

@@ -30,7 +30,7 @@ interface VlcSurfaceProps extends VideoSurfaceProps {
 
 /** Returns the props that the native view drops if it receives them before its player exists. */
 function getPlayerProps(snapshot: PlaybackSnapshot): Partial<VLCPlayerProps> {
-	const isSilent = snapshot.isMuted || snapshot.status === "loading";
+	const isSilent = snapshot.status === "loading";
 	return {
 		rate: snapshot.rate,
 		volume: isSilent ? 0 : Math.round(snapshot.volume * MAX_VOLUME),

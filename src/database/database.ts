@@ -10,7 +10,7 @@ const WRITE_STATEMENT = /^\s*(insert into|update|delete from) "(\w+)"/i;
 /** What repositories query: the database or one of its transactions. */
 export type Queryable = Pick<
 	SqliteRemoteDatabase,
-	"select" | "selectDistinct" | "insert" | "update" | "delete" | "run" | "values"
+	"select" | "insert" | "update" | "delete" | "run" | "values"
 >;
 
 export interface TableWrite {

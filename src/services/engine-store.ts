@@ -50,7 +50,6 @@ export function createEngineStore(): EngineStore {
 		positionTimestampMs: Date.now(),
 		rate: 1,
 		volume: 1,
-		isMuted: false,
 		isInPictureInPicture: false,
 		isPlayingExternally: false,
 	});

@@ -31,7 +31,6 @@ export interface PlaybackSnapshot {
 	rate: number;
 	/** From 0 to 1, relative to the system volume. */
 	volume: number;
-	isMuted: boolean;
 	/** True once the surface shows a frame of the loaded video. */
 	hasFirstFrame: boolean;
 	/** In pixels, before rotation metadata is applied. Null if unknown. */
@@ -78,7 +77,7 @@ export interface EngineCapabilities {
 }
 
 /**
- * One native player. Rate, volume and mute last across `load` calls.
+ * One native player. Rate and volume last across `load` calls.
  * After `release`, no command reaches the native player.
  */
 export interface PlaybackEngine extends ObservableStore<PlaybackSnapshot> {
@@ -93,7 +92,6 @@ export interface PlaybackEngine extends ObservableStore<PlaybackSnapshot> {
 	/** Leaves the pause state unchanged. */
 	setRate(rate: number): void;
 	setVolume(volume: number): void;
-	setMuted(isMuted: boolean): void;
 	selectAudioTrack(trackId: string): void;
 	/** Null turns the engine's own subtitles off. */
 	selectSubtitleTrack(trackId: string | null): void;

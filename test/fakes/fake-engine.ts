@@ -40,7 +40,6 @@ export function createFakeEngine(
 		seek: beginSeek,
 		setRate: (rate) => update({ rate }),
 		setVolume: (volume) => update({ volume }),
-		setMuted: (isMuted) => update({ isMuted }),
 		selectAudioTrack: (audioTrackId) => update({ audioTrackId }),
 		selectSubtitleTrack: (subtitleTrackId) => update({ subtitleTrackId }),
 		startPictureInPicture: async () => update({ isInPictureInPicture: true }),

@@ -117,10 +117,10 @@ export function describeEngineContract(adapter: EngineAdapter): void {
 			expect(getOutput()).toMatchObject({ rate: 1.5, volume: 0.4 });
 		});
 
-		it("mutes", async () => {
+		it("is silent at volume 0", async () => {
 			const { engine, runCommand } = await loadVideo();
 
-			await runCommand(() => engine.setMuted(true));
+			await runCommand(() => engine.setVolume(0));
 
 			expect(getOutput().volume).toBe(0);
 		});
