@@ -1,4 +1,5 @@
 import { and, desc, eq, getTableColumns, inArray, ne, type SQL, sql } from "drizzle-orm";
+import { splitIntoBatches } from "~/formats/batches";
 import type { Download, DownloadChoice, DownloadState } from "~/models/download";
 import type { DownloadEntry, MediaItem } from "~/models/media-item";
 import type { SourceStatus } from "~/models/source";
@@ -31,7 +32,7 @@ export interface DownloadFilter {
 }
 
 /** Selects a video's download, or those of a series' episodes. */
-export function createItemFilter({ id, kind }: MediaItem): DownloadFilter {
+export function createDownloadFilter({ id, kind }: MediaItem): DownloadFilter {
 	return kind === "series" ? { seriesId: id } : { mediaId: id };
 }
 
@@ -105,8 +106,7 @@ export async function insertDownloads(
 	database: Queryable,
 	rows: (DownloadChoice & { id: string; mediaId: string })[],
 ): Promise<void> {
-	for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
-		const batch = rows.slice(offset, offset + INSERT_BATCH_SIZE);
+	for (const batch of splitIntoBatches(rows, INSERT_BATCH_SIZE)) {
 		await database
 			.insert(downloads)
 			.values(batch.map((row) => ({ ...row, state: "queued" as const })))

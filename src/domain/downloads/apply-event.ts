@@ -3,7 +3,7 @@ import type { AppContext } from "../app-context";
 import { type DownloadEvent, getNextStatus } from "./transitions";
 
 /** Stores the result of `event` for the downloads of `filter`. No other function changes a status. */
-export function applyEvent(
+export function applyDownloadEvent(
 	{ database }: AppContext,
 	filter: DownloadFilter,
 	event: DownloadEvent,

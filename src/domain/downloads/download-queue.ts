@@ -9,7 +9,7 @@ import { updateSettings } from "~/database/settings-repository";
 import { DEFAULT_DOWNLOAD_CHOICE, type DownloadChoice } from "~/models/download";
 import type { AppContext } from "../app-context";
 import { runDeletion } from "../storage/run-deletion";
-import { applyEvent } from "./apply-event";
+import { applyDownloadEvent } from "./apply-event";
 import { getDownloadDirectory } from "./download-paths";
 import { isNetworkAllowed, runQueueCommand, stopTransfers } from "./scheduler";
 
@@ -37,13 +37,13 @@ export function enqueueDownloads(
 export function pauseDownloads(context: AppContext, filter: DownloadFilter): Promise<void> {
 	return runQueueCommand(context, async () => {
 		await stopTransfers(context, filter);
-		await applyEvent(context, filter, { type: "pause" });
+		await applyDownloadEvent(context, filter, { type: "pause" });
 	});
 }
 
 /** Resumes the paused downloads of `filter` and retries the failed ones. */
 export function resumeDownloads(context: AppContext, filter: DownloadFilter): Promise<void> {
-	return runQueueCommand(context, () => applyEvent(context, filter, { type: "resume" }));
+	return runQueueCommand(context, () => applyDownloadEvent(context, filter, { type: "resume" }));
 }
 
 /** Deletes each row before its files. The next launch deletes the files that a termination leaves. */
@@ -70,7 +70,7 @@ export function resumeInterruptedDownloads(context: AppContext): Promise<void> {
 	return runQueueCommand(context, async () => {
 		context.downloadQueue.stalledAttemptCounts.clear();
 		if (await isNetworkAllowed(context)) {
-			await applyEvent(context, { states: ["paused"] }, { type: "reconnect" });
+			await applyDownloadEvent(context, { states: ["paused"] }, { type: "reconnect" });
 		}
 	});
 }
@@ -86,7 +86,7 @@ export function retryInterruptedDownloads(context: AppContext): Promise<void> {
 		for (const { mediaId, isPausedByUser } of downloads) {
 			const attemptCount = downloadQueue.stalledAttemptCounts.get(mediaId) ?? 0;
 			if (!isPausedByUser && attemptCount < MAX_STALLED_ATTEMPT_COUNT) {
-				await applyEvent(context, { mediaId }, { type: "reconnect" });
+				await applyDownloadEvent(context, { mediaId }, { type: "reconnect" });
 			}
 		}
 	});

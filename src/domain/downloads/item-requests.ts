@@ -1,4 +1,4 @@
-import { createItemFilter, findDownload } from "~/database/download-repository";
+import { createDownloadFilter, findDownload } from "~/database/download-repository";
 import type { MediaItem } from "~/models/media-item";
 import type { StoragePath } from "~/services/file-storage";
 import { type RangeReader, readAndClose } from "~/services/range-reader";
@@ -30,7 +30,7 @@ export async function requestFromItem<Result>(
 	{ isOptional = false } = {},
 ): Promise<Result> {
 	const download = await findDownload(context.database, {
-		...createItemFilter(item),
+		...createDownloadFilter(item),
 		states: ["done"],
 	});
 	if (download?.localPath) {

@@ -1,9 +1,8 @@
 import { AppError } from "~/models/app-error";
 import type { HttpClient } from "~/services/http/http-client";
+import { getResourceSizeBytes, PARTIAL_CONTENT_STATUS } from "~/services/http/http-response";
 import type { StreamLocation } from "~/services/stream-location";
 import { findContentError, isHlsPlaylist, requestFirstBytes } from "~/sources/sniff-content";
-
-const PARTIAL_CONTENT_STATUS = 206;
 
 interface HttpFileInfo {
 	sizeBytes: number | null;
@@ -26,17 +25,12 @@ export async function probeHttpFile(
 		);
 	}
 	const { status, headers } = response;
+	const sizeBytes = getResourceSizeBytes(response);
 	if (status === PARTIAL_CONTENT_STATUS) {
-		return { sizeBytes: parseSize(headers.get("Content-Range")), validator: getValidator(headers) };
+		return { sizeBytes, validator: getValidator(headers) };
 	}
 	// `Content-Length` counts encoded bytes, and the file receives decoded ones.
-	const sizeHeader = headers.has("Content-Encoding") ? null : headers.get("Content-Length");
-	return { sizeBytes: parseSize(sizeHeader), validator: null };
-}
-
-function parseSize(headerValue: string | null): number | null {
-	const [sizeText] = /\d+$/.exec(headerValue ?? "") ?? [];
-	return sizeText === undefined ? null : Number(sizeText);
+	return { sizeBytes: headers.has("Content-Encoding") ? null : sizeBytes, validator: null };
 }
 
 /** `If-Range` takes a strong entity tag or a date (RFC 9110, section 13.1.5). */

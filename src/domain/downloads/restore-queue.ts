@@ -1,7 +1,7 @@
 import { listDownloads, type StoredDownload } from "~/database/download-repository";
 import { listSources } from "~/database/source-repository";
 import type { AppContext } from "../app-context";
-import { applyEvent } from "./apply-event";
+import { applyDownloadEvent } from "./apply-event";
 import { getDownloadDirectory, getSourceDownloadsDirectory } from "./download-paths";
 import { resumeInterruptedDownloads } from "./download-queue";
 import { storePartialSize } from "./run-download";
@@ -25,7 +25,7 @@ export async function restoreDownloadQueue(context: AppContext): Promise<void> {
 async function reconcileDownload(context: AppContext, download: StoredDownload): Promise<void> {
 	const { mediaId, state, localPath, bytesTotal } = download;
 	if (state === "downloading") {
-		await applyEvent(context, { mediaId }, { type: "interrupt", error: null });
+		await applyDownloadEvent(context, { mediaId }, { type: "interrupt", error: null });
 	}
 	if (localPath === null) {
 		return;
@@ -35,7 +35,7 @@ async function reconcileDownload(context: AppContext, download: StoredDownload):
 		return;
 	}
 	if (state === "done") {
-		await applyEvent(context, { mediaId }, { type: "file_missing" });
+		await applyDownloadEvent(context, { mediaId }, { type: "file_missing" });
 	}
 	await storePartialSize(context, mediaId);
 }

@@ -3,7 +3,7 @@ import { getMediaEntry } from "~/database/media-entry-repository";
 import { AppError, getErrorCode, isSourceFailure } from "~/models/app-error";
 import type { StoragePath } from "~/services/file-storage";
 import type { AppContext } from "../app-context";
-import { applyEvent } from "./apply-event";
+import { applyDownloadEvent } from "./apply-event";
 import { getDownloadDirectory } from "./download-paths";
 import { hasSpaceToContinue, hasSpaceToStart } from "./download-rules";
 import { saveExtras } from "./extras/save-extras";
@@ -25,7 +25,7 @@ export async function runDownload(
 	const bytesDone = await storePartialSize(context, mediaId);
 	const attemptCount = (stalledAttemptCounts.get(mediaId) ?? 0) + 1;
 	stalledAttemptCounts.set(mediaId, bytesDone > download.bytesDone ? 0 : attemptCount);
-	await applyEvent(context, { mediaId }, outcome);
+	await applyDownloadEvent(context, { mediaId }, outcome);
 }
 
 /** Sets `bytesDone` to the size of the data on the device, and returns it. */

@@ -6,7 +6,7 @@ import {
 } from "~/database/download-repository";
 import { getSettings } from "~/database/settings-repository";
 import type { AppContext } from "../app-context";
-import { applyEvent } from "./apply-event";
+import { applyDownloadEvent } from "./apply-event";
 import { getAwaitedNetwork } from "./download-rules";
 import { runDownload } from "./run-download";
 
@@ -20,7 +20,7 @@ export function runQueueCommand(context: AppContext, command?: () => Promise<voi
 			await startNextTransfers(context);
 		} else {
 			await stopTransfers(context, { states: ["downloading"] });
-			await applyEvent(context, { states: ["queued"] }, { type: "interrupt", error: null });
+			await applyDownloadEvent(context, { states: ["queued"] }, { type: "interrupt", error: null });
 		}
 	});
 }
@@ -45,7 +45,7 @@ export async function stopTransfers(context: AppContext, filter: DownloadFilter)
 async function startNextTransfers(context: AppContext): Promise<void> {
 	const freeSlotCount = MAX_CONCURRENT_TRANSFERS - context.downloadQueue.transfers.size;
 	for (const download of await listNextDownloads(context.database, freeSlotCount)) {
-		await applyEvent(context, { mediaId: download.mediaId }, { type: "start" });
+		await applyDownloadEvent(context, { mediaId: download.mediaId }, { type: "start" });
 		startTransfer(context, download);
 	}
 }

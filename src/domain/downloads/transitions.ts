@@ -12,7 +12,7 @@ export function getNextStatus(status: DownloadStatus, event: DownloadEvent): Dow
 	const { state } = status;
 	switch (event.type) {
 		case "pause":
-			return isPending(status) ? { ...createStatus("paused"), isPausedByUser: true } : null;
+			return isDownloadPending(status) ? { ...createStatus("paused"), isPausedByUser: true } : null;
 		case "resume":
 			return state === "paused" || state === "failed" ? createStatus("queued") : null;
 		case "start":
@@ -24,19 +24,19 @@ export function getNextStatus(status: DownloadStatus, event: DownloadEvent): Dow
 		case "file_missing":
 			return state === "done" ? createStatus("failed", "download_missing") : null;
 		case "interrupt":
-			return isActive(status) ? createStatus("paused", event.error) : null;
+			return isDownloadActive(status) ? createStatus("paused", event.error) : null;
 		case "fail":
 			return state === "downloading" ? createStatus("failed", event.error) : null;
 	}
 }
 
-export function isActive({ state }: Pick<DownloadStatus, "state">): boolean {
+export function isDownloadActive({ state }: Pick<DownloadStatus, "state">): boolean {
 	return state === "queued" || state === "downloading";
 }
 
 /** True if the download will continue without a command from the user. */
-export function isPending(status: DownloadStatus): boolean {
-	return isActive(status) || isInterrupted(status);
+export function isDownloadPending(status: DownloadStatus): boolean {
+	return isDownloadActive(status) || isInterrupted(status);
 }
 
 function isInterrupted({ state, isPausedByUser }: DownloadStatus): boolean {

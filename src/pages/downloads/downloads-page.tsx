@@ -6,7 +6,7 @@ import { ErrorState } from "~/components/error-state";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScrollView } from "~/components/screen/screen-scroll";
 import { pauseDownloads, resumeDownloads } from "~/domain/downloads/download-queue";
-import { isPending } from "~/domain/downloads/transitions";
+import { isDownloadPending } from "~/domain/downloads/transitions";
 import type { DownloadEntry } from "~/models/media-item";
 import { Button } from "~/primitives/button";
 import { DownloadIcon } from "~/primitives/icons";
@@ -53,7 +53,7 @@ export function DownloadsPage(): ReactNode {
 
 function QueueButton({ queue }: { queue: DownloadEntry[] }): ReactNode {
 	const { t } = useTranslation();
-	const canPause = queue.some(({ download }) => isPending(download));
+	const canPause = queue.some(({ download }) => isDownloadPending(download));
 	const { mutate } = useWorkflow(canPause ? pauseDownloads : resumeDownloads);
 	return (
 		<Button

@@ -2,11 +2,10 @@ import { AppError } from "~/models/app-error";
 import type { RangeReader } from "../range-reader";
 import type { StreamLocation } from "../stream-location";
 import type { HttpClient } from "./http-client";
-import type { HttpResponse } from "./http-response";
+import { getResourceSizeBytes, type HttpResponse, PARTIAL_CONTENT_STATUS } from "./http-response";
 
 /** Covers a container's header or a whole sidecar file, which then need no second request. */
 const FIRST_RANGE_BYTES = 64 * 1024;
-const PARTIAL_CONTENT_STATUS = 206;
 const RANGE_NOT_SATISFIABLE_STATUS = 416;
 
 /** Reads `location` by range. The size comes from the first GET, because some servers reject HEAD. */
@@ -50,7 +49,8 @@ export async function openHttpReader(
 	};
 }
 
-function getFileSizeBytes({ status, headers, body }: HttpResponse): number {
+function getFileSizeBytes(response: HttpResponse): number {
+	const { status, body } = response;
 	// Only an empty file has no byte at offset 0.
 	if (status === RANGE_NOT_SATISFIABLE_STATUS) {
 		return 0;
@@ -58,13 +58,9 @@ function getFileSizeBytes({ status, headers, body }: HttpResponse): number {
 	if (status !== PARTIAL_CONTENT_STATUS && body.length < FIRST_RANGE_BYTES) {
 		return body.length;
 	}
-	const sizeHeader = status === PARTIAL_CONTENT_STATUS ? "Content-Range" : "Content-Length";
-	const [sizeText] = /\d+$/.exec(headers.get(sizeHeader) ?? "") ?? [];
-	if (sizeText === undefined) {
-		throw new AppError(
-			"range_unsupported",
-			`Response status=${status} has no size in ${sizeHeader}`,
-		);
+	const sizeBytes = getResourceSizeBytes(response);
+	if (sizeBytes === null) {
+		throw new AppError("range_unsupported", `Response status=${status} has no size header`);
 	}
-	return Number(sizeText);
+	return sizeBytes;
 }

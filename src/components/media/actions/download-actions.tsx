@@ -3,17 +3,16 @@ import { useTranslation } from "react-i18next";
 import { resumeWithToast } from "~/components/downloads/download-commands";
 import { useDownloadStarter } from "~/components/downloads/use-download-starter";
 import { ActionRow } from "~/components/sheet/action-row";
-import { ConfirmationSheet } from "~/components/sheet/confirmation-sheet";
-import { createItemFilter } from "~/database/download-repository";
+import { DeleteRow } from "~/components/sheet/delete-row";
+import { createDownloadFilter } from "~/database/download-repository";
 import { deleteDownloads, pauseDownloads } from "~/domain/downloads/download-queue";
-import { isActive } from "~/domain/downloads/transitions";
+import { isDownloadActive } from "~/domain/downloads/transitions";
 import type { DownloadState } from "~/models/download";
 import { isVideo, type MediaEntry, type MediaItem } from "~/models/media-item";
 import { isRemoteSource } from "~/models/source";
 import { PlayIcon } from "~/primitives/custom-icons";
-import { DeleteIcon, DownloadIcon, PauseIcon, RestartIcon } from "~/primitives/icons";
+import { DownloadIcon, PauseIcon, RestartIcon } from "~/primitives/icons";
 import { useWorkflow } from "~/queries/use-workflow";
-import { useSheet } from "~/state/sheet";
 import type { MediaAction } from "./media-action";
 
 /** Pauses, resumes or retries an unfinished download, whichever applies to `state`. */
@@ -21,7 +20,7 @@ export function useTransferAction(mediaId: string, state: DownloadState): MediaA
 	const { t } = useTranslation();
 	const pause = useWorkflow((context) => pauseDownloads(context, { mediaId }));
 	const resume = useWorkflow((context) => resumeWithToast(context, mediaId));
-	if (isActive({ state })) {
+	if (isDownloadActive({ state })) {
 		return {
 			icon: PauseIcon,
 			iconVariant: "bold",
@@ -68,24 +67,15 @@ function TransferAction({ mediaId, state }: { mediaId: string; state: DownloadSt
 
 function DeleteAction({ item, state }: { item: MediaItem; state: DownloadState }): ReactNode {
 	const { t } = useTranslation();
-	const { openSheet } = useSheet();
 	const finishedSubject = item.kind === "series" ? "series" : "video";
 	const subject = state === "done" ? finishedSubject : "unfinished";
-	const label = t(`downloads.delete.${subject}.action`);
-	const confirmation = (
-		<ConfirmationSheet
+	return (
+		<DeleteRow
+			label={t(`downloads.delete.${subject}.action`)}
 			title={t(`downloads.delete.${subject}.title`, { title: item.title })}
 			message={t(`downloads.delete.${subject}.message`)}
 			confirmLabel={t(state === "done" ? "common.delete" : "downloads.delete.unfinished.confirm")}
-			onConfirm={(context) => deleteDownloads(context, createItemFilter(item))}
-		/>
-	);
-	return (
-		<ActionRow
-			icon={DeleteIcon}
-			label={label}
-			isDestructive
-			onPress={() => openSheet(confirmation)}
+			onConfirm={(context) => deleteDownloads(context, createDownloadFilter(item))}
 		/>
 	);
 }
