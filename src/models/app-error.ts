@@ -46,6 +46,7 @@ export type ErrorCode =
 	| "sign_in_blocked"
 	| "timeout"
 	| "too_large"
+	| "unknown"
 	| "unreachable"
 	| "unreadable_file"
 	| "unsupported_format"
@@ -65,7 +66,7 @@ export class AppError extends Error {
 }
 
 /** Follows `cause`, because drizzle wraps the error of a statement. */
-export function getErrorCode(error: unknown): ErrorCode | "unknown" {
+export function getErrorCode(error: unknown): ErrorCode {
 	if (error instanceof AppError) {
 		return error.code;
 	}

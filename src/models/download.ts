@@ -2,14 +2,12 @@ import type { ErrorCode } from "./app-error";
 
 export type DownloadState = "queued" | "downloading" | "paused" | "done" | "failed";
 
-export type DownloadErrorCode = ErrorCode | "unknown";
-
 export interface DownloadStatus {
 	state: DownloadState;
 	/** Any other paused download resumes by itself. */
 	isPausedByUser: boolean;
 	/** Why the download failed or was interrupted. */
-	error: DownloadErrorCode | null;
+	error: ErrorCode | null;
 }
 
 /** Which file a media server sends. Other sources have only one. */

@@ -19,10 +19,25 @@ export interface Source {
 	lastSyncAt: Date | null;
 }
 
-export function isRemoteSource({ type }: Pick<Source, "type">): boolean {
-	return type !== "local_folder" && type !== "imported";
-}
-
 export interface SourceSummary extends Source {
 	videoCount: number;
+}
+
+const SOURCE_TRAITS: Record<SourceType, { isRemote: boolean; hasLogin: boolean }> = {
+	local_folder: { isRemote: false, hasLogin: false },
+	imported: { isRemote: false, hasLogin: false },
+	server_a: { isRemote: true, hasLogin: true },
+	server_b: { isRemote: true, hasLogin: true },
+	webdav: { isRemote: true, hasLogin: true },
+	smb: { isRemote: true, hasLogin: true },
+	link: { isRemote: true, hasLogin: false },
+};
+
+export function isRemoteSource({ type }: Pick<Source, "type">): boolean {
+	return SOURCE_TRAITS[type].isRemote;
+}
+
+/** True if the source has an address and a sign-in that the user can change. */
+export function hasSourceLogin({ type }: Pick<Source, "type">): boolean {
+	return SOURCE_TRAITS[type].hasLogin;
 }

@@ -1,5 +1,6 @@
 import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
-import type { DownloadChoice, DownloadErrorCode, DownloadState } from "~/models/download";
+import type { ErrorCode } from "~/models/app-error";
+import type { DownloadChoice, DownloadState } from "~/models/download";
 import type { StoragePath } from "~/services/file-storage";
 import { createMediaIdColumn } from "./media-items";
 
@@ -11,7 +12,7 @@ export const downloads = sqliteTable("downloads", {
 	/** Null while the server has not stated a length. */
 	bytesTotal: integer(),
 	localPath: text().$type<StoragePath>(),
-	error: text().$type<DownloadErrorCode>(),
+	error: text().$type<ErrorCode>(),
 	isPausedByUser: integer({ mode: "boolean" }).notNull().default(false),
 	versionId: text(),
 	delivery: text().$type<DownloadChoice["delivery"]>().notNull().default("original"),

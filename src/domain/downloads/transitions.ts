@@ -1,11 +1,12 @@
-import type { DownloadErrorCode, DownloadStatus } from "~/models/download";
+import type { ErrorCode } from "~/models/app-error";
+import type { DownloadStatus } from "~/models/download";
 
 export type DownloadEvent =
 	/** The user's commands. `resume` also retries a failed download. */
 	| { type: "pause" | "resume" }
 	| { type: "start" | "finish" | "reconnect" | "file_missing" }
-	| { type: "interrupt"; error: DownloadErrorCode | null }
-	| { type: "fail"; error: DownloadErrorCode };
+	| { type: "interrupt"; error: ErrorCode | null }
+	| { type: "fail"; error: ErrorCode };
 
 /** Returns the status after `event`, or null if `event` does not apply to `status`. */
 export function getNextStatus(status: DownloadStatus, event: DownloadEvent): DownloadStatus | null {

@@ -6,7 +6,7 @@ import type { AppContext } from "../app-context";
 import { getSourceClient } from "./source-clients";
 
 /** Any other failure, a timeout included, keeps the last known status. */
-const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode | "unknown", SourceStatus>> = {
+const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, SourceStatus>> = {
 	access_lost: "auth_failed",
 	auth_failed: "auth_failed",
 	certificate_invalid: "unreachable",

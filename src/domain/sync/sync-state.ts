@@ -7,7 +7,7 @@ export interface SyncState {
 	/** The number of videos that the running scan has listed so far. */
 	foundCount: number;
 	/** Why the last sync failed; null if it did not. */
-	errorCode: ErrorCode | "unknown" | null;
+	errorCode: ErrorCode | null;
 	/** What the last complete scan left out. */
 	skippedEntries: SkippedEntry[];
 }

@@ -30,7 +30,7 @@ interface SourceFormOptions<Values extends FieldValues> extends SourceFormProps 
 	schema: ZodType<Values, Values>;
 	defaultValues: DefaultValues<Values>;
 	/** The field below which each failure of `connect` appears. */
-	errorFields: Partial<Record<ErrorCode | "unknown", Path<Values>>> & { default: Path<Values> };
+	errorFields: Partial<Record<ErrorCode, Path<Values>>> & { default: Path<Values> };
 	/** Tests the connection and saves the source. `signal` aborts when the form closes. */
 	connect(context: AppContext, values: Values, signal: AbortSignal): Promise<Source>;
 }

@@ -4,11 +4,11 @@ import { ActionRow } from "~/components/sheet/action-row";
 import { DeleteRow } from "~/components/sheet/delete-row";
 import { RenameRow } from "~/components/sheet/rename-row";
 import { SheetBody } from "~/components/sheet/sheet-body";
-import { hasSourceForm, openSourceForm } from "~/components/source-navigation";
+import { openSourceForm } from "~/components/source-navigation";
 import { removeSource } from "~/domain/sources/remove-source";
 import { renameSource, sourceNameSchema } from "~/domain/sources/rename-source";
 import { cancelSync, syncSource } from "~/domain/sync/sync-source";
-import type { Source, SourceType } from "~/models/source";
+import { hasSourceLogin, type Source, type SourceType } from "~/models/source";
 import { ClearIcon, SettingsIcon, SyncIcon } from "~/primitives/icons";
 import { useSyncState } from "~/queries/sources";
 import { useWorkflow } from "~/queries/use-workflow";
@@ -36,7 +36,7 @@ export function SourceActionSheet({ source }: { source: Source }): ReactNode {
 				nameSchema={sourceNameSchema}
 				onSave={(context, name) => renameSource(context, source.id, name)}
 			/>
-			{hasSourceForm(source) && (
+			{hasSourceLogin(source) && (
 				<ActionRow
 					icon={SettingsIcon}
 					label={t("common.edit")}
