@@ -3,7 +3,7 @@ import { getSettings } from "~/database/settings-repository";
 import type { PlayOrder } from "~/models/browse-scope";
 import { createObservableStore } from "~/services/observable-store";
 import type { AppContext } from "../app-context";
-import type { TrackPreference } from "../playback/track-matching";
+import { createLanguagePreference, type TrackPreference } from "../playback/track-matching";
 import { getLastPositionSec } from "./clip-progress";
 import { createPageSequence, type FeedPage, type PageSequence } from "./page-sequence";
 import { type FeedSlot, PlayerPool } from "./player-pool";
@@ -65,8 +65,8 @@ export class FeedSession {
 		const runId = Symbol();
 		this.runId = runId;
 		// A Player that is closing queues its last save during this read, before the position is read.
-		const { preferredAudioLanguage: language } = await getSettings(this.context.database);
-		this.audioPreference = language ? { language, title: null } : null;
+		const { preferredAudioLanguage } = await getSettings(this.context.database);
+		this.audioPreference = createLanguagePreference(preferredAudioLanguage);
 		const mediaId = this.getCurrentId();
 		const positionSec =
 			this.hasPlayed && mediaId ? await getLastPositionSec(this.context, mediaId) : undefined;

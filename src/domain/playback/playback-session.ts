@@ -13,7 +13,7 @@ import { recordPlayback } from "./record-playback";
 import type { PlaybackRequest } from "./resolve-playback";
 import { type EngineKind, getAutoplayEntry, INITIAL_SESSION_STATE } from "./session-state";
 import { createSleepTimer, isPastDeadline, type SleepDuration } from "./sleep-timer";
-import type { TrackPreference } from "./track-matching";
+import { createLanguagePreference, type TrackPreference } from "./track-matching";
 import { type LoadTarget, VideoLoader } from "./video-loader";
 
 /**
@@ -152,8 +152,7 @@ export class PlaybackSession {
 	}
 
 	private getAudioPreference(): TrackPreference | null {
-		const language = this.settings.preferredAudioLanguage;
-		return this.chosenAudioTrack ?? (language ? { language, title: null } : null);
+		return this.chosenAudioTrack ?? createLanguagePreference(this.settings.preferredAudioLanguage);
 	}
 
 	private handleSnapshot(snapshot: PlaybackSnapshot, previousSnapshot: PlaybackSnapshot): void {

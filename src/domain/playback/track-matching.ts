@@ -9,6 +9,10 @@ function normalizeLanguage(language: string | null): string | null {
 	return language && (findLanguage(language)?.englishName ?? language);
 }
 
+export function createLanguagePreference(language: string | null): TrackPreference | null {
+	return language ? { language, title: null } : null;
+}
+
 export function filterByLanguage<Track extends TrackPreference>(
 	tracks: Track[],
 	language: string | null,

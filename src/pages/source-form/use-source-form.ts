@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
-import { useEffect, useRef } from "react";
 import {
 	type DefaultValues,
 	type FieldValues,
@@ -19,6 +18,7 @@ import { type ErrorCode, getErrorCode } from "~/models/app-error";
 import type { Source } from "~/models/source";
 import { showToast } from "~/primitives/toast";
 import { useWorkflow } from "~/queries/use-workflow";
+import { useAbortOnUnmount } from "./use-abort-on-unmount";
 
 export interface SourceFormProps {
 	/** The source being edited. Absent when the form adds one. */
@@ -69,13 +69,11 @@ export function useSourceForm<Values extends FieldValues>({
 		useFormState({ control }).isDirty,
 		"sourceForm.discard",
 	);
-	const abortController = useRef<AbortController>(null);
-	useEffect(() => () => abortController.current?.abort(), []);
+	const createAbortController = useAbortOnUnmount();
 
 	const connection = useWorkflow(
 		(context, values: Values) => {
-			abortController.current = new AbortController();
-			const { signal } = abortController.current;
+			const { signal } = createAbortController();
 			return connectWithPermission(context, () => connect(context, values, signal));
 		},
 		{ meta: { hasInlineError: true } },

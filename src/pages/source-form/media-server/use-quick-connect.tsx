@@ -1,10 +1,10 @@
-import { useEffect, useRef } from "react";
 import { Keyboard } from "react-native";
 import { connectByQuickConnect } from "~/domain/connections/connect-by-quick-connect";
 import { connectWithPermission } from "~/domain/connections/local-network-access";
 import type { SignInRequest } from "~/domain/connections/media-server-sign-in";
 import { useWorkflow } from "~/queries/use-workflow";
 import { useSheet } from "~/state/sheet";
+import { useAbortOnUnmount } from "../use-abort-on-unmount";
 import type { SourceFormControls } from "../use-source-form";
 import type { MediaServerValues } from "./media-server-schema";
 import { QuickConnectSheet } from "./quick-connect-sheet";
@@ -20,8 +20,7 @@ export function useQuickConnect(
 	request: Pick<SignInRequest, "source" | "onTypeDetected">,
 ): QuickConnectControls {
 	const { openSheet, closeSheet } = useSheet();
-	const abortController = useRef<AbortController>(null);
-	useEffect(() => () => abortController.current?.abort(), []);
+	const createAbortController = useAbortOnUnmount();
 
 	const connection = useWorkflow(
 		(context, controller: AbortController) =>
@@ -47,8 +46,7 @@ export function useQuickConnect(
 	async function startQuickConnect(): Promise<void> {
 		if (await form.trigger("address")) {
 			Keyboard.dismiss();
-			abortController.current = new AbortController();
-			connection.mutate(abortController.current, {
+			connection.mutate(createAbortController(), {
 				onSuccess(savedSource) {
 					closeSheet();
 					form.closeForm(savedSource);
