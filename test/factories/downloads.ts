@@ -12,7 +12,7 @@ import type { DownloadChoice } from "~/models/download";
 import type { MediaItem } from "~/models/media-item";
 import { readWholeFile } from "~/services/range-reader";
 import { FakeFileServer } from "../fakes/fake-file-server";
-import type { TestContext } from "./context";
+import { createTestContext, type TestContext } from "./context";
 import { createSmbRequest } from "./smb";
 
 export const FILE_SERVER_URL = "https://files.test";
@@ -106,4 +106,11 @@ export async function readDownloadedBytes(
 	return download?.localPath
 		? readWholeFile(context.fileStorage.openReader(download.localPath))
 		: null;
+}
+
+/** Returns a new context with a link to one video on a file server. */
+export async function createLinkFixture(serverOptions: Partial<FakeFileServer> = {}) {
+	const context = await createTestContext();
+	const server = Object.assign(mountFileServer(context), serverOptions);
+	return { context, server, ...(await addLinkedVideo(context, server, "Harbour")) };
 }

@@ -7,6 +7,7 @@ import type { MediaItem } from "~/models/media-item";
 import type { Source } from "~/models/source";
 import type { SourceItem } from "~/services/source-client";
 import { FakeSourceClient } from "../fakes/fake-source-client";
+import { createTestContext } from "./context";
 
 /** Returns a 10-minute home video titled `key`, with `overrides` applied. */
 export function createSourceItem(key: string, overrides: Partial<SourceItem> = {}): SourceItem {
@@ -47,4 +48,10 @@ export async function addFakeSource(
 		rows.map((row) => [row.key, row]),
 	);
 	return { source, client, itemsByKey };
+}
+
+/** Returns a new context with one synced source that lists `items`. */
+export async function createSourceContext(items: SourceItem[]) {
+	const context = await createTestContext();
+	return { context, ...(await addFakeSource(context, items)) };
 }

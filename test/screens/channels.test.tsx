@@ -121,7 +121,7 @@ describe("Channel Editor", () => {
 		await pressByRole("button", "Add");
 
 		await fireEvent.changeText(await screen.findByRole("searchbox"), "s1e2");
-		await fireEvent.press(await screen.findByRole("checkbox", { name: /^S1E2/ }));
+		await pressByRole("checkbox", /^S1E2/);
 		await pressByRole("button", "Done");
 		await saveAndCloseEditor();
 
@@ -159,7 +159,7 @@ describe("Add to channel", () => {
 		await renderApp(context, `/(sources)/${route}/${itemsByKey[key].id}`);
 
 		await pressByRole("button", "Add to channel");
-		await fireEvent.press(await screen.findByRole("checkbox", { name: /^Sunday night/ }));
+		await pressByRole("checkbox", /^Sunday night/);
 		await screen.findByRole("checkbox", { checked: true });
 
 		expect(await listEntryTitles(context, channelId)).toEqual([key]);

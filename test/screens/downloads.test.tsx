@@ -120,7 +120,7 @@ describe("Settings", () => {
 		const context = await createTestContext();
 		await renderApp(context, "/settings");
 
-		await fireEvent.press(await screen.findByRole("switch", { name: "Download on Wi-Fi only" }));
+		await pressByRole("switch", "Download on Wi-Fi only");
 
 		await screen.findByRole("switch", { name: "Download on Wi-Fi only", checked: false });
 		expect(await getSettings(context.database)).toMatchObject({ downloadOnWifiOnly: false });

@@ -1,8 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { insertFavourite, listFavouriteClipIds } from "~/database/favourite-repository";
-import { createTestContext } from "../factories/context";
-import { addFakeSource, createSourceItem } from "../factories/sources";
+import { createSourceContext, createSourceItem } from "../factories/sources";
 import { renderApp } from "./render-app";
 import { pressByRole } from "./screen-actions";
 
@@ -14,9 +13,8 @@ const ITEMS = [
 	createSourceItem("Day 5", { kind: "movie" }),
 ];
 
-async function createLibrary() {
-	const context = await createTestContext();
-	return { context, ...(await addFakeSource(context, ITEMS)) };
+function createLibrary() {
+	return createSourceContext(ITEMS);
 }
 
 /** Taps "Day 2", the second of four clips. `engine` plays it at 7 s. */

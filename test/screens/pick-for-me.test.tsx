@@ -1,16 +1,14 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { createTestContext } from "../factories/context";
 import { storeProgress } from "../factories/progress";
-import { addFakeSource, createSourceItem } from "../factories/sources";
+import { createSourceContext, createSourceItem } from "../factories/sources";
 import { renderApp } from "./render-app";
 import { pressByRole } from "./screen-actions";
 
-async function createMovies(...lengthsMinutes: number[]) {
-	const context = await createTestContext();
+function createMovies(...lengthsMinutes: number[]) {
 	const movies = lengthsMinutes.map((minutes) =>
 		createSourceItem(`Movie ${minutes}`, { kind: "movie", durationSec: minutes * 60 }),
 	);
-	return { context, ...(await addFakeSource(context, movies)) };
+	return createSourceContext(movies);
 }
 
 async function submitCustomBudget(text: string): Promise<void> {

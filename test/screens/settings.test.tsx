@@ -1,14 +1,14 @@
-import { fireEvent, screen } from "@testing-library/react-native";
 import { Appearance } from "react-native";
 import { createTestContext } from "../factories/context";
 import { renderApp } from "./render-app";
+import { pressByRole } from "./screen-actions";
 
 describe("Settings", () => {
 	it("saves the chosen appearance", async () => {
 		const context = await createTestContext();
 		await renderApp(context, "/settings");
 
-		await fireEvent.press(await screen.findByRole("radio", { name: "Dark" }));
+		await pressByRole("radio", "Dark");
 
 		expect(await context.preferenceStore.loadEntries()).toMatchObject({ appearance: '"dark"' });
 	});
@@ -17,7 +17,7 @@ describe("Settings", () => {
 		const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
 		await renderApp(await createTestContext(), "/settings");
 
-		await fireEvent.press(await screen.findByRole("radio", { name: "Dark" }));
+		await pressByRole("radio", "Dark");
 
 		expect(setColorScheme.mock.calls).toEqual([["auto"], ["dark"]]);
 	});

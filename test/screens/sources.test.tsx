@@ -4,15 +4,14 @@ import { updateSource } from "~/database/source-repository";
 import { clearCache } from "~/domain/thumbnails/cache";
 import { AppError } from "~/models/app-error";
 import type { Source } from "~/models/source";
-import { createTestContext, type TestContext } from "../factories/context";
+import type { TestContext } from "../factories/context";
 import { createFolderContext } from "../factories/local-folders";
-import { addFakeSource, createSourceItem } from "../factories/sources";
+import { createSourceContext, createSourceItem } from "../factories/sources";
 import { renderApp } from "./render-app";
 import { pressByRole } from "./screen-actions";
 
-async function createRemoteContext() {
-	const context = await createTestContext();
-	return { context, ...(await addFakeSource(context, [createSourceItem("Clip")])) };
+function createRemoteContext() {
+	return createSourceContext([createSourceItem("Clip")]);
 }
 
 async function openLibrary(context: TestContext, source: Source) {

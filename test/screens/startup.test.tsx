@@ -1,7 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { createTestContext } from "../factories/context";
 import { importVideo } from "../factories/imports";
 import { renderApp } from "./render-app";
+import { pressByRole } from "./screen-actions";
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -19,7 +20,7 @@ describe("startup", () => {
 			.mockRejectedValueOnce(new Error("Migration failed"));
 		await renderApp(createContext);
 
-		await fireEvent.press(await screen.findByRole("button", { name: "Retry" }));
+		await pressByRole("button", "Retry");
 
 		expect(await screen.findByText("Your videos, in one place")).toBeOnTheScreen();
 	});

@@ -1,13 +1,13 @@
 import { describe, expect, it } from "vitest";
 import { listDownloads } from "~/database/download-repository";
 import type { NetworkState } from "~/services/network-monitor";
-import { createTestContext, type TestContext } from "~test/factories/context";
+import type { TestContext } from "~test/factories/context";
 import {
 	addLinkedVideo,
+	createLinkFixture,
 	downloadVideo,
 	FAULT_OFFSET,
 	FILE_SERVER_URL,
-	mountFileServer,
 	readDownloadedBytes,
 	startStalledDownload,
 	waitUntilQueueIdle,
@@ -24,12 +24,6 @@ import {
 	setWifiOnly,
 } from "./download-queue";
 
-async function createFixture() {
-	const context = await createTestContext();
-	const server = mountFileServer(context);
-	return { context, server, ...(await addLinkedVideo(context, server, "Harbour")) };
-}
-
 async function listStates({ database }: TestContext): Promise<string[]> {
 	return (await listDownloads(database)).map((download) => download.state);
 }
@@ -41,7 +35,7 @@ function changeNetwork(context: TestContext, changes: Partial<NetworkState>): Pr
 
 describe("enqueueDownloads", () => {
 	it("runs the first two downloads and queues the rest", async () => {
-		const { context, server, item } = await createFixture();
+		const { context, server, item } = await createLinkFixture();
 		const second = await addLinkedVideo(context, server, "Second");
 		const third = await addLinkedVideo(context, server, "Third");
 		server.setFault("stall");
@@ -52,7 +46,7 @@ describe("enqueueDownloads", () => {
 	});
 
 	it("stores two videos titled Pilot and one titled A/B as three files", async () => {
-		const { context, server } = await createFixture();
+		const { context, server } = await createLinkFixture();
 		const videos = [];
 		for (const [index, title] of ["Pilot", "Pilot", "A/B"].entries()) {
 			videos.push(await addLinkedVideo(context, server, title, { path: `/${index}/Pilot.mkv` }));
@@ -66,7 +60,7 @@ describe("enqueueDownloads", () => {
 	});
 
 	it("does not fetch a finished download again", async () => {
-		const { context, server, item } = await createFixture();
+		const { context, server, item } = await createLinkFixture();
 		await downloadVideo(context, item);
 
 		await downloadVideo(context, item);
@@ -77,7 +71,7 @@ describe("enqueueDownloads", () => {
 
 describe("pauseDownloads", () => {
 	it("keeps the partial file for the next attempt", async () => {
-		const { context, server, item, bytes } = await createFixture();
+		const { context, server, item, bytes } = await createLinkFixture();
 		await startStalledDownload(context, server, item);
 		await pauseDownloads(context, {});
 		server.setFault(null);
@@ -89,7 +83,7 @@ describe("pauseDownloads", () => {
 	});
 
 	it("does not wait for a server that never answers", async () => {
-		const { context, item } = await createFixture();
+		const { context, item } = await createLinkFixture();
 		context.network.mountServer(FILE_SERVER_URL, () => new Promise(() => undefined));
 		await enqueueDownloads(context, { mediaIds: [item.id] });
 
@@ -99,7 +93,7 @@ describe("pauseDownloads", () => {
 	});
 
 	it("outlasts a reconnection", async () => {
-		const { context, server, item } = await createFixture();
+		const { context, server, item } = await createLinkFixture();
 		await startStalledDownload(context, server, item);
 		await pauseDownloads(context, {});
 		await changeNetwork(context, { isConnected: false });
@@ -112,7 +106,7 @@ describe("pauseDownloads", () => {
 
 describe("the Wi-Fi setting", () => {
 	it("pauses a transfer when the phone moves to mobile data", async () => {
-		const { context, server, item } = await createFixture();
+		const { context, server, item } = await createLinkFixture();
 		await startStalledDownload(context, server, item);
 
 		await changeNetwork(context, { isWifi: false });
@@ -124,7 +118,7 @@ describe("the Wi-Fi setting", () => {
 		["Wi-Fi returns", (context: TestContext) => changeNetwork(context, { isWifi: true })],
 		["it is turned off", (context: TestContext) => setWifiOnly(context, false)],
 	])("holds a new download until %s", async (_name, allowTransfers) => {
-		const { context, item, bytes } = await createFixture();
+		const { context, item, bytes } = await createLinkFixture();
 		await changeNetwork(context, { isWifi: false });
 		expect(await downloadVideo(context, item)).toMatchObject({ state: "paused", bytesDone: 0 });
 
@@ -136,7 +130,7 @@ describe("the Wi-Fi setting", () => {
 
 describe("retryInterruptedDownloads", () => {
 	it("stops after five attempts that add nothing", async () => {
-		const { context, server, item } = await createFixture();
+		const { context, server, item } = await createLinkFixture();
 		server.setFault("reset");
 		await downloadVideo(context, item);
 
@@ -153,7 +147,7 @@ describe("a running download", () => {
 	it.each(["deleteDownloads", "removeLink", "removeSource"] as const)(
 		"leaves no row or file after %s",
 		async (workflowName) => {
-			const { context, server, item } = await createFixture();
+			const { context, server, item } = await createLinkFixture();
 			await startStalledDownload(context, server, item);
 			const workflows = {
 				deleteDownloads: () => deleteDownloads(context, { mediaId: item.id }),

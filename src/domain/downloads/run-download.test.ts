@@ -5,11 +5,11 @@ import { createTestContext } from "~test/factories/context";
 import {
 	addLinkedVideo,
 	addSharedVideo,
+	createLinkFixture,
 	createVideoBytes,
 	downloadVideo,
 	FAULT_OFFSET,
 	FILE_SERVER_URL,
-	mountFileServer,
 	readDownloadedBytes,
 	VIDEO_SIZE_BYTES,
 } from "~test/factories/downloads";
@@ -22,14 +22,8 @@ import { planDownload } from "./plan-download";
 
 const RESERVE_BYTES = 200_000_000;
 
-async function createFixture(serverOptions: Partial<FakeFileServer> = {}) {
-	const context = await createTestContext();
-	const server = Object.assign(mountFileServer(context), serverOptions);
-	return { context, server, ...(await addLinkedVideo(context, server, "Harbour")) };
-}
-
 async function createInterruptedFixture(serverOptions?: Partial<FakeFileServer>) {
-	const fixture = await createFixture(serverOptions);
+	const fixture = await createLinkFixture(serverOptions);
 	fixture.server.setFault("reset");
 	await downloadVideo(fixture.context, fixture.item);
 	fixture.server.setFault(null);
@@ -38,7 +32,7 @@ async function createInterruptedFixture(serverOptions?: Partial<FakeFileServer>)
 
 describe("an interrupted download", () => {
 	it.each(["reset", "close"] as const)("is paused after a %s at 40 percent", async (fault) => {
-		const { context, server, item } = await createFixture();
+		const { context, server, item } = await createLinkFixture();
 		server.setFault(fault);
 
 		expect(await downloadVideo(context, item)).toMatchObject({
@@ -92,7 +86,7 @@ describe("the space rule", () => {
 		[0, { state: "failed", error: "not_enough_space", bytesDone: 0 }],
 		[1, { state: "done" }],
 	])("with %i bytes above bytesTotal plus 200 MB gives %o", async (spareBytes, expectedStatus) => {
-		const { context, item } = await createFixture();
+		const { context, item } = await createLinkFixture();
 		context.fileStorage.freeSpaceBytes = VIDEO_SIZE_BYTES + RESERVE_BYTES + spareBytes;
 
 		expect(await downloadVideo(context, item)).toMatchObject(expectedStatus);
@@ -108,7 +102,7 @@ describe("the space rule", () => {
 	});
 
 	it("fails a transfer during which the disk fills up", async () => {
-		const { context, server, item } = await createFixture();
+		const { context, server, item } = await createLinkFixture();
 		server.setFault("stall");
 		vi.spyOn(context.fileStorage, "getFreeSpaceBytes")
 			.mockResolvedValueOnce(64e9)
@@ -123,7 +117,7 @@ describe("the space rule", () => {
 
 describe("a link", () => {
 	it("is refused before it is queued if it is an HLS stream", async () => {
-		const { context, server } = await createFixture();
+		const { context, server } = await createLinkFixture();
 		const bytes = new TextEncoder().encode("#EXTM3U\n");
 		const { item } = await addLinkedVideo(context, server, "Live", { path: "/live", bytes });
 
@@ -133,7 +127,7 @@ describe("a link", () => {
 	});
 
 	it("fails if it now leads to a web page", async () => {
-		const { context, server, item, path } = await createFixture();
+		const { context, server, item, path } = await createLinkFixture();
 		server.writeFile(path, new TextEncoder().encode("<!doctype html>Sign in"));
 
 		expect(await downloadVideo(context, item)).toMatchObject({
@@ -143,7 +137,7 @@ describe("a link", () => {
 	});
 
 	it("fails if its file is gone", async () => {
-		const { context, server, item, path } = await createFixture();
+		const { context, server, item, path } = await createLinkFixture();
 		server.deleteFile(path);
 
 		expect(await downloadVideo(context, item)).toMatchObject({
@@ -186,7 +180,7 @@ describe("a file on a network share", () => {
 	});
 
 	it("downloads its target if it is a STRM file", async () => {
-		const { context, path, bytes } = await createFixture();
+		const { context, path, bytes } = await createLinkFixture();
 		const item = await addSharedVideo(context, "Harbour.strm", FILE_SERVER_URL + path);
 
 		await downloadVideo(context, item);

@@ -2,10 +2,9 @@ import { describe, expect, it } from "vitest";
 import { downloads } from "~/database/schema/downloads";
 import { updateSource } from "~/database/source-repository";
 import type { SourceItem } from "~/services/source-client";
-import { createTestContext } from "~test/factories/context";
 import { storeProgress } from "~test/factories/progress";
 import { createSeriesItems } from "~test/factories/series";
-import { addFakeSource, createSourceItem } from "~test/factories/sources";
+import { createSourceContext, createSourceItem } from "~test/factories/sources";
 import type { AppContext } from "../app-context";
 import { getPickPage } from "./picks";
 
@@ -16,11 +15,6 @@ function createMovies(...lengthsMinutes: number[]): SourceItem[] {
 	);
 }
 
-async function createLibrary(items: SourceItem[]) {
-	const context = await createTestContext();
-	return { context, ...(await addFakeSource(context, items)) };
-}
-
 async function listPickTitles(context: AppContext, offset = 0): Promise<string[]> {
 	const { picks } = await getPickPage(context, { budgetMinutes: 45, offset });
 	return picks.map(({ item }) => item.title);
@@ -28,13 +22,13 @@ async function listPickTitles(context: AppContext, offset = 0): Promise<string[]
 
 describe("candidates", () => {
 	it("includes a movie that exactly fills the budget", async () => {
-		const { context } = await createLibrary(createMovies(45, 46));
+		const { context } = await createSourceContext(createMovies(45, 46));
 
 		expect(await listPickTitles(context)).toEqual(["45"]);
 	});
 
 	it("matches a started movie by its remaining time", async () => {
-		const { context, itemsByKey } = await createLibrary(createMovies(40, 100));
+		const { context, itemsByKey } = await createSourceContext(createMovies(40, 100));
 		await storeProgress(context, itemsByKey[100], { positionSec: 82 * 60 });
 
 		expect(await listPickTitles(context)).toEqual(["100", "40"]);
@@ -47,14 +41,14 @@ describe("candidates", () => {
 	])(
 		"picks $expectedTitles from a home video of $durationSec s",
 		async ({ durationSec, expectedTitles }) => {
-			const { context } = await createLibrary([createSourceItem("Clip", { durationSec })]);
+			const { context } = await createSourceContext([createSourceItem("Clip", { durationSec })]);
 
 			expect(await listPickTitles(context)).toEqual(expectedTitles);
 		},
 	);
 
 	it("includes only the Next up episode of a series", async () => {
-		const { context, itemsByKey } = await createLibrary(
+		const { context, itemsByKey } = await createSourceContext(
 			createSeriesItems("Show", ["S1E1", "S1E2", "S1E3", "S2E1"]),
 		);
 		await storeProgress(context, itemsByKey.S1E1, { completed: true });
@@ -63,7 +57,7 @@ describe("candidates", () => {
 	});
 
 	it("includes only the downloads of an unreachable source", async () => {
-		const { context, source, itemsByKey } = await createLibrary(createMovies(30, 40));
+		const { context, source, itemsByKey } = await createSourceContext(createMovies(30, 40));
 		await context.database
 			.insert(downloads)
 			.values({ id: "download", mediaId: itemsByKey[30].id, state: "done" });
@@ -81,7 +75,7 @@ describe("re-roll", () => {
 	])(
 		"continues from $offset to $expectedOffset among $lengths",
 		async ({ lengths, offset, expectedOffset }) => {
-			const { context } = await createLibrary(createMovies(...lengths));
+			const { context } = await createSourceContext(createMovies(...lengths));
 
 			const page = await getPickPage(context, { budgetMinutes: 45, offset });
 
@@ -90,7 +84,7 @@ describe("re-roll", () => {
 	);
 
 	it("returns the first page when offset is past the last candidate", async () => {
-		const { context } = await createLibrary(createMovies(10, 20, 30));
+		const { context } = await createSourceContext(createMovies(10, 20, 30));
 
 		expect(await listPickTitles(context, 3)).toEqual(["30", "20", "10"]);
 	});
@@ -102,7 +96,7 @@ describe("suggested budget", () => {
 		{ lengths: [601], expectedMinutes: null },
 		{ lengths: [], expectedMinutes: null },
 	])("is $expectedMinutes for movies of $lengths minutes", async ({ lengths, expectedMinutes }) => {
-		const { context } = await createLibrary(createMovies(...lengths));
+		const { context } = await createSourceContext(createMovies(...lengths));
 
 		const page = await getPickPage(context, { budgetMinutes: 20, offset: 0 });
 
