@@ -1,7 +1,7 @@
 import { unstable_IdlePriority, unstable_scheduleCallback } from "scheduler";
 
 /** Leaves room for one more unit of work within a frame at 120 Hz. */
-const TIME_SLICE_MS = 3;
+const TIME_SLICE_MS = 2;
 
 /** Returns a function for a long loop to await. It yields to the event loop once per time slice. */
 export function createTimeSlicer(): () => Promise<void> {

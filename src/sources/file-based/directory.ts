@@ -7,7 +7,7 @@ import { isStrmPath } from "./tree-path";
 const IGNORED_NAME =
 	/^(?:\.|(?:@eaDir|@Recycle|#recycle|#snapshot|\$RECYCLE\.BIN|System Volume Information)$)/i;
 const IMAGE_EXTENSIONS = new Set(["jpeg", "jpg", "png", "webp"]);
-const INDEX_BATCH_SIZE = 500;
+const INDEX_BATCH_SIZE = 100;
 
 export interface DirectoryLocation {
 	path: string;

@@ -9,7 +9,13 @@ import { readAndClose } from "~/services/range-reader";
 import type { ListingRequest, SourceItem, SourcePage } from "~/services/source-client";
 import { createTimeSlicer } from "~/services/time-slicer";
 import { type Directory, listSelfAndAncestors } from "./directory";
-import { applyNfo, createFolderItem, createVideoItems, type ScannedItem } from "./scanned-items";
+import {
+	applyNfo,
+	createFolderItem,
+	createVideoItems,
+	isUnchangedVideo,
+	type ScannedItem,
+} from "./scanned-items";
 import { findFolderSidecars, getReferencedPath, NO_SIDECARS } from "./sidecars";
 import { joinTreePath, splitTreePath } from "./tree-path";
 import { assertTreeReadable, type TreeWalk, walkDirectories } from "./walk-directories";
@@ -29,6 +35,12 @@ const FORCED_KINDS: Record<FolderContentType, VideoKind | undefined> = {
 interface Scan extends TreeWalk, ListingRequest {
 	listedSeriesKeys: Set<string>;
 	nfoQueue: PQueue;
+}
+
+interface ScannedDirectory {
+	items: ScannedItem[];
+	/** The videos that `items` omits; see `isUnchangedVideo`. */
+	unchangedKeys: string[];
 }
 
 /** Lists the folders, series and videos of `fileTree`. */
@@ -54,13 +66,17 @@ export async function* scanFileTree(
 			};
 			continue;
 		}
-		for (const items of splitIntoBatches(await scanDirectory(scan, directory), PAGE_SIZE)) {
-			yield await createPage(scan, items);
+		const { items, unchangedKeys } = await scanDirectory(scan, directory);
+		for (const pageItems of splitIntoBatches(items, PAGE_SIZE)) {
+			yield await createPage(scan, pageItems);
+		}
+		if (unchangedKeys.length > 0) {
+			yield { items: [], unchangedKeys };
 		}
 	}
 }
 
-async function scanDirectory(scan: Scan, directory: Directory): Promise<ScannedItem[]> {
+async function scanDirectory(scan: Scan, directory: Directory): Promise<ScannedDirectory> {
 	const options = {
 		forcedKind: findForcedKind(scan, directory),
 		sourceName: scan.sourceName ?? "",
@@ -68,8 +84,14 @@ async function scanDirectory(scan: Scan, directory: Directory): Promise<ScannedI
 	const items = directory.parent
 		? [createFolderItem(directory, findFolderSidecars(directory))]
 		: [];
+	const unchangedKeys: string[] = [];
 	for (const file of directory.videos) {
 		await scan.yieldIfDue();
+		const path = joinTreePath(directory.path, file.name);
+		if (isUnchangedVideo(directory, file, options, scan.getStoredRevision?.(path))) {
+			unchangedKeys.push(path);
+			continue;
+		}
 		const videoItems = createVideoItems(directory, file, options);
 		items.push(...videoItems.filter(({ item }) => !isRepeatedSeries(scan, item)));
 	}
@@ -81,7 +103,7 @@ async function scanDirectory(scan: Scan, directory: Directory): Promise<ScannedI
 			items.push(createFolderItem({ path, name, modifiedAtMs, parent: directory }, NO_SIDECARS));
 		}
 	}
-	return items;
+	return { items, unchangedKeys };
 }
 
 /** The nearest folder with an override decides. */

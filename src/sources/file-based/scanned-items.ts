@@ -10,6 +10,7 @@ import {
 	findSeriesSidecars,
 	findVideoSidecars,
 	getFileVersion,
+	hasSidecarFiles,
 	NO_SIDECARS,
 	type Sidecars,
 } from "./sidecars";
@@ -56,7 +57,7 @@ export function createVideoItems(
 	const series = name.kind === "episode" ? locateSeries(directory, name) : null;
 	const video = attachSidecars(findVideoSidecars(directory, file.name, name), {
 		key: path,
-		revision: [getFileVersion(file), options.forcedKind, series?.key].join("|"),
+		revision: getVideoRevision(file, options, series),
 		path,
 		parentKey: directory.path || undefined,
 		seriesKey: series?.key,
@@ -71,6 +72,23 @@ export function createVideoItems(
 	});
 	video.isKindForced = options.forcedKind !== undefined;
 	return series ? [createSeriesItem(series, name, file), video] : [video];
+}
+
+/**
+ * True if `storedRevision` is current for the video `file`, decided without parsing its name.
+ * Always false for an episode or beside sidecar files, because those revisions depend on the name.
+ */
+export function isUnchangedVideo(
+	directory: Directory,
+	file: FileTreeEntry,
+	options: NamingOptions,
+	storedRevision: string | undefined,
+): boolean {
+	return (
+		storedRevision !== undefined &&
+		!hasSidecarFiles(directory) &&
+		storedRevision === getFullRevision(getVideoRevision(file, options, null), NO_SIDECARS)
+	);
 }
 
 /** An NFO file of another kind is ignored, except that a movie's turns a home video into a movie. */
@@ -117,10 +135,22 @@ function createSeriesItem(
 	});
 }
 
-function attachSidecars({ poster, backdrop, nfo }: Sidecars, item: SourceItem): ScannedItem {
-	const revision = [NAMING_VERSION, item.revision, poster, backdrop, nfo].join("|");
+function attachSidecars(sidecars: Sidecars, item: SourceItem): ScannedItem {
+	const revision = getFullRevision(item.revision, sidecars);
 	return {
-		item: { ...item, revision, posterPath: poster, backdropPath: backdrop },
-		nfoReference: nfo,
+		item: { ...item, revision, posterPath: sidecars.poster, backdropPath: sidecars.backdrop },
+		nfoReference: sidecars.nfo,
 	};
+}
+
+function getVideoRevision(
+	file: FileTreeEntry,
+	{ forcedKind }: NamingOptions,
+	series: SeriesLocation | null,
+): string {
+	return [getFileVersion(file), forcedKind, series?.key].join("|");
+}
+
+function getFullRevision(itemRevision: string, { poster, backdrop, nfo }: Sidecars): string {
+	return [NAMING_VERSION, itemRevision, poster, backdrop, nfo].join("|");
 }

@@ -18,6 +18,24 @@ describe("sidecar images", () => {
 		},
 	);
 
+	it("finds a poster that was added beside an unchanged video", async () => {
+		const { context, tree, runSync } = await createFolderContext(["Film (2020).mp4"]);
+		tree.writeFile("poster.jpg");
+
+		await runSync();
+
+		expect(await listStoredVideos(context)).toMatchObject([{ posterPath: expect.any(String) }]);
+	});
+
+	it("clears a poster that was deleted beside an unchanged video", async () => {
+		const { context, tree, runSync } = await createFolderContext(["Film (2020).mp4", "poster.jpg"]);
+		tree.deleteEntry("poster.jpg");
+
+		await runSync();
+
+		expect(await listStoredVideos(context)).toMatchObject([{ posterPath: null }]);
+	});
+
 	it("gives a directory's poster only to the video that the directory is named after", async () => {
 		const { context } = await createFolderContext([
 			"Film (2020)/Film (2020).mp4",

@@ -30,6 +30,10 @@ export function getReferencedPath(fileReference: string): string {
 	return fileReference.slice(fileReference.indexOf(":") + 1);
 }
 
+export function hasSidecarFiles(directory: Directory): boolean {
+	return directory.imagesByStem.size > 0 || directory.nfoFilesByStem.size > 0;
+}
+
 export function findFolderSidecars(directory: Directory): Sidecars {
 	return findSidecars(directory, { ...DIRECTORY_IMAGE_STEMS, nfo: [] });
 }
@@ -43,7 +47,7 @@ export function findVideoSidecars(
 	fileName: string,
 	{ kind, title }: MediaPath,
 ): Sidecars {
-	if (directory.imagesByStem.size === 0 && directory.nfoFilesByStem.size === 0) {
+	if (!hasSidecarFiles(directory)) {
 		return NO_SIDECARS;
 	}
 	const stem = createStemKey(splitFileName(fileName).stem);
