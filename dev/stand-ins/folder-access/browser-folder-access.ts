@@ -1,4 +1,6 @@
 import type { FolderAccess, FolderChild, GrantedFolder } from "~/services/folder-access";
+import { createMemoryReader } from "~/services/memory-reader";
+import { createTimeSlicer } from "~/services/time-slicer";
 import { listLargeFolderFiles } from "../../sample-library/large-folder";
 import { listSampleFolderFiles, type SampleFile } from "../../sample-library/sample-folder";
 import { createBlobReader } from "../blob-reader";
@@ -27,7 +29,8 @@ export function createBrowserFolderAccess(hasFolderGrant: () => boolean): Folder
 	]);
 	const childrenByUri = new Map<string, FolderChild[]>();
 	/** Many sample files share one content URL. */
-	const blobsByUri = new Map<string, Blob>();
+	const samplesByUri = new Map<string, Uint8Array>();
+	const yieldIfDue = createTimeSlicer();
 
 	async function resolveBookmark(bookmark: string): Promise<GrantedFolder> {
 		const folder = folders.get(bookmark);
@@ -67,9 +70,15 @@ export function createBrowserFolderAccess(hasFolderGrant: () => boolean): Folder
 		releaseBookmark: () => Promise.resolve(),
 		listChildren: async (directoryUri) => childrenByUri.get(directoryUri) ?? [],
 		async openReader(fileUri) {
-			const blob = blobsByUri.get(fileUri) ?? (await (await fetch(fileUri)).blob());
-			blobsByUri.set(fileUri, blob);
-			return createBlobReader(blob);
+			// A file of the tester's computer can be too large for memory.
+			if (fileUri.startsWith("blob:")) {
+				return createBlobReader(await (await fetch(fileUri)).blob());
+			}
+			const bytes = samplesByUri.get(fileUri) ?? (await (await fetch(fileUri)).bytes());
+			samplesByUri.set(fileUri, bytes);
+			// Unlike a phone's file reads, reads from memory never return to the event loop.
+			await yieldIfDue();
+			return createMemoryReader(bytes);
 		},
 	};
 }
