@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 import { getLongVideoPath } from "~dev/sample-library/sample-paths";
 import { createUpload, importThroughPicker, openApp, tapButton } from "./app-actions";
+import { getTile } from "./library-actions";
 import { getPointIn, type TouchInput } from "./touch-input";
 
 export function getVideoPositionSec(page: Page): Promise<number> {
@@ -36,7 +37,7 @@ export async function setVideoPosition(page: Page, positionSec: number): Promise
 
 export function openActionSheet(page: Page, touch: TouchInput, title: string): Promise<void> {
 	return touch.holdUntilVisible(
-		page.getByRole("button", { name: new RegExp(`^${title}`) }),
+		getTile(page, title).first(),
 		page.getByRole("dialog", { name: title }),
 	);
 }
