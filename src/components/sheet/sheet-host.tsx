@@ -3,7 +3,7 @@ import BottomSheet, {
 	type BottomSheetBackdropProps,
 	type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
-import { useAtomValue, useSetAtom } from "jotai";
+import { useAtomValue, useSetAtom, useStore } from "jotai";
 import { type PropsWithChildren, type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Keyboard, useWindowDimensions, View } from "react-native";
@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { BlurFill } from "~/primitives/blur-fill";
 import { focusedBlurTargetAtom } from "~/state/blur-target";
-import { type SheetState, sheetAtom, useSheet } from "~/state/sheet";
+import { removeSheetAtom, type SheetState, sheetAtom, useSheet } from "~/state/sheet";
 import { useTheme } from "~/theme/use-theme";
 
 export const SHEET_ANIMATION = { duration: 250 };
@@ -36,9 +36,10 @@ export function SheetHost({ children }: PropsWithChildren): ReactNode {
 	);
 }
 
-function OpenSheet({ content, isDismissible, isClosing }: SheetState): ReactNode {
+function OpenSheet({ id, content, isDismissible, isClosing }: SheetState): ReactNode {
 	const sheetRef = useRef<BottomSheet>(null);
-	const setSheet = useSetAtom(sheetAtom);
+	const removeSheet = useSetAtom(removeSheetAtom);
+	const store = useStore();
 	const { closeSheet } = useSheet();
 	const theme = useTheme();
 	const { width } = useWindowDimensions();
@@ -49,10 +50,10 @@ function OpenSheet({ content, isDismissible, isClosing }: SheetState): ReactNode
 			Keyboard.dismiss();
 			sheetRef.current?.close();
 			// The library ignores `close` until the sheet is laid out, so a timer unmounts it.
-			const timer = setTimeout(() => setSheet(null), SHEET_ANIMATION.duration);
+			const timer = setTimeout(() => removeSheet(id), SHEET_ANIMATION.duration);
 			return () => clearTimeout(timer);
 		}
-	}, [isClosing, setSheet]);
+	}, [id, isClosing, removeSheet]);
 
 	useEffect(() => {
 		const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
@@ -63,6 +64,13 @@ function OpenSheet({ content, isDismissible, isClosing }: SheetState): ReactNode
 		});
 		return () => subscription.remove();
 	}, [isDismissible, closeSheet]);
+
+	function handleClose(): void {
+		// The event comes from the UI thread, so the next sheet can be open by now.
+		if (store.get(sheetAtom)?.id === id) {
+			closeSheet();
+		}
+	}
 
 	return (
 		<View
@@ -83,7 +91,7 @@ function OpenSheet({ content, isDismissible, isClosing }: SheetState): ReactNode
 				backgroundComponent={SheetBackground}
 				handleComponent={SheetHandle}
 				style={{ marginHorizontal: Math.max(0, (width - theme.maxContentWidth) / 2) }}
-				onClose={closeSheet}
+				onClose={handleClose}
 			>
 				{content}
 			</BottomSheet>
