@@ -30,7 +30,8 @@ export function useControlsVisibility(engine: PlaybackEngine): ControlsVisibilit
 			const timer = setTimeout(async () => {
 				// A screen reader moves between the controls without touching them.
 				if (!(await AccessibilityInfo.isScreenReaderEnabled())) {
-					setRequest({ isShown: false });
+					// A touch during the await has made a newer request.
+					setRequest((latest) => (latest === request ? { isShown: false } : latest));
 				}
 			}, AUTO_HIDE_DELAY_MS);
 			return () => clearTimeout(timer);
