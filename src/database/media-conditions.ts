@@ -30,10 +30,13 @@ export function selectFolderTreeIds(folderId: string | SQLWrapper): SQL {
 	)`;
 }
 
-/** True if the title contains every word of `searchText`. Unlike `like`, `instr` has no wildcards. */
-export function matchesSearchText(searchText: string): SQL | undefined {
+/** True if `item`'s title contains every word of `searchText`. Unlike `like`, `instr` has no wildcards. */
+export function matchesSearchText(
+	searchText: string,
+	item: { searchText: Column } = mediaItems,
+): SQL | undefined {
 	const words = splitSearchWords(searchText);
-	return and(...words.map((word) => sql`instr(${mediaItems.searchText}, ${word})`));
+	return and(...words.map((word) => sql`instr(${item.searchText}, ${word})`));
 }
 
 /** Selects each of `values`. They are bound as one JSON parameter, so their number is unlimited. */

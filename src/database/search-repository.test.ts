@@ -48,4 +48,23 @@ describe("searchEntries", () => {
 
 		expect(results).toEqual(expectedTitles);
 	});
+
+	it.each([
+		["omits", "Alien (1979)", ["Alien"], ["Alien"]],
+		["lists", "Alien films", ["Alien", "Aliens"], ["Alien", "Alien films", "Aliens"]],
+		["lists", "Alien films", ["Prometheus"], ["Alien films"]],
+		["lists", "Alien films", [], ["Alien films"]],
+	])("%s the folder %j with the movies %j", async (_, folderTitle, movieTitles, expectedTitles) => {
+		const context = await createTestContext();
+		await addFakeSource(context, [
+			createSourceItem(folderTitle, { kind: "folder" }),
+			...movieTitles.map((title) =>
+				createSourceItem(title, { kind: "movie", parentKey: folderTitle }),
+			),
+		]);
+
+		const entries = await searchEntries(context.database, "alien", { offset: 0, limit: 10 });
+
+		expect(entries.map(({ item }) => item.title)).toEqual(expectedTitles);
+	});
 });

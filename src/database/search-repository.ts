@@ -1,4 +1,5 @@
 import { and, count, desc, eq, not, type SQL, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/sqlite-core";
 import { createSortKey } from "~/formats/text/collation";
 import type { MediaEntry, MediaKind } from "~/models/media-item";
 import type { Queryable } from "./database";
@@ -20,18 +21,21 @@ export async function searchEntries(
 		return [];
 	}
 	const hasPrefix = hasTitlePrefix(searchText);
-	const isPrefixMatch = and(hasPrefix, matchesText, isVisible(mediaItems));
-	const isOtherMatch = and(matchesText, not(hasPrefix), isVisible(mediaItems));
+	const isListed = and(isVisible(mediaItems), not(isFolderOfMatchingMovie(searchText)));
+	const isPrefixMatch = and(hasPrefix, matchesText, isListed);
+	const isOtherMatch = and(matchesText, not(hasPrefix), isListed);
 
-	const row = await database.select({ count: count() }).from(mediaItems).where(isPrefixMatch).get();
-	const prefixMatchCount = row?.count ?? 0;
-	const prefixMatches =
-		offset < prefixMatchCount
-			? await listEntryPage(database, { where: isPrefixMatch, orderBy: NAME_ORDER, offset, limit })
-			: [];
+	const prefixMatches = await listEntryPage(database, {
+		where: isPrefixMatch,
+		orderBy: NAME_ORDER,
+		offset,
+		limit,
+	});
 	if (prefixMatches.length === limit) {
 		return prefixMatches;
 	}
+	const row = await database.select({ count: count() }).from(mediaItems).where(isPrefixMatch).get();
+	const prefixMatchCount = row?.count ?? 0;
 	const otherMatches = await listEntryPage(database, {
 		where: isOtherMatch,
 		orderBy: NAME_ORDER,
@@ -47,6 +51,16 @@ export function searchClipIds(database: Queryable, searchText: string): Promise<
 		where: and(matchesSearchText(searchText), isVisible(mediaItems)),
 		orderBy: [desc(hasTitlePrefix(searchText)), ...NAME_ORDER],
 	});
+}
+
+/** True for a folder whose only child is a movie that matches too, such as `Up (2009)/Up (2009).mkv`. */
+function isFolderOfMatchingMovie(searchText: string): SQL {
+	const child = alias(mediaItems, "child");
+	return sql`(${mediaItems.kind} = 'folder' and (
+		select count(*) = 1 and max(${child.kind} = 'movie' and ${matchesSearchText(searchText, child)})
+		from media_items child
+		where ${child.parentId} = ${mediaItems.id} and ${child.deletedAt} is null
+	))`;
 }
 
 function hasTitlePrefix(searchText: string): SQL {
