@@ -8,6 +8,7 @@ const sharedTokens = {
 	screenMargin: 16,
 	/** Keeps forms, sheets and messages readable on a tablet and in landscape. */
 	maxContentWidth: 560,
+	backdropOpacity: 0.28,
 	radius: { control: 8, card: 16, pill: 999 },
 	fonts: {
 		regular: "Rubik_400Regular",
@@ -33,7 +34,7 @@ const darkTheme = {
 		...overlayColors,
 		background: "#242120",
 		text: "#ffffff",
-		secondaryText: "rgba(255, 255, 255, 0.68)",
+		secondaryText: "rgba(255, 255, 255, 0.78)",
 		fill: "#efefef",
 		onFill: "#171514",
 		surface: "rgba(255, 255, 255, 0.09)",
@@ -41,7 +42,9 @@ const darkTheme = {
 		track: "rgba(255, 255, 255, 0.24)",
 		/** Lies over a blur, and keeps text readable where Android draws none. */
 		blurTint: "rgba(36, 33, 32, 0.6)",
-		error: "#ff8f87",
+		/** Lies over the backdrop, and keeps text contrast at 4.5:1 for white or black artwork. */
+		backdropScrim: "rgba(0, 0, 0, 0.18)",
+		error: "#ffb4ab",
 	},
 };
 
@@ -66,7 +69,8 @@ const lightTheme: Theme = {
 		divider: "rgba(0, 0, 0, 0.13)",
 		track: "rgba(0, 0, 0, 0.2)",
 		blurTint: "rgba(239, 239, 239, 0.6)",
-		error: "#b3261e",
+		backdropScrim: "rgba(255, 255, 255, 0.2)",
+		error: "#961710",
 	},
 };
 

@@ -1,3 +1,4 @@
+import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -5,7 +6,6 @@ import type { ArtworkShape } from "~/domain/thumbnails/artwork";
 import type { MediaItem } from "~/models/media-item";
 import { Icon } from "~/primitives/icon";
 import { FolderIcon, VideoIcon } from "~/primitives/icons";
-import { Image } from "~/primitives/image";
 import { useArtworkUri } from "~/queries/artwork";
 import { FADE_DURATION_MS } from "~/theme/themes";
 
@@ -35,7 +35,7 @@ export function Artwork({ item, shape, width, isDimmed, children }: ArtworkProps
 					alt=""
 					recyclingKey={item?.id}
 					transition={FADE_DURATION_MS}
-					style={styles.image}
+					style={StyleSheet.absoluteFillObject}
 				/>
 			) : null}
 			{isError && (
@@ -67,5 +67,4 @@ const styles = StyleSheet.create((theme) => ({
 		},
 	},
 	dimmed: { opacity: 0.35 },
-	image: { ...StyleSheet.absoluteFillObject },
 }));

@@ -1,10 +1,10 @@
+import { Image } from "expo-image";
+import { LinearGradient } from "expo-linear-gradient";
 import { useAtom } from "jotai";
 import { type ReactNode, use, useEffect } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { MediaItem } from "~/models/media-item";
-import { Gradient } from "~/primitives/gradient";
-import { Image } from "~/primitives/image";
 import { useArtworkUri } from "~/queries/artwork";
 import { lastBackdropUriAtom } from "~/state/backdrop";
 import { ScreenFocusContext } from "~/state/screen-focus";
@@ -12,6 +12,8 @@ import { ScreenFocusContext } from "~/state/screen-focus";
 const DUSK_COLORS = ["#8a6fb8", "#d98c8c", "#5f8797", "#1f4450"] as const;
 const BLUR_RADIUS = 60;
 const CROSS_FADE_MS = 300;
+/** A blur fades out at the image's edges, so they are placed outside the screen. */
+const ARTWORK_STYLE = { flex: 1, margin: -2 * BLUR_RADIUS };
 
 /** Tints the screen with the blurred artwork of `item`, or else with the previous screen's. */
 export function Backdrop({ item }: { item?: MediaItem }): ReactNode {
@@ -35,12 +37,13 @@ export function Backdrop({ item }: { item?: MediaItem }): ReactNode {
 						alt=""
 						blurRadius={BLUR_RADIUS}
 						transition={CROSS_FADE_MS}
-						style={styles.artwork}
+						style={ARTWORK_STYLE}
 					/>
 				) : (
-					<Gradient colors={DUSK_COLORS} style={styles.gradient} />
+					<LinearGradient colors={DUSK_COLORS} style={StyleSheet.absoluteFillObject} />
 				)}
 			</View>
+			<View style={styles.scrim} />
 		</View>
 	);
 }
@@ -51,8 +54,6 @@ const styles = StyleSheet.create((theme) => ({
 		overflow: "hidden",
 		backgroundColor: theme.colors.background,
 	},
-	tint: { flex: 1, opacity: 0.28 },
-	gradient: { flex: 1 },
-	// A blur fades out at the image's edges, so they are placed outside the screen.
-	artwork: { flex: 1, margin: -2 * BLUR_RADIUS },
+	tint: { flex: 1, opacity: theme.backdropOpacity },
+	scrim: { ...StyleSheet.absoluteFillObject, backgroundColor: theme.colors.backdropScrim },
 }));

@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { HEADER_BAR_HEIGHT } from "~/components/screen/screen-header";
 import type { MediaItem } from "~/models/media-item";
 import { useArtworkUri } from "~/queries/artwork";
+import { useTheme } from "~/theme/use-theme";
 import { DetailColumn } from "./detail-column";
 
 interface HeroProps {
@@ -30,7 +31,7 @@ export function Hero({ item, heightFraction, children }: HeroProps): ReactNode {
 			]}
 		>
 			<View aria-hidden style={[styles.artwork, { left: -insets.left, right: -insets.right }]}>
-				{uri ? <FadingImage uri={uri} /> : null}
+				{uri ? <FadingImage uri={uri} statusBarHeight={insets.top} /> : null}
 			</View>
 			<DetailColumn hasMargins>{children}</DetailColumn>
 		</View>
@@ -39,20 +40,34 @@ export function Hero({ item, heightFraction, children }: HeroProps): ReactNode {
 
 /**
  * Fades through a mask, because the backdrop has no single colour for a gradient to end in.
- * The top edge is paler too, which keeps the status bar readable in both themes.
+ * A scrim in the theme's background colour keeps the status bar readable over any image.
  */
-function FadingImage({ uri }: { uri: string }): ReactNode {
+function FadingImage({
+	uri,
+	statusBarHeight,
+}: {
+	uri: string;
+	statusBarHeight: number;
+}): ReactNode {
+	const { background } = useTheme().colors;
+	const scrimId = useId();
 	const gradientId = useId();
 	const maskId = useId();
 	return (
 		<Svg width="100%" height="100%">
 			<Defs>
 				<LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-					<Stop offset={0} stopColor="white" stopOpacity={0.6} />
-					<Stop offset={0.25} stopColor="white" />
-					<Stop offset={0.5} stopColor="white" />
-					<Stop offset={0.8} stopColor="white" stopOpacity={0.3} />
+					<Stop offset={0.4} stopColor="white" />
+					<Stop offset={0.52} stopColor="white" stopOpacity={0.82} />
+					<Stop offset={0.72} stopColor="white" stopOpacity={0.3} />
+					<Stop offset={0.86} stopColor="white" stopOpacity={0.08} />
 					<Stop offset={1} stopColor="white" stopOpacity={0} />
+				</LinearGradient>
+				<LinearGradient id={scrimId} x1="0" y1="0" x2="0" y2="1">
+					<Stop offset={0} stopColor={background} stopOpacity={0.8} />
+					<Stop offset={0.3} stopColor={background} stopOpacity={0.62} />
+					<Stop offset={0.7} stopColor={background} stopOpacity={0.16} />
+					<Stop offset={1} stopColor={background} stopOpacity={0} />
 				</LinearGradient>
 				<Mask id={maskId}>
 					<Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
@@ -65,6 +80,7 @@ function FadingImage({ uri }: { uri: string }): ReactNode {
 				preserveAspectRatio="xMidYMid slice"
 				mask={`url(#${maskId})`}
 			/>
+			<Rect width="100%" height={statusBarHeight + HEADER_BAR_HEIGHT} fill={`url(#${scrimId})`} />
 		</Svg>
 	);
 }

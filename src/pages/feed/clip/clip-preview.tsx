@@ -1,10 +1,10 @@
+import { Image } from "expo-image";
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useEngineState } from "~/components/playback/use-engine-state";
 import { Backdrop } from "~/components/screen/backdrop";
 import type { MediaItem } from "~/models/media-item";
-import { Image } from "~/primitives/image";
 import { useArtworkUri } from "~/queries/artwork";
 import type { ContentFit, PlaybackEngine } from "~/services/playback-engine";
 
@@ -38,7 +38,7 @@ export function ClipPreview({ item, contentFit }: ClipPreviewProps): ReactNode {
 						source={{ uri: previewUri }}
 						alt=""
 						contentFit={contentFit}
-						style={styles.picture}
+						style={StyleSheet.absoluteFillObject}
 					/>
 				)}
 			</View>

@@ -1,7 +1,7 @@
+import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { Gradient } from "~/primitives/gradient";
 
 const TOP_SCRIM_COLORS = ["#000000b0", "#00000098", "#00000050", "#00000018", "#00000000"] as const;
 const BOTTOM_SCRIM_COLORS = [
@@ -11,22 +11,22 @@ const BOTTOM_SCRIM_COLORS = [
 	"#000000b0",
 	"#000000c0",
 ] as const;
+const SCRIM_STYLE = { height: 240 };
 
 /** Keeps the title bar and the caption readable over a bright picture. */
 export function EdgeScrims(): ReactNode {
 	return (
 		<View style={styles.container}>
-			<Gradient colors={TOP_SCRIM_COLORS} style={styles.scrim} />
-			<Gradient colors={BOTTOM_SCRIM_COLORS} style={styles.scrim} />
+			<LinearGradient colors={TOP_SCRIM_COLORS} style={SCRIM_STYLE} />
+			<LinearGradient colors={BOTTOM_SCRIM_COLORS} style={SCRIM_STYLE} />
 		</View>
 	);
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create({
 	container: {
 		...StyleSheet.absoluteFillObject,
 		justifyContent: "space-between",
 		pointerEvents: "none",
 	},
-	scrim: { height: theme.space(30) },
-}));
+});

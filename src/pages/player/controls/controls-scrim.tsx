@@ -1,7 +1,7 @@
+import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { FadingView } from "~/components/playback/overlay-layer";
-import { Gradient } from "~/primitives/gradient";
 
 const SCRIM_COLORS = ["#000000b0", "#00000018", "#00000070", "#000000d8"] as const;
 
@@ -9,11 +9,7 @@ const SCRIM_COLORS = ["#000000b0", "#00000018", "#00000070", "#000000d8"] as con
 export function ControlsScrim(): ReactNode {
 	return (
 		<FadingView pointerEvents="none" style={StyleSheet.absoluteFillObject}>
-			<Gradient colors={SCRIM_COLORS} style={styles.scrim} />
+			<LinearGradient colors={SCRIM_COLORS} style={StyleSheet.absoluteFillObject} />
 		</FadingView>
 	);
 }
-
-const styles = StyleSheet.create({
-	scrim: { flex: 1 },
-});
