@@ -72,7 +72,7 @@ export function PlayerOverlay({
 				contentFit={contentFitProps.contentFit}
 				areControlsVisible={areControlsVisible}
 			/>
-			<PlaybackStatus session={session} video={video} />
+			<PlaybackStatus session={session} video={video} videoArea={videoArea} />
 			{panelArea && (
 				<SubtitlePanel session={session} video={video} area={panelArea} onClose={closePanel} />
 			)}

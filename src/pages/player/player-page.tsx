@@ -6,6 +6,7 @@ import { useFreeOrientation } from "~/components/screen/use-orientation";
 import { useScreenBlurTarget } from "~/components/screen/use-screen-blur-target";
 import type { PlaybackSession } from "~/domain/playback/playback-session";
 import type { PlaybackRequest } from "~/domain/playback/resolve-playback";
+import { findPlayingFormat } from "~/domain/playback/session-state";
 import { useBackgroundWorkPause } from "~/queries/background-work";
 import type { ContentFit } from "~/services/playback-engine";
 import { PlaybackFailure } from "./playback-failure";
@@ -34,7 +35,11 @@ function Player({ session }: { session: PlaybackSession }): ReactNode {
 	const { video, requestedEntry, error } = useSessionState(session);
 	const [contentFit, setContentFit] = useState<ContentFit>("contain");
 	const [isPanelOpen, setIsPanelOpen] = useState(false);
-	const layout = usePlayerLayout(isPanelOpen && !error);
+	const layout = usePlayerLayout({
+		isPanelOpen: isPanelOpen && !error,
+		contentFit,
+		format: video ? findPlayingFormat(video) : undefined,
+	});
 	// The surface mounts first, so that rendering the controls does not delay the video.
 	const hasSurface = useDeferredValue(video !== null);
 
@@ -43,7 +48,9 @@ function Player({ session }: { session: PlaybackSession }): ReactNode {
 			return <PlaybackFailure session={session} />;
 		}
 		if (!video || !hasSurface) {
-			return <PlayerLoading title={requestedEntry?.item.title ?? ""} />;
+			return (
+				<PlayerLoading title={requestedEntry?.item.title ?? ""} videoArea={layout.videoArea} />
+			);
 		}
 		return (
 			<PlayerOverlay

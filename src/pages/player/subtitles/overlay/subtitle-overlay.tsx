@@ -8,6 +8,7 @@ import { findPlayingFormat, type LoadedVideo } from "~/domain/playback/session-s
 import type { Rect, Size } from "~/formats/geometry";
 import { useSettings } from "~/queries/settings";
 import type { ContentFit } from "~/services/playback-engine";
+import { CONTROLS_HEIGHTS } from "../../player-layout";
 import type { PlayerProps } from "../../player-props";
 import { useSubtitleState } from "../use-subtitle-state";
 import { createEngineClock } from "./engine-clock";
@@ -15,8 +16,6 @@ import { PrimaryTrack } from "./primary-track";
 import { getFontSize, getHiddenInsets, getVideoRect } from "./subtitle-geometry";
 import { SecondaryTextTrack } from "./text-tracks";
 
-/** The heights of the controls along the bottom edge, above the safe area's inset. */
-const CONTROLS_HEIGHTS = { portrait: 280, landscape: 92 };
 const EDGE_MARGIN_PER_HEIGHT = 0.04;
 const SECONDARY_FONT_SCALE = 0.9;
 const TRACK_GAP = 2;
