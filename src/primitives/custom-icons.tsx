@@ -1,19 +1,20 @@
-/** Icons that Iconsax lacks or slashes in their bold variant, drawn on its grid with its stroke. */
+/** Icons that Iconsax lacks or whose bold variant is illegible, drawn on its grid with its stroke. */
 import type { IconProps } from "iconsax-react-nativejs";
 import type { ReactNode } from "react";
 import Svg, { Path } from "react-native-svg";
 import type { IconComponent } from "./icon";
 
-/** Creates an icon that outlines `path`, and fills it in the bold variant. */
-function createPathIcon(path: string): IconComponent {
+/** Creates an icon that outlines `path`. `boldStyle` says how its bold variant differs. */
+function createPathIcon(path: string, boldStyle: "filled" | "thick" = "filled"): IconComponent {
 	return function PathIcon({ size, color, variant }: IconProps): ReactNode {
+		const style = variant === "Bold" ? boldStyle : "thin";
 		return (
 			<Svg width={size} height={size} viewBox="0 0 24 24">
 				<Path
 					d={path}
-					fill={variant === "Bold" ? color : "none"}
+					fill={style === "filled" ? color : "none"}
 					stroke={color}
-					strokeWidth={1.5}
+					strokeWidth={style === "thick" ? 3 : 1.5}
 					strokeLinecap="round"
 					strokeLinejoin="round"
 				/>
@@ -42,6 +43,11 @@ export const PictureInPictureIcon = createPathIcon(
 
 export const BookmarkIcon = createPathIcon(
 	"M8 2.5h8a4 4 0 0 1 4 4v13.3c0 1.3-1.1 1.9-2.2 1.3l-5-2.8a1.7 1.7 0 0 0-1.6 0l-5 2.8c-1.1.6-2.2 0-2.2-1.3V6.5a4 4 0 0 1 4-4z",
+);
+
+export const SearchIcon = createPathIcon(
+	"M11 19.25a8.25 8.25 0 1 0 0-16.5a8.25 8.25 0 0 0 0 16.5zM21.25 21.25L17 17",
+	"thick",
 );
 
 export const CloseIcon = createPathIcon("M6 6l12 12M18 6L6 18");

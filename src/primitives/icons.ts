@@ -47,7 +47,6 @@ export { default as PreviousIcon } from "iconsax-react-nativejs/dist/esm/Previou
 export { default as SyncIcon } from "iconsax-react-nativejs/dist/esm/Refresh";
 export { default as LoopIcon } from "iconsax-react-nativejs/dist/esm/Repeat";
 export { default as RotateIcon } from "iconsax-react-nativejs/dist/esm/RotateLeft";
-export { default as SearchIcon } from "iconsax-react-nativejs/dist/esm/SearchNormal1";
 export { default as ZoomInIcon } from "iconsax-react-nativejs/dist/esm/SearchZoomIn1";
 export { default as ZoomOutIcon } from "iconsax-react-nativejs/dist/esm/SearchZoomOut1";
 export { default as SettingsIcon } from "iconsax-react-nativejs/dist/esm/Setting2";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { SearchIcon } from "~/primitives/icons";
+import { SearchIcon } from "~/primitives/custom-icons";
 import { EmptyState } from "../empty-state";
 
 /** Stays at the top of the screen, where the keyboard does not cover it. */

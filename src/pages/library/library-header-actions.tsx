@@ -4,9 +4,9 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { usePinAction } from "~/components/media/actions/pin-action";
 import type { BrowseOptions, BrowseScope } from "~/models/browse-scope";
-import { StarIcon } from "~/primitives/custom-icons";
+import { SearchIcon, StarIcon } from "~/primitives/custom-icons";
 import { IconButton } from "~/primitives/icon-button";
-import { ClearIcon, SearchIcon } from "~/primitives/icons";
+import { ClearIcon } from "~/primitives/icons";
 
 interface LibraryHeaderActionsProps {
 	scope: BrowseScope;

@@ -9,7 +9,7 @@ import { Screen } from "~/components/screen/screen";
 import { NoResults } from "~/components/search/no-results";
 import { SearchField } from "~/components/search/search-field";
 import { useSearchText } from "~/components/search/use-search-text";
-import { SearchIcon } from "~/primitives/icons";
+import { SearchIcon } from "~/primitives/custom-icons";
 import { useSearchResults } from "~/queries/library";
 import { useSourceSummaries } from "~/queries/sources";
 
