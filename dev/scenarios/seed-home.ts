@@ -3,6 +3,7 @@ import { updateChannel } from "~/database/channel-repository";
 import { selectMediaEntries } from "~/database/media-entry-repository";
 import { mediaItems } from "~/database/schema/media-items";
 import type { AppContext } from "~/domain/app-context";
+import { addBookmark } from "~/domain/bookmarks/bookmarks";
 import { createChannel, setChannelMembership } from "~/domain/channels/channels";
 import { setFavourite } from "~/domain/library/favourites";
 import { setFolderPinned } from "~/domain/library/pinned-folders";
@@ -36,6 +37,11 @@ const PINNED_TITLES = ["Films", "Iceland", "Summer by the sea", "Autumn camping"
 const FAVOURITE_TITLES = ["Night Mail", "The Keeper", "Harbour", "First Light", "A Long Walk"];
 /** Puts the third episode of Night Mail in Next up. */
 const WATCHED_TITLES = ["The Crossing"];
+const BOOKMARKS = [
+	{ title: "The Narrows", name: "Into the canyon", timeSec: 275 },
+	{ title: "The Narrows", name: "The last camp", timeSec: 1520 },
+	{ title: "Afterglow", name: "The lighthouse", timeSec: 2710 },
+];
 
 export async function seedHome(context: AppContext): Promise<void> {
 	for (const { name, excludeFinished, titles } of CHANNELS) {
@@ -53,6 +59,11 @@ export async function seedHome(context: AppContext): Promise<void> {
 	}
 	for (const entry of await findEntries(context, WATCHED_TITLES)) {
 		await setWatched(context, { entry, isWatched: true });
+	}
+	for (const { title, ...bookmark } of BOOKMARKS) {
+		for (const { item } of await findEntries(context, [title])) {
+			await addBookmark(context, { mediaId: item.id, ...bookmark });
+		}
 	}
 }
 

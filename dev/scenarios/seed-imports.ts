@@ -8,7 +8,7 @@ import { seedProgress } from "./seed-progress";
 export async function seedImports(context: AppContext): Promise<void> {
 	const videos = [
 		...SAMPLE_CLIPS.map(({ title, scene }) => ({ title, path: getClipPath(scene) })),
-		{ title: "Road trip", path: getLongVideoPath("short-film") },
+		{ title: "Road trip", path: getLongVideoPath("episode") },
 	];
 	await importFiles(context, {
 		files: videos.map(({ title, path }) => ({ uri: path, name: `${title}.mp4`, sizeBytes: null })),
