@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactNode, useEffect, useRef } from "react";
 import { type ScrollViewProps, useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import type { ArtworkShape } from "~/domain/thumbnails/artwork";
 import type { MediaEntry } from "~/models/media-item";
 import type { PagedRows } from "~/queries/use-database-query";
 import { ErrorState } from "../error-state";
@@ -9,13 +10,14 @@ import { getPagedListProps } from "../paged-list-props";
 import { ScreenScrollView, useScreenScrollProps } from "../screen/screen-scroll";
 import { MediaTile } from "./media-tile";
 
-const MIN_COLUMN_COUNT = 3;
+const MIN_COLUMN_COUNTS: Record<ArtworkShape, number> = { portrait: 3, landscape: 2 };
 /** Each of these window widths adds one column. */
 const COLUMN_BREAKPOINTS = [576, 768, 992];
 const SKELETON_ENTRIES = Array.from({ length: 12 }, () => null);
 
 interface MediaGridProps extends Pick<ScrollViewProps, "refreshControl"> {
 	entries: PagedRows<MediaEntry>;
+	shape?: ArtworkShape;
 	emptyState: ReactNode;
 	onEntryPress(entry: MediaEntry): void;
 }
@@ -23,6 +25,7 @@ interface MediaGridProps extends Pick<ScrollViewProps, "refreshControl"> {
 /** The scrolling content of a `Screen` that lists entries, with its loading, empty and error states. */
 export function MediaGrid({
 	entries,
+	shape = "portrait",
 	emptyState,
 	refreshControl,
 	onEntryPress,
@@ -32,7 +35,8 @@ export function MediaGrid({
 	const scrollProps = useScreenScrollProps();
 	const { width } = useWindowDimensions();
 	const columnCount =
-		MIN_COLUMN_COUNT + COLUMN_BREAKPOINTS.filter((breakpoint) => width >= breakpoint).length;
+		MIN_COLUMN_COUNTS[shape] +
+		COLUMN_BREAKPOINTS.filter((breakpoint) => width >= breakpoint).length;
 
 	useEffect(() => {
 		if (listKey !== undefined) {
@@ -60,7 +64,7 @@ export function MediaGrid({
 				refreshControl={refreshControl}
 				renderItem={({ item: entry }) => (
 					<View style={styles.cell}>
-						<MediaTile entry={entry} shape="portrait" onPress={onEntryPress} />
+						<MediaTile entry={entry} shape={shape} onPress={onEntryPress} />
 					</View>
 				)}
 			/>

@@ -19,7 +19,12 @@ export function ContinuePage(): ReactNode {
 	);
 	return (
 		<Screen title={t("home.continue")}>
-			<MediaGrid entries={entries} emptyState={emptyState} onEntryPress={playEntry} />
+			<MediaGrid
+				entries={entries}
+				shape="landscape"
+				emptyState={emptyState}
+				onEntryPress={playEntry}
+			/>
 		</Screen>
 	);
 }
