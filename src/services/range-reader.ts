@@ -1,4 +1,4 @@
-import { AppError } from "~/models/app-error";
+import { assertSizeWithinLimit } from "~/models/size-limit";
 
 /** Random access to one file. */
 export interface RangeReader {
@@ -27,9 +27,7 @@ export function readWholeFile(
 	maxSizeBytes = Number.POSITIVE_INFINITY,
 ): Promise<Uint8Array> {
 	return readAndClose(pendingReader, (reader) => {
-		if (reader.sizeBytes > maxSizeBytes) {
-			throw new AppError("too_large", `sizeBytes=${reader.sizeBytes} exceeds ${maxSizeBytes}`);
-		}
+		assertSizeWithinLimit(reader.sizeBytes, maxSizeBytes);
 		return reader.readRange(0, reader.sizeBytes);
 	});
 }

@@ -1,6 +1,7 @@
 import PQueue from "p-queue";
 import { MAX_STRM_BYTES, readStrm } from "~/formats/strm/read-strm";
 import { AppError } from "~/models/app-error";
+import { assertSizeWithinLimit } from "~/models/size-limit";
 import type { Source } from "~/models/source";
 import type { PickedFile } from "~/services/file-picker";
 import { readAndClose } from "~/services/range-reader";
@@ -47,9 +48,7 @@ async function testStrmFile(context: AppContext, file: PickedFile): Promise<Test
 	if (!STRM_EXTENSION_PATTERN.test(file.name)) {
 		throw new AppError("not_strm", `File name=${file.name} has no .strm extension`);
 	}
-	if ((file.sizeBytes ?? 0) > MAX_STRM_BYTES) {
-		throw new AppError("too_large", `File name=${file.name} has sizeBytes=${file.sizeBytes}`);
-	}
+	assertSizeWithinLimit(file.sizeBytes ?? 0, MAX_STRM_BYTES);
 	const target = { ...(await readPickedStrm(context, file)), fallbackUrl: null };
 	return {
 		title: file.name.replace(STRM_EXTENSION_PATTERN, "") || file.name,

@@ -7,6 +7,7 @@ import {
 } from "~/database/subtitle-repository";
 import { splitFileName } from "~/formats/file-names/file-name";
 import { getSubtitleFormat, parseSubtitleTags } from "~/formats/file-names/subtitle-file-name";
+import { getMaxTrackSizeBytes } from "~/formats/subtitles/size-limits";
 import type { MediaItem } from "~/models/media-item";
 import type { PickedFile } from "~/services/file-picker";
 import type { StoragePath } from "~/services/file-storage";
@@ -14,7 +15,7 @@ import type { SubtitleTrack } from "~/services/subtitle-provider";
 import type { AppContext } from "../app-context";
 import { getAddedSubtitleDirectory } from "../sources/source-directories";
 import { storePickedFile } from "./store-picked-file";
-import { getMaxTrackSizeBytes, readStorableTrack } from "./subtitle-files";
+import { readStorableTrack } from "./subtitle-files";
 import { closeTrackContent, openTrackContent } from "./track-content";
 
 /** Earlier segments of a name such as `The.Man.2020.en.forced` are words of its title. */

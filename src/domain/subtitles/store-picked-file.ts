@@ -1,4 +1,4 @@
-import { AppError } from "~/models/app-error";
+import { assertSizeWithinLimit } from "~/models/size-limit";
 import type { PickedFile } from "~/services/file-picker";
 import type { StoragePath } from "~/services/file-storage";
 import type { AppContext } from "../app-context";
@@ -16,9 +16,7 @@ export async function storePickedFile<Result>(
 	{ file, path, maxSizeBytes }: StoreRequest,
 	register: () => Promise<Result>,
 ): Promise<Result> {
-	if ((file.sizeBytes ?? 0) > maxSizeBytes) {
-		throw new AppError("too_large", `sizeBytes=${file.sizeBytes} exceeds ${maxSizeBytes}`);
-	}
+	assertSizeWithinLimit(file.sizeBytes ?? 0, maxSizeBytes);
 	try {
 		await copyPickedFile(fileStorage, file, path);
 		return await register();

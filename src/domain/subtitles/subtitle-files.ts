@@ -1,12 +1,7 @@
-import { MAX_TEXT_SUBTITLE_SIZE_BYTES } from "~/formats/subtitles/parse-subtitles";
-import { MAX_PGS_SIZE_BYTES } from "~/formats/subtitles/pgs/index-display-sets";
+import { getMaxTrackSizeBytes } from "~/formats/subtitles/size-limits";
 import { decodeText } from "~/formats/text/decode-text";
 import { type RangeReader, readWholeFile } from "~/services/range-reader";
 import type { SubtitleFormat } from "~/services/subtitle-provider";
-
-export function getMaxTrackSizeBytes(format: SubtitleFormat | null | undefined): number {
-	return format === "pgs" ? MAX_PGS_SIZE_BYTES : MAX_TEXT_SUBTITLE_SIZE_BYTES;
-}
 
 /**
  * Reads a track in the form that the app stores. Text becomes UTF-8, because detecting

@@ -1,5 +1,6 @@
 /** Roku's Base Index Frames format: a header, an index and concatenated JPEG files. */
 import { AppError } from "~/models/app-error";
+import { assertSizeWithinLimit } from "~/models/size-limit";
 import type { RangeReader } from "~/services/range-reader";
 import { createDataView } from "../binary";
 
@@ -19,9 +20,7 @@ export interface BifFrame {
 
 /** Reads the index, but none of the images. */
 export async function readBifFrames(reader: RangeReader): Promise<BifFrame[]> {
-	if (reader.sizeBytes > MAX_FILE_BYTES) {
-		throw new AppError("too_large", `BIF sizeBytes=${reader.sizeBytes} exceeds ${MAX_FILE_BYTES}`);
-	}
+	assertSizeWithinLimit(reader.sizeBytes, MAX_FILE_BYTES);
 	const { frameCount, timestampUnitMs } = parseHeader(await reader.readRange(0, HEADER_BYTES));
 	if (frameCount === 0) {
 		return [];

@@ -1,6 +1,6 @@
 import { splitFileName } from "~/formats/file-names/file-name";
 import { MAX_FONT_SIZE_BYTES } from "~/formats/fonts/read-font-faces";
-import { AppError } from "~/models/app-error";
+import { assertSizeWithinLimit } from "~/models/size-limit";
 import type { RangeReader } from "~/services/range-reader";
 import type { ContainerAttachment } from "./container-info";
 
@@ -22,11 +22,6 @@ export async function readFontAttachment(
 	reader: RangeReader,
 	{ offsetBytes, sizeBytes }: ContainerAttachment,
 ): Promise<Uint8Array> {
-	if (sizeBytes > MAX_FONT_SIZE_BYTES) {
-		throw new AppError(
-			"too_large",
-			`Attachment sizeBytes=${sizeBytes} exceeds ${MAX_FONT_SIZE_BYTES}`,
-		);
-	}
+	assertSizeWithinLimit(sizeBytes, MAX_FONT_SIZE_BYTES);
 	return reader.readRange(offsetBytes, sizeBytes);
 }

@@ -1,5 +1,6 @@
 import { createDataView, readFourCc } from "~/formats/binary";
 import { AppError } from "~/models/app-error";
+import { assertSizeWithinLimit } from "~/models/size-limit";
 import { type FontMetrics, readFontMetrics } from "./font-metrics";
 import { getTable, readTables, type Tables } from "./font-tables";
 import { NameId, readNames } from "./name-table";
@@ -65,9 +66,7 @@ function readFaceOffsets(view: DataView): number[] {
 
 /** Reads the one or more faces of a TTF, OTF or TTC file. Throws `too_large` or `invalid_font`. */
 export function readFontFaces(bytes: Uint8Array): FontFace[] {
-	if (bytes.length > MAX_FONT_SIZE_BYTES) {
-		throw new AppError("too_large", `sizeBytes=${bytes.length} exceeds ${MAX_FONT_SIZE_BYTES}`);
-	}
+	assertSizeWithinLimit(bytes.length, MAX_FONT_SIZE_BYTES);
 	try {
 		return readFaceOffsets(createDataView(bytes)).map((faceOffset, faceIndex) =>
 			readFace(readTables(bytes, faceOffset), faceIndex),

@@ -3,7 +3,7 @@ import { decodeHTMLStrict } from "entities/decode";
 import { isElementNode, type TNode } from "txml/txml";
 import { decodeText } from "~/formats/text/decode-text";
 import { parseXml } from "~/formats/xml";
-import { AppError } from "~/models/app-error";
+import { assertSizeWithinLimit } from "~/models/size-limit";
 import type { RangeReader } from "~/services/range-reader";
 
 const MAX_NFO_BYTES = 1024 * 1024;
@@ -25,9 +25,7 @@ export interface Nfo {
 
 /** Returns null for a file without Kodi's XML, such as a scene release's text NFO. */
 export async function readNfo(reader: RangeReader): Promise<Nfo | null> {
-	if (reader.sizeBytes > MAX_NFO_BYTES) {
-		throw new AppError("too_large", `NFO sizeBytes=${reader.sizeBytes} exceeds ${MAX_NFO_BYTES}`);
-	}
+	assertSizeWithinLimit(reader.sizeBytes, MAX_NFO_BYTES);
 	const text = decodeText(await reader.readRange(0, reader.sizeBytes));
 	for (const [tagName, kind] of Object.entries(ROOT_KINDS)) {
 		const root = parseElement(text, tagName);

@@ -1,4 +1,5 @@
 import { AppError } from "~/models/app-error";
+import { assertSizeWithinLimit } from "~/models/size-limit";
 import type { RangeReader } from "~/services/range-reader";
 import type { StreamLocation } from "~/services/stream-location";
 import { hasHttpScheme } from "../addresses/http-address";
@@ -10,9 +11,7 @@ const DRM_PROPERTY_PATTERN = /^#KODIPROP:\s*inputstream\.adaptive\.(license_|drm
 
 /** Returns the target of a STRM file: its first line that is neither blank nor a comment. */
 export async function readStrm(reader: RangeReader): Promise<Required<StreamLocation>> {
-	if (reader.sizeBytes > MAX_STRM_BYTES) {
-		throw new AppError("too_large", `STRM sizeBytes=${reader.sizeBytes} exceeds ${MAX_STRM_BYTES}`);
-	}
+	assertSizeWithinLimit(reader.sizeBytes, MAX_STRM_BYTES);
 	const text = decodeText(await reader.readRange(0, reader.sizeBytes));
 	const lines = text.split(/[\r\n]+/).map((line) => line.trim());
 	const linkLine = lines.find((line) => line !== "" && !line.startsWith("#"));

@@ -1,7 +1,8 @@
 import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { createAssText } from "~test/factories/subtitles";
-import { MAX_TEXT_SUBTITLE_SIZE_BYTES, parseSubtitles } from "./parse-subtitles";
+import { parseSubtitles } from "./parse-subtitles";
+import { MAX_TEXT_SUBTITLE_SIZE_BYTES } from "./size-limits";
 
 const SRT = "1\n00:00:01,000 --> 00:00:02,500\nOne\ntwo\n\n2\n00:00:03,000 --> 00:00:04,000\n42\n";
 const WEBVTT =

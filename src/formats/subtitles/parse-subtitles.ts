@@ -4,8 +4,7 @@ import { parseAssScript } from "./ass/parse-script";
 import type { AssEvent, AssScript } from "./ass/script";
 import { type Cue, compareStartTimes } from "./cue";
 import { parseCueBlocks } from "./parse-cue-blocks";
-
-export const MAX_TEXT_SUBTITLE_SIZE_BYTES = 64 * 1024 * 1024;
+import { MAX_TEXT_SUBTITLE_SIZE_BYTES } from "./size-limits";
 
 const ASS_SECTION = /^\s*\[(?:Script Info|V4\+? Styles|Events)\]/i;
 const WEBVTT_SIGNATURE = /^\s*WEBVTT/i;

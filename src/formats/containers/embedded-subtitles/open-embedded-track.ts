@@ -1,7 +1,6 @@
-import { MAX_TEXT_SUBTITLE_SIZE_BYTES } from "~/formats/subtitles/parse-subtitles";
-import { MAX_PGS_SIZE_BYTES } from "~/formats/subtitles/pgs/index-display-sets";
-import { AppError } from "~/models/app-error";
+import { assertSizeWithinLimit } from "~/models/size-limit";
 import type { RangeReader } from "~/services/range-reader";
+import { getMaxTrackSizeBytes } from "../../subtitles/size-limits";
 import { type BlockReader, createBlockReader } from "../block-reader";
 import { openMatroskaPackets } from "../matroska/packet-source";
 import { isMatroska } from "../matroska/segment";
@@ -70,17 +69,12 @@ async function collectPackets(
 	reader: BlockReader,
 	range: TimeRange,
 ): Promise<SubtitlePacket[]> {
-	const maxBytes = source.format === "pgs" ? MAX_PGS_SIZE_BYTES : MAX_TEXT_SUBTITLE_SIZE_BYTES;
+	const maxBytes = getMaxTrackSizeBytes(source.format);
 	const packets: SubtitlePacket[] = [];
 	let sizeBytes = 0;
 	for await (const packet of source.iteratePackets(reader, range)) {
 		sizeBytes += packet.data.length;
-		if (sizeBytes > maxBytes) {
-			throw new AppError(
-				"too_large",
-				`Subtitle track of format=${source.format} exceeds maxBytes=${maxBytes}`,
-			);
-		}
+		assertSizeWithinLimit(sizeBytes, maxBytes);
 		packets.push(packet);
 	}
 	return packets;

@@ -1,11 +1,11 @@
 import { createBlockReader } from "~/formats/containers/block-reader";
 import { AppError } from "~/models/app-error";
+import { assertSizeWithinLimit } from "~/models/size-limit";
 import type { RangeReader } from "~/services/range-reader";
 import type { CueTiming } from "../cue";
+import { MAX_PGS_SIZE_BYTES } from "../size-limits";
 import { type Composition, parseComposition } from "./composition";
 import { parseSegmentHeader, SEGMENT_HEADER_SIZE_BYTES, SegmentType } from "./segments";
-
-export const MAX_PGS_SIZE_BYTES = 256 * 1024 * 1024;
 
 /** Lasts until the next display set; `endMs` of the last one is `Infinity`. */
 export interface DisplaySet extends CueTiming {
@@ -56,9 +56,7 @@ async function readDisplaySets(reader: RangeReader): Promise<DisplaySet[]> {
  * Throws `too_large` or `no_subtitles`.
  */
 export async function indexDisplaySets(reader: RangeReader): Promise<DisplaySet[]> {
-	if (reader.sizeBytes > MAX_PGS_SIZE_BYTES) {
-		throw new AppError("too_large", `sizeBytes=${reader.sizeBytes} exceeds ${MAX_PGS_SIZE_BYTES}`);
-	}
+	assertSizeWithinLimit(reader.sizeBytes, MAX_PGS_SIZE_BYTES);
 	const displaySets = await readDisplaySets(createBlockReader(reader));
 	if (displaySets.length === 0) {
 		throw new AppError("no_subtitles", `No PGS display set in sizeBytes=${reader.sizeBytes}`);

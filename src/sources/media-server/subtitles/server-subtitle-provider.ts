@@ -1,4 +1,4 @@
-import { MAX_PGS_SIZE_BYTES } from "~/formats/subtitles/pgs/index-display-sets";
+import { MAX_PGS_SIZE_BYTES } from "~/formats/subtitles/size-limits";
 import { createMemoryReader } from "~/services/memory-reader";
 import { EMPTY_SUBTITLE_LISTING, type SubtitleProvider } from "~/services/subtitle-provider";
 import { itemSchema } from "../dto/item-dto";
