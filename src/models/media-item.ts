@@ -24,6 +24,17 @@ export interface MediaFormat {
 	sizeBytes: number | null;
 }
 
+/** Converts a coded frame size to that of a `MediaFormat`. A quarter turn swaps the sides. */
+export function getDisplaySize(
+	width: number | null = null,
+	height: number | null = null,
+	rotationDegrees = 0,
+): Pick<MediaFormat, "width" | "height"> {
+	return Math.abs(rotationDegrees) % 180 === 90
+		? { width: height, height: width }
+		: { width, height };
+}
+
 export interface AudioFormat {
 	codec: string;
 	/** ISO 639 code as the file or server states it. */

@@ -1,9 +1,8 @@
-import { readFileSync } from "node:fs";
 import { describe, expect, it } from "vitest";
 import { readContainer } from "~/formats/containers/read-container";
 import { createMemoryReader } from "~/services/memory-reader";
 import { extractCues } from "~test/factories/embedded-subtitles";
-import { getDataPath } from "./data-directory";
+import { readDataFile } from "./data-directory";
 
 const TRACK_TYPES = ["video", "audio", "subtitle"];
 const TEXT_CODECS = ["ass", "mov_text", "subrip"];
@@ -23,16 +22,14 @@ interface Probe {
 	}[];
 }
 
-function readCorpusFile(fileName: string): Buffer {
-	return readFileSync(getDataPath("corpus/containers", fileName));
-}
-
-const probes = Object.entries<Probe>(JSON.parse(readCorpusFile("expected.json").toString()));
+const probes = Object.entries<Probe>(
+	JSON.parse(readDataFile("corpus/containers", "expected.json").toString()),
+);
 
 describe.each(probes.filter(([fileName]) => !fileName.endsWith(".avi")))(
 	"%s",
 	(fileName, probe) => {
-		const bytes = readCorpusFile(fileName);
+		const bytes = readDataFile("corpus/containers", fileName);
 		const reader = createMemoryReader(bytes);
 
 		it("has ffprobe's duration and chapters", async () => {
@@ -77,7 +74,7 @@ describe("embedded text subtitles", () => {
 	);
 
 	it.each(textTracks)("has a cue per packet in $fileName, track $trackIndex", async (track) => {
-		const bytes = readCorpusFile(track.fileName);
+		const bytes = readDataFile("corpus/containers", track.fileName);
 		const info = await readContainer(createMemoryReader(bytes));
 
 		const cues = await extractCues(bytes, info?.tracks[track.trackIndex]?.id ?? 0);
@@ -92,7 +89,9 @@ describe("other containers", () => {
 	it.each(probes.filter(([fileName]) => fileName.endsWith(".avi")))(
 		"returns null for %s",
 		async (fileName) => {
-			expect(await readContainer(createMemoryReader(readCorpusFile(fileName)))).toBeNull();
+			expect(
+				await readContainer(createMemoryReader(readDataFile("corpus/containers", fileName))),
+			).toBeNull();
 		},
 	);
 });

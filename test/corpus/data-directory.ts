@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import { resolve } from "node:path";
 
 /** Resolves `segments` below `TEST_DATA_DIRECTORY`, which holds third-party files that are not in this repository. */
@@ -7,4 +8,8 @@ export function getDataPath(...segments: string[]): string {
 		throw new Error("TEST_DATA_DIRECTORY is not set; see docs/development.md");
 	}
 	return resolve(dataDirectory, ...segments);
+}
+
+export function readDataFile(...segments: string[]): Buffer {
+	return readFileSync(getDataPath(...segments));
 }

@@ -1,4 +1,3 @@
-import { readFileSync } from "node:fs";
 import { describe, expect, it } from "vitest";
 import { readFontFaces } from "~/formats/fonts/read-font-faces";
 import { getBoundingRect, type Point } from "~/formats/geometry";
@@ -9,7 +8,7 @@ import { indexDisplaySets } from "~/formats/subtitles/pgs/index-display-sets";
 import { decodeText } from "~/formats/text/decode-text";
 import { getErrorCode } from "~/models/app-error";
 import { createMemoryReader } from "~/services/memory-reader";
-import { getDataPath } from "./data-directory";
+import { readDataFile } from "./data-directory";
 
 /** The parser accepts malformed timings that the WebVTT specification rejects. */
 const MIN_CONFORMING_FILE_COUNT = 17;
@@ -21,17 +20,13 @@ interface ExpectedText {
 	firstCue: { startMs: number; endMs: number; rawText: string } | null;
 }
 
-function readCorpusFile(directory: string, fileName: string): Buffer {
-	return readFileSync(getDataPath("corpus", directory, fileName));
-}
-
 function readExpectations<Expected>(directory: string): [string, Expected][] {
-	return Object.entries(JSON.parse(readCorpusFile(directory, "expected.json").toString()));
+	return Object.entries(JSON.parse(readDataFile("corpus", directory, "expected.json").toString()));
 }
 
 function readCues(fileName: string): Cue[] {
 	try {
-		return parseSubtitles(decodeText(readCorpusFile("subtitles-text", fileName))).cues;
+		return parseSubtitles(decodeText(readDataFile("corpus", "subtitles-text", fileName))).cues;
 	} catch (error) {
 		expect(getErrorCode(error)).toBe("no_subtitles");
 		return [];
@@ -97,7 +92,7 @@ describe("PGS", () => {
 	it.each(files.filter(([fileName]) => fileName.endsWith(".sup")))(
 		"decodes %s as ffmpeg does",
 		async (fileName, expected) => {
-			const reader = createMemoryReader(readCorpusFile("subtitles-image", fileName));
+			const reader = createMemoryReader(readDataFile("corpus", "subtitles-image", fileName));
 
 			const events = await Promise.all(
 				(await indexDisplaySets(reader)).map(async (displaySet) => ({
@@ -123,6 +118,8 @@ describe("fonts", () => {
 		["FansubBlock-CFF.otf", "Fansub Block CFF", 400],
 		["fansubBlock.ttf", "Fansub Block", 400],
 	])("reads %s as the family %s with weight %d", (fileName, family, weight) => {
-		expect(readFontFaces(readCorpusFile("fonts", fileName))).toMatchObject([{ family, weight }]);
+		expect(readFontFaces(readDataFile("corpus", "fonts", fileName))).toMatchObject([
+			{ family, weight },
+		]);
 	});
 });

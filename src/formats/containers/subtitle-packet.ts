@@ -1,3 +1,4 @@
+import { splitIntoBatches } from "~/formats/batches";
 import type { BlockReader } from "./block-reader";
 
 /** Packets are small and far apart, so on a remote source latency dominates. */
@@ -35,11 +36,10 @@ export async function* readIndexedPackets<Entry extends TimeRange>(
 	range: TimeRange,
 	readPacket: (entry: Entry) => Promise<SubtitlePacket | null>,
 ): AsyncGenerator<SubtitlePacket> {
-	const overlapping = entries.filter(
+	const overlappingEntries = entries.filter(
 		({ startMs, endMs }) => startMs <= range.endMs && endMs >= range.startMs,
 	);
-	for (let index = 0; index < overlapping.length; index += CONCURRENT_READ_COUNT) {
-		const batch = overlapping.slice(index, index + CONCURRENT_READ_COUNT);
+	for (const batch of splitIntoBatches(overlappingEntries, CONCURRENT_READ_COUNT)) {
 		const packets = await Promise.all(batch.map(readPacket));
 		yield* packets.filter((packet) => packet !== null);
 	}

@@ -1,5 +1,6 @@
 import { readContainer } from "~/formats/containers/read-container";
 import { splitFileName } from "~/formats/file-names/file-name";
+import { getDisplaySize } from "~/models/media-item";
 import type { Chapter } from "~/models/timeline";
 import type { RangeReader } from "~/services/range-reader";
 import type { MediaMetadata } from "~/services/source-client";
@@ -14,15 +15,13 @@ export async function probeFile(reader: RangeReader, path: string): Promise<Medi
 	const info = await readContainer(reader);
 	const tracks = info?.tracks ?? [];
 	const video = tracks.find((track) => track.type === "video");
-	const isTransposed = video?.rotationDegrees === 90 || video?.rotationDegrees === 270;
 
 	return {
 		durationSec: info?.durationMs ? Math.max(1, Math.round(info.durationMs / 1000)) : null,
 		formats: [
 			{
 				container: splitFileName(path).extension,
-				width: (isTransposed ? video.height : video?.width) ?? null,
-				height: (isTransposed ? video.width : video?.height) ?? null,
+				...getDisplaySize(video?.width, video?.height, video?.rotationDegrees),
 				videoCodec: video?.codec ?? null,
 				audioTracks: tracks
 					.filter((track) => track.type === "audio")

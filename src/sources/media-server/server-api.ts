@@ -34,13 +34,12 @@ export interface ApiRequest
 
 /** Sends requests to one Jellyfin or Emby server. */
 export class ServerApi {
-	readonly services: ServerServices;
-	readonly connection: ServerConnection;
 	readonly dialect: Dialect;
 
-	constructor(services: ServerServices, connection: ServerConnection) {
-		this.services = services;
-		this.connection = connection;
+	constructor(
+		readonly services: ServerServices,
+		readonly connection: ServerConnection,
+	) {
 		this.dialect = DIALECTS[connection.type];
 	}
 

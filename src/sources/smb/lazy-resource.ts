@@ -5,13 +5,10 @@ export interface Resource {
 
 /** Opens a resource on first use and again after it has closed. Concurrent callers share one attempt. */
 export class LazyResource<Value extends Resource> {
-	private readonly openValue: () => Promise<Value>;
 	private value: Value | null = null;
 	private pendingValue: Promise<Value> | null = null;
 
-	constructor(openValue: () => Promise<Value>) {
-		this.openValue = openValue;
-	}
+	constructor(private readonly openValue: () => Promise<Value>) {}
 
 	async getValue(): Promise<Value> {
 		if (this.value?.isOpen()) {

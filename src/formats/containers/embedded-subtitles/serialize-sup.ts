@@ -1,13 +1,11 @@
 import { createDataView } from "~/formats/binary";
+import { CLOCK_TICKS_PER_MS, SEGMENT_MAGIC } from "../../subtitles/pgs/segments";
 import type { SubtitlePacket } from "../subtitle-packet";
 
-/** `PG` in ASCII. */
-const MAGIC_NUMBER = 0x5047;
 /** The magic number, presentation time and decoding time, which Matroska omits. */
 const PREFIX_BYTES = 10;
 /** The type and 16-bit size of a segment. */
 const SEGMENT_HEADER_BYTES = 3;
-const TICKS_PER_MS = 90;
 
 /** Rebuilds a `.sup` file from the packets of a PGS track. */
 export function serializeSup(packets: SubtitlePacket[]): Uint8Array {
@@ -18,8 +16,8 @@ export function serializeSup(packets: SubtitlePacket[]): Uint8Array {
 	const view = createDataView(bytes);
 	let offset = 0;
 	for (const { startMs, data } of segments) {
-		view.setUint16(offset, MAGIC_NUMBER);
-		view.setUint32(offset + 2, Math.max(0, Math.round(startMs * TICKS_PER_MS)));
+		view.setUint16(offset, SEGMENT_MAGIC);
+		view.setUint32(offset + 2, Math.max(0, Math.round(startMs * CLOCK_TICKS_PER_MS)));
 		bytes.set(data, offset + PREFIX_BYTES);
 		offset += PREFIX_BYTES + data.length;
 	}

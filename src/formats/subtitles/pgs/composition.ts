@@ -1,23 +1,17 @@
 import { createDataView } from "~/formats/binary";
+import type { Rect } from "~/formats/geometry";
 
 const HEADER_SIZE_BYTES = 11;
 const PLACEMENT_SIZE_BYTES = 8;
 const CROP_SIZE_BYTES = 8;
 const CROPPED_FLAG = 0x80;
 
-interface Crop {
-	x: number;
-	y: number;
-	width: number;
-	height: number;
-}
-
 export interface ObjectPlacement {
 	objectId: number;
 	x: number;
 	y: number;
 	/** The part of the object that is shown at `x`, `y`; null for all of it. */
-	crop: Crop | null;
+	crop: Rect | null;
 }
 
 export interface Composition {
@@ -29,7 +23,7 @@ export interface Composition {
 	placements: ObjectPlacement[];
 }
 
-function readCrop(view: DataView, offset: number): Crop {
+function readCrop(view: DataView, offset: number): Rect {
 	return {
 		x: view.getUint16(offset),
 		y: view.getUint16(offset + 2),

@@ -1,8 +1,9 @@
 import { createDataView } from "~/formats/binary";
 
 export const SEGMENT_HEADER_SIZE_BYTES = 13;
-const SEGMENT_MAGIC = 0x5047;
-const CLOCK_TICKS_PER_MS = 90;
+/** `PG` in ASCII. */
+export const SEGMENT_MAGIC = 0x5047;
+export const CLOCK_TICKS_PER_MS = 90;
 
 export const SegmentType = { palette: 0x14, object: 0x15, composition: 0x16, end: 0x80 } as const;
 

@@ -10,15 +10,12 @@ const FLAT_COLLECTION_TYPES = ["movies", "tvshows"];
 
 /** The folders and series of one library, which decide where each of its videos belongs. */
 export class LibraryTree {
-	readonly libraryId: string;
 	/** Each folder below the library, preceded by its ancestors. */
 	private readonly folderChainsById = new Map<string | undefined, SourceItem[]>();
 	private readonly seriesById = new Map<string | undefined, ItemDto>();
 	private readonly seriesByName = new Map<string | undefined, ItemDto>();
 
-	constructor(libraryId: string) {
-		this.libraryId = libraryId;
-	}
+	constructor(readonly libraryId: string) {}
 
 	/** Adds `topFolders` and those of `allFolders` that descend from them. */
 	addFolders(topFolders: ItemDto[], allFolders: ItemDto[]): void {

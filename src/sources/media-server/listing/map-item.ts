@@ -1,4 +1,4 @@
-import type { MediaFormat, MediaKind } from "~/models/media-item";
+import { getDisplaySize, type MediaFormat, type MediaKind } from "~/models/media-item";
 import type { SourceItem } from "~/services/source-client";
 import type { ItemDto } from "../dto/item-dto";
 import {
@@ -102,14 +102,12 @@ function getImagePath(
 
 function mapFormat(mediaSource: MediaSourceDto, hasAlternatives: boolean): MediaFormat {
 	const [video] = listStreams(mediaSource, "Video");
-	const isQuarterTurn = Math.abs(video?.Rotation ?? 0) % 180 === 90;
 	return {
 		versionId: mediaSource.Id,
 		// A single version is named after its file.
 		versionName: hasAlternatives ? mediaSource.Name : undefined,
 		container: getContainer(mediaSource),
-		width: (isQuarterTurn ? video?.Height : video?.Width) ?? null,
-		height: (isQuarterTurn ? video?.Width : video?.Height) ?? null,
+		...getDisplaySize(video?.Width, video?.Height, video?.Rotation),
 		videoCodec: video?.Codec ?? null,
 		audioTracks: listStreams(mediaSource, "Audio").map(mapAudioFormat),
 		sizeBytes: mediaSource.Size ?? null,

@@ -44,7 +44,6 @@ export class SmbConnection {
 	cipher: MessageCipher | null = null;
 	isEncryptionRequired = false;
 
-	private readonly socket: TcpSocket;
 	private readonly credits = new CreditWindow();
 	private readonly frameDecoder = new FrameDecoder();
 	private readonly queuedRequests: QueuedRequest[] = [];
@@ -52,8 +51,7 @@ export class SmbConnection {
 	private timer: ReturnType<typeof setTimeout> | undefined;
 	private isSocketOpen = true;
 
-	constructor(socket: TcpSocket) {
-		this.socket = socket;
+	constructor(private readonly socket: TcpSocket) {
 		socket.onData((chunk) => this.receiveChunk(chunk));
 		socket.onClose(() => this.close());
 	}

@@ -53,11 +53,9 @@ export function areBytesEqual(first: Uint8Array, second: Uint8Array): boolean {
 
 /** Reads the fields of a received message. A field outside the message is a protocol error. */
 export class FieldReader {
-	readonly bytes: Uint8Array;
 	private readonly view: DataView;
 
-	constructor(bytes: Uint8Array) {
-		this.bytes = bytes;
+	constructor(readonly bytes: Uint8Array) {
 		this.view = createDataView(bytes);
 	}
 
