@@ -1,4 +1,4 @@
-import { createSeededRandom } from "~/formats/seeded-random";
+import { createSeededRandom } from "~dev/seeded-random";
 import { SAMPLE_CLIPS } from "./catalog";
 import type { SampleFile } from "./sample-folder";
 import { getClipPath, getLongVideoPath } from "./sample-paths";
