@@ -1,4 +1,4 @@
-import { ExpoVideoEngine } from "~/adapters/expo-video-engine";
+import { ExpoVideoEngine } from "~/adapters/playback/expo-video-engine";
 
 /** A browser has no libVLC: this plays through a video element and has the VLC engine's capabilities. */
 export class BrowserCompatEngine extends ExpoVideoEngine {

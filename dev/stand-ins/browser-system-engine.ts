@@ -1,4 +1,4 @@
-import { ExpoVideoEngine } from "~/adapters/expo-video-engine";
+import { ExpoVideoEngine } from "~/adapters/playback/expo-video-engine";
 import type { LoadRequest } from "~/services/playback-engine";
 import { encodeHeadersInUrl } from "../servers/header-parameter";
 

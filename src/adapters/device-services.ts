@@ -15,11 +15,11 @@ import { createExpoNetworkMonitor } from "./expo-network-monitor";
 import { expoSecureStore } from "./expo-secure-store";
 import { openExpoSqlExecutor } from "./expo-sql-executor";
 import { expoThumbnailGenerator } from "./expo-thumbnail-generator";
-import { ExpoVideoEngine } from "./expo-video-engine";
+import { ExpoVideoEngine } from "./playback/expo-video-engine";
+import { systemCastPicker } from "./playback/system-cast-picker";
+import { VlcEngine } from "./playback/vlc-engine";
 import { initializeNativeSkia } from "./skia-system-fonts";
-import { systemCastPicker } from "./system-cast-picker";
 import { systemLocalNetworkPermission } from "./system-local-network-permission";
-import { VlcEngine } from "./vlc-engine";
 
 export function createDeviceServices(): Omit<AppServices, "openSmbShare"> {
 	return {

@@ -1,6 +1,6 @@
 import { readdirSync } from "node:fs";
 import { describe, expect, it } from "vitest";
-import { AV_PLAYER_PROFILE, EXO_PLAYER_PROFILE } from "~/adapters/player-profiles";
+import { AV_PLAYER_PROFILE, EXO_PLAYER_PROFILE } from "~/adapters/playback/player-profiles";
 import { connectByQuickConnect } from "~/domain/connections/connect-by-quick-connect";
 import { syncSource } from "~/domain/sync/sync-source";
 import { DELIVERIES } from "~/services/media-stream";

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { AV_PLAYER_PROFILE } from "~/adapters/player-profiles";
+import { AV_PLAYER_PROFILE } from "~/adapters/playback/player-profiles";
 import type { AppServices } from "~/services/app-services";
 import type { PickedFile } from "~/services/file-picker";
 import type { ThumbnailRequest } from "~/services/thumbnail-generator";

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { ExpoVideoEngine } from "~/adapters/expo-video-engine";
+import { ExpoVideoEngine } from "~/adapters/playback/expo-video-engine";
 import type { EngineOptions } from "~/services/playback-engine";
 import { describeEngineContract, mountEngine } from "./engine-contract";
 import { videoPlayers } from "./fake-expo-video";

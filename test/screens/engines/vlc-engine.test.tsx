@@ -1,5 +1,5 @@
 import { AppState, Platform } from "react-native";
-import { VlcEngine } from "~/adapters/vlc-engine";
+import { VlcEngine } from "~/adapters/playback/vlc-engine";
 import { describeEngineContract, mountEngine } from "./engine-contract";
 import { vlcViews } from "./fake-vlc-player";
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { AV_PLAYER_PROFILE, EXO_PLAYER_PROFILE } from "~/adapters/player-profiles";
+import { AV_PLAYER_PROFILE, EXO_PLAYER_PROFILE } from "~/adapters/playback/player-profiles";
 import type { StreamOptions } from "~/services/media-stream";
 import type { CatalogVersion, Product } from "~dev/servers/media-server/catalog";
 import { addMediaServer, PRODUCTS } from "~test/factories/media-servers";

@@ -1,6 +1,6 @@
 import { render, screen } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
-import { systemCastPicker } from "~/adapters/system-cast-picker";
+import { systemCastPicker } from "~/adapters/playback/system-cast-picker";
 
 jest.mock("expo-video", () => ({ VideoAirPlayButton: require("react-native").View }));
 

@@ -4,7 +4,7 @@ import type { VLCPlayerCallbackProps } from "react-native-vlc-media-player";
 import { createEngineStore } from "~/services/engine-store";
 import { createObservableStore } from "~/services/observable-store";
 import type { LoadRequest, PlaybackEngine, VideoSurfaceProps } from "~/services/playback-engine";
-import { folderAccessModule } from "./folder-access-module";
+import { folderAccessModule } from "../folder-access-module";
 import { VlcSurface, type VlcViewState } from "./vlc-surface";
 import { convertVideoInfo } from "./vlc-video-info";
 
