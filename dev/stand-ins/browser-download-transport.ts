@@ -1,3 +1,4 @@
+import { waitForDelay } from "~/services/delay";
 import type { DownloadTransport } from "~/services/download-transport";
 import type { FileStorage } from "~/services/file-storage";
 import type { HttpClient } from "~/services/http/http-client";
@@ -33,7 +34,7 @@ export function createBrowserDownloadTransport(
 				sizeBytes = Number(contentRange.split("/")[1]);
 				offsetBytes += response.body.length;
 				onProgress(offsetBytes);
-				await new Promise((resolve) => setTimeout(resolve, RANGE_INTERVAL_MS));
+				await waitForDelay(RANGE_INTERVAL_MS);
 			}
 		},
 	};

@@ -1,16 +1,20 @@
 import { t } from "i18next";
 import type { ReactNode } from "react";
 import { regrantLocalFolder } from "~/domain/sources/local-folders";
+import type { ErrorCode } from "~/models/app-error";
 import { isRemoteSource, type Source } from "~/models/source";
 import { Button } from "~/primitives/button";
 import { useWorkflow } from "~/queries/use-workflow";
 import { openSourceForm } from "./source-navigation";
 
-/** Returns null if the source's status is `ok`. */
-export function getSourceProblemText(source: Pick<Source, "type" | "status">): string | null {
+/** Describes the source's status, else `syncErrorCode`. Returns null if there is no problem. */
+export function getSourceProblemText(
+	source: Pick<Source, "type" | "status">,
+	syncErrorCode: ErrorCode | null,
+): string | null {
 	switch (source.status) {
 		case "ok":
-			return null;
+			return syncErrorCode && t(`errors.${syncErrorCode}.title`);
 		case "unreachable":
 			return t("sources.unreachable");
 		case "auth_failed":

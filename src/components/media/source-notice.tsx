@@ -28,7 +28,7 @@ export function SourceNotice({ sourceId }: { sourceId: string }): ReactNode {
 		<View role="status" style={styles.notice}>
 			<Icon icon={ErrorIcon} size={20} />
 			<Text variant="label" style={styles.message}>
-				{getSourceProblemText(source) ?? (errorCode && t(`errors.${errorCode}.title`))}
+				{getSourceProblemText(source, errorCode)}
 			</Text>
 			{source.status !== "auth_failed" ? (
 				<Button

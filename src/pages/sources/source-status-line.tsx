@@ -15,7 +15,7 @@ interface SourceStatusLineProps {
 
 export function SourceStatusLine({ source, errorCode }: SourceStatusLineProps): ReactNode {
 	const nowMs = useCurrentTimeMs();
-	const problem = getSourceProblemText(source) ?? (errorCode && t(`errors.${errorCode}.title`));
+	const problem = getSourceProblemText(source, errorCode);
 	const needsAction = source.status === "auth_failed";
 	return (
 		<Text variant="caption" color={needsAction ? "error" : "secondaryText"}>
