@@ -10,21 +10,22 @@ import { playbackStates } from "./schema/playback";
 /** 0 for an item without progress or without a duration. */
 export const PLAYED_FRACTION = sql`coalesce(${playbackStates.positionSec} / ${mediaItems.durationSec}, 0)`;
 
-/** Stores `progress`. `startedAt` is set by the first write, and again when a completed item restarts. */
+/** The `startedAt` of an upsert. A viewing starts after a completion, or after position 0. */
+export const NEXT_STARTED_AT = sql`iif(
+	iif(completed, not excluded.completed, position_sec = 0), excluded.started_at, started_at
+)`;
+
 export async function upsertPlaybackState(
 	database: Queryable,
 	mediaId: string,
 	progress: PlaybackProgress & { syncPending?: boolean },
 ): Promise<void> {
-	const startedAt = progress.completed
-		? undefined
-		: sql`iif(${playbackStates.completed}, excluded.started_at, ${playbackStates.startedAt})`;
 	await database
 		.insert(playbackStates)
 		.values({ mediaId, ...progress, startedAt: progress.lastPlayedAt })
 		.onConflictDoUpdate({
 			target: playbackStates.mediaId,
-			set: { ...progress, startedAt, isDismissed: false },
+			set: { ...progress, startedAt: NEXT_STARTED_AT, isDismissed: false },
 		});
 }
 

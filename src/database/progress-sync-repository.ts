@@ -1,8 +1,9 @@
-import { and, eq, inArray, sql } from "drizzle-orm";
+import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
 import type { MediaItem } from "~/models/media-item";
 import type { PlaybackProgress, PlaybackState } from "~/models/playback-state";
 import type { Queryable } from "./database";
 import { selectValues } from "./media-conditions";
+import { NEXT_STARTED_AT } from "./playback-repository";
 import { mediaItems } from "./schema/media-items";
 import { playbackStates } from "./schema/playback";
 
@@ -26,15 +27,21 @@ export async function listPendingProgress(
 		.orderBy(playbackStates.lastPlayedAt);
 }
 
+/** Playing a dismissed item on another device returns it to Continue. */
+function staysDismissedAt(serverPositionSec: number | SQL): SQL {
+	return sql`is_dismissed and abs(position_sec - ${serverPositionSec}) <= ${POSITION_TOLERANCE_SEC}`;
+}
+
 /** Clears `syncPending` and applies `serverProgress`, unless newer progress has replaced `state`. */
 export async function acknowledgeProgress(
 	database: Queryable,
 	state: PlaybackState,
 	serverProgress?: PlaybackProgress,
 ): Promise<void> {
+	const isDismissed = serverProgress && staysDismissedAt(serverProgress.positionSec);
 	await database
 		.update(playbackStates)
-		.set({ ...serverProgress, syncPending: false })
+		.set({ ...serverProgress, isDismissed, syncPending: false })
 		.where(
 			and(
 				eq(playbackStates.mediaId, state.mediaId),
@@ -72,7 +79,8 @@ export async function upsertServerProgress(
 				positionSec: sql`excluded.position_sec`,
 				completed: sql`excluded.completed`,
 				lastPlayedAt: sql`excluded.last_played_at`,
-				isDismissed: sql`is_dismissed and abs(position_sec - excluded.position_sec) <= ${POSITION_TOLERANCE_SEC}`,
+				startedAt: NEXT_STARTED_AT,
+				isDismissed: staysDismissedAt(sql`excluded.position_sec`),
 				syncPending: false,
 			},
 		});

@@ -117,6 +117,17 @@ describe("exclusions", () => {
 		},
 	);
 
+	it("excludes a video that was marked unwatched long ago and started today", async () => {
+		const { context, itemsByKey, listTitles } = await createChannelOf(["Movie"], {
+			excludeRecentlyStarted: true,
+		});
+		await storeProgress(context, itemsByKey.Movie, { positionSec: 0, ageDays: 30 });
+
+		await storeProgress(context, itemsByKey.Movie, { positionSec: 100 });
+
+		expect(await listTitles()).toEqual([]);
+	});
+
 	it("excludes the episodes after a recently started one", async () => {
 		const { context, itemsByKey, listTitles } = await createChannelOf(["Show", "Movie"], {
 			excludeRecentlyStarted: true,

@@ -12,7 +12,7 @@ export interface ProgressTracker {
 }
 
 /**
- * Calls `onSave` every 10 s, on pause and at the end, but never before the video
+ * Calls `onSave` every 10 s, on pause, on failure and at the end, but never before the video
  * has reached its start position. Engine events drive it, because Android stops
  * JavaScript timers in picture-in-picture.
  */
@@ -34,6 +34,9 @@ export function trackProgress(
 
 	function handleSnapshot(snapshot: PlaybackSnapshot): void {
 		const { status, isPaused, positionSec, durationSec } = snapshot;
+		if (status === "failed") {
+			flush();
+		}
 		if (!isVideoLoaded(snapshot) || durationSec === null) {
 			return;
 		}

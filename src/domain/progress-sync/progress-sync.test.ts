@@ -3,7 +3,12 @@ import { describe, expect, it } from "vitest";
 import type { Product } from "~dev/servers/media-server/catalog";
 import { createTestContext } from "~test/factories/context";
 import { addMediaServer, PRODUCTS } from "~test/factories/media-servers";
-import { listContinueEntries } from "../playback/continue-watching";
+import { setWatched } from "../library/watched";
+import {
+	isInContinue,
+	listContinueEntries,
+	removeFromContinue,
+} from "../playback/continue-watching";
 import { syncAllSources } from "../sync/automatic-sync";
 import { recordProgress } from "./record-progress";
 
@@ -70,6 +75,20 @@ describe.each(PRODUCTS)("progress from %s", (product) => {
 		expect((await getEntry("Departure")).playbackState).toBeNull();
 	});
 
+	it("returns a pending item to Continue that was removed before it played elsewhere", async () => {
+		const { context, state, getEntry, recordOfflinePosition } = await arrangeServer(product);
+		await recordOfflinePosition("The Keeper", 300, EARLIER);
+		await removeFromContinue(context, (await getEntry("The Keeper")).item.id);
+		state.updateUserData(state.catalog.getItemByName("The Keeper"), {
+			positionSec: 1500,
+			lastPlayedAt: LATER,
+		});
+
+		await syncAllSources(context);
+
+		expect(isInContinue(await getEntry("The Keeper"))).toBe(true);
+	});
+
 	it("replaces pending progress that is older", async () => {
 		const { context, state, getEntry, recordOfflinePosition } = await arrangeServer(product);
 		await recordOfflinePosition("The Keeper", 1500, EARLIER);
@@ -104,6 +123,17 @@ describe.each(PRODUCTS)("progress to %s", (product) => {
 			localSec: (await getEntry("The Keeper")).playbackState?.positionSec,
 			activePlaybackCount: state.activePlaybacks.size,
 		}).toEqual({ serverSec: 1500, localSec: 1500, activePlaybackCount: 0 });
+	});
+
+	it.each([true, false])("sends isWatched=%s that was set offline", async (isWatched) => {
+		const { context, getEntry, getServerData, recordOfflinePosition } =
+			await arrangeServer(product);
+		await recordOfflinePosition("The Crossing", 600);
+		await setWatched(context, { entry: await getEntry("The Crossing"), isWatched });
+
+		await syncAllSources(context);
+
+		expect(getServerData("The Crossing")).toMatchObject({ isPlayed: isWatched, positionSec: 0 });
 	});
 
 	it("does not stop the playback of another device", async () => {

@@ -8,11 +8,13 @@ import { addLinkedVideo, downloadVideo, mountFileServer } from "~test/factories/
 import { fillDisk } from "~test/factories/full-disk";
 import { createPickedFile, importVideo } from "~test/factories/imports";
 import { createFolderContext } from "~test/factories/local-folders";
+import { addFakeSource } from "~test/factories/sources";
 import { listStoredTitles, listStoredVideos } from "~test/factories/stored-items";
 import { createSrt } from "~test/factories/subtitle-files";
 import { startSubtitledSession, waitForCueTexts } from "~test/factories/subtitle-tracks";
 import { readRubikFont } from "~test/factories/subtitles";
 import { relaunchApp } from "~test/factories/termination";
+import { saveSource } from "../connections/save-source";
 import { deleteDownloads } from "../downloads/download-queue";
 import { deleteImportedVideo } from "../imports/delete-imports";
 import { importFiles } from "../imports/import-files";
@@ -74,6 +76,20 @@ describe("on a full disk", () => {
 		});
 
 		expect(context.fileStorage.files.size).toBe(1);
+	});
+
+	it("a failed edit does not leave the new password with the old address", async () => {
+		const context = await createTestContext();
+		const { source } = await addFakeSource(context, [], {
+			baseUrl: "https://old.test",
+			keychainKey: "key",
+		});
+		const fields = { ...source, baseUrl: "https://new.test" };
+		await fillDisk(context);
+
+		await Promise.allSettled([saveSource(context, { source, fields, secret: "new password" })]);
+
+		expect(await context.secureStore.getSecret("key")).toBeNull();
 	});
 
 	it("a truncated poster is not cached", async () => {

@@ -86,6 +86,7 @@ describe("syncSource", () => {
 			isScanning: true,
 			foundCount: 1,
 			errorCode: null,
+			skippedEntries: [],
 		});
 	});
 
