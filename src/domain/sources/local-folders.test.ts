@@ -46,7 +46,7 @@ describe("a folder's grant", () => {
 		await expect(request).rejects.toMatchObject({ code: "access_lost" });
 	});
 
-	it("that is revoked during a scan sets auth_failed and deletes nothing", async () => {
+	async function revokeGrantDuringScan() {
 		const { context, source, runSync } = await createFolderContext(["A/a.mp4", "B/b.mp4"]);
 		const { folderAccess } = context;
 		vi.spyOn(folderAccess, "listChildren")
@@ -57,8 +57,18 @@ describe("a folder's grant", () => {
 			});
 
 		await expect(runSync()).rejects.toMatchObject({ code: "access_lost" });
+		return { context, source };
+	}
+
+	it("that is revoked during a scan sets auth_failed", async () => {
+		const { context, source } = await revokeGrantDuringScan();
 
 		expect(await getSource(context.database, source.id)).toMatchObject({ status: "auth_failed" });
+	});
+
+	it("that is revoked during a scan deletes nothing", async () => {
+		const { context } = await revokeGrantDuringScan();
+
 		expect(await listStoredVideos(context)).toHaveLength(2);
 	});
 

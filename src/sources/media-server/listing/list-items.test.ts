@@ -162,13 +162,21 @@ describe.each(PRODUCTS)("a later sync of %s", (product) => {
 		expect([...tableNames]).toEqual(["sources"]);
 	});
 
-	it("soft-deletes a removed item and keeps its history", async () => {
-		const { context, state, source, getEntry } = await addMediaServer(product);
+	it("soft-deletes a removed item", async () => {
+		const { context, state, source } = await addMediaServer(product);
 		state.catalog.itemsById.delete(state.catalog.getItemByName("The Crossing").id);
 
 		await syncSource(context, source.id);
 
 		expect(await listStoredTitles(context)).not.toContain("The Crossing");
+	});
+
+	it("keeps the history of a removed item", async () => {
+		const { context, state, source, getEntry } = await addMediaServer(product);
+		state.catalog.itemsById.delete(state.catalog.getItemByName("The Crossing").id);
+
+		await syncSource(context, source.id);
+
 		expect((await getEntry("The Crossing")).playbackState?.positionSec).toBe(540);
 	});
 
