@@ -159,6 +159,12 @@ describe("maxBodyBytes", () => {
 		});
 	});
 
+	it("defaults to 64 MiB", async () => {
+		const fetch = createFetch(new Response(new Uint8Array(64 * 1024 * 1024 + 1)));
+
+		await expect(sendRequest(fetch)).rejects.toMatchObject({ code: "too_large" });
+	});
+
 	it("truncates a longer body with allowsTruncation", async () => {
 		const response = await sendRequest(fetchEndlessBody, {
 			maxBodyBytes: 100,
