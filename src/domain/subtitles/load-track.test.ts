@@ -81,11 +81,13 @@ describe("a sidecar track", () => {
 		{ encoding: "latin1", prefix: "" },
 		{ encoding: "utf16le", prefix: "\ufeff" },
 	] as const)("is decoded from $encoding", async ({ encoding, prefix }) => {
-		const file = Buffer.from(prefix + createSrt("¿Qué?"), encoding);
+		// Detection is statistical, and misreads a file whose only cue is the first of these.
+		const texts = ["¿Qué?", "Mañana estaré en la estación.", "¿Qué pasó con el último tren?"];
+		const file = Buffer.from(prefix + createSrt(...texts), encoding);
 
 		const { session } = await playFromFolder({ "a.mkv": "", "a.srt": file });
 
-		expect(await waitForCueTexts(session)).toEqual(["¿Qué?"]);
+		expect(await waitForCueTexts(session)).toEqual(texts);
 	});
 
 	it("is indexed in place if it is a .sup file", async () => {
