@@ -22,11 +22,12 @@ interface ArtworkProps {
 }
 
 export function Artwork({ item, shape, width, isDimmed, children }: ArtworkProps): ReactNode {
-	styles.useVariants({ shape });
 	const { data: uri, isError } = useArtworkUri(item, shape);
 	const blurhash = item?.blurhash;
 	return (
-		<View style={[styles.frame, isDimmed && styles.dimmed, { width: width ?? "100%" }]}>
+		<View
+			style={[styles.frame, styles[shape], isDimmed && styles.dimmed, { width: width ?? "100%" }]}
+		>
 			{uri || blurhash ? (
 				<Image
 					source={uri ? { uri } : null}
@@ -59,12 +60,9 @@ const styles = StyleSheet.create((theme) => ({
 		overflow: "hidden",
 		borderRadius: theme.radius.control,
 		backgroundColor: theme.colors.divider,
-		variants: {
-			shape: {
-				portrait: { aspectRatio: 2 / 3 },
-				landscape: { aspectRatio: 16 / 9 },
-			},
-		},
 	},
+	// Not variants, because React Compiler skips a component that calls `useVariants`.
+	portrait: { aspectRatio: 2 / 3 },
+	landscape: { aspectRatio: 16 / 9 },
 	dimmed: { opacity: 0.35 },
 }));

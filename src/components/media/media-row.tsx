@@ -28,8 +28,7 @@ export function MediaRow({
 	shape,
 	onEntryPress,
 }: MediaRowProps): ReactNode {
-	styles.useVariants({ shape });
-	const theme = useTheme();
+	const { screenMargin } = useTheme();
 	if (entries?.length === 0) {
 		return null;
 	}
@@ -41,9 +40,9 @@ export function MediaRow({
 				keyExtractor={(entry, index) => entry?.item.id ?? String(index)}
 				maintainVisibleContentPosition={{ disabled: true }}
 				showsHorizontalScrollIndicator={false}
-				contentContainerStyle={{ paddingHorizontal: theme.screenMargin - CELL_PADDING }}
+				contentContainerStyle={{ paddingHorizontal: screenMargin - CELL_PADDING }}
 				renderItem={({ item: entry }) => (
-					<View style={styles.cell}>
+					<View style={[styles.cell, styles[shape]]}>
 						<MediaTile entry={entry} shape={shape} onPress={onEntryPress} />
 					</View>
 				)}
@@ -53,8 +52,8 @@ export function MediaRow({
 }
 
 const styles = StyleSheet.create({
-	cell: {
-		paddingHorizontal: CELL_PADDING,
-		variants: { shape: { portrait: { width: 120 }, landscape: { width: 260 } } },
-	},
+	cell: { paddingHorizontal: CELL_PADDING },
+	// Not variants, because React Compiler skips a component that calls `useVariants`.
+	portrait: { width: 120 },
+	landscape: { width: 260 },
 });
