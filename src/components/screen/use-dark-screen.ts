@@ -4,14 +4,14 @@ import { darkScreenCountAtom } from "~/state/appearance";
 import { ScreenFocusContext } from "~/state/screen-focus";
 
 /** Applies the dark theme while the calling screen is focused, so that its sheets are dark too. */
-export function useDarkScreen(): void {
-	const isFocused = use(ScreenFocusContext);
+export function useDarkScreen({ isEnabled = true } = {}): void {
+	const isActive = use(ScreenFocusContext) && isEnabled;
 	const setDarkScreenCount = useSetAtom(darkScreenCountAtom);
 
 	useLayoutEffect(() => {
-		if (isFocused) {
+		if (isActive) {
 			setDarkScreenCount((count) => count + 1);
 			return () => setDarkScreenCount((count) => count - 1);
 		}
-	}, [isFocused, setDarkScreenCount]);
+	}, [isActive, setDarkScreenCount]);
 }

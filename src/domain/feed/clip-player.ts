@@ -127,7 +127,13 @@ export class ClipPlayer {
 		const entry = result.value;
 		const startPositionSec = request.startPositionSec ?? getStartPositionSec(entry.playbackState);
 		this.isWatched = entry.isWatched;
-		await this.loader.load({ entry, startPositionSec, engineKind: "system", isPaused: true });
+		await this.loader.load({
+			entry,
+			isEntryCurrent: true,
+			startPositionSec,
+			engineKind: "system",
+			isPaused: true,
+		});
 	}
 
 	private attachVideo(video: LoadedVideo): ProgressTracker {

@@ -61,7 +61,8 @@ export class PlaybackSession {
 				findFirstEntry(this.context, mediaId, this.queue),
 			]);
 			this.settings = settings;
-			await this.playEntry(entry, entry.item.id === mediaId ? { startPositionSec, versionId } : {});
+			const options = entry.item.id === mediaId ? { startPositionSec, versionId } : {};
+			await this.playEntry(entry, { ...options, isEntryCurrent: true });
 		} catch (error) {
 			this.store.update({ error, isResolving: false });
 		}

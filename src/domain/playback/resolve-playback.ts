@@ -1,5 +1,5 @@
 import { getMediaEntry } from "~/database/media-entry-repository";
-import type { MediaItem } from "~/models/media-item";
+import type { MediaEntry, MediaItem } from "~/models/media-item";
 import type { MediaStream, StreamOptions } from "~/services/media-stream";
 import type { AppContext } from "../app-context";
 import { requestFromItem } from "../downloads/item-requests";
@@ -19,7 +19,7 @@ export interface ResolvedPlayback {
 	startPositionSec: number;
 }
 
-/** Finds what to play for `request`, and where to start. */
+/** Finds what to play for `request`, and where to start. Reads its entry unless given `currentEntry`. */
 export async function resolvePlayback(
 	context: AppContext,
 	{
@@ -30,8 +30,9 @@ export async function resolvePlayback(
 		burnedSubtitleId,
 		bestDelivery,
 	}: PlaybackRequest,
+	currentEntry?: MediaEntry,
 ): Promise<ResolvedPlayback> {
-	const { item, playbackState } = await getMediaEntry(context.database, mediaId);
+	const { item, playbackState } = currentEntry ?? (await getMediaEntry(context.database, mediaId));
 	const stream = await requestFromItem(context, item, (client) =>
 		client.getStreamUrl(item, { versionId, audioTrackId, burnedSubtitleId, bestDelivery }),
 	);

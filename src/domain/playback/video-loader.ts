@@ -13,6 +13,8 @@ import { estimatePositionSec } from "./transport";
 
 export interface LoadTarget extends Omit<PlaybackRequest, "mediaId" | "queueId"> {
 	entry: MediaEntry;
+	/** True if `entry` has just been read, which saves reading it again. */
+	isEntryCurrent?: boolean;
 	engineKind: EngineKind;
 	isPaused: boolean;
 }
@@ -66,7 +68,7 @@ export class VideoLoader {
 			isPaused: snapshot.isPaused,
 		};
 		if (this.target) {
-			await this.load({ ...this.target, ...resumeState, ...changes });
+			await this.load({ ...this.target, isEntryCurrent: false, ...resumeState, ...changes });
 		}
 	}
 
@@ -83,7 +85,8 @@ export class VideoLoader {
 	/** A server lists its audio tracks with the stream, so a preferred track can take a second request. */
 	private async resolveTarget(target: LoadTarget): Promise<ResolvedPlayback> {
 		const request = { ...target, mediaId: target.entry.item.id };
-		const playback = await resolvePlayback(this.context, request);
+		const currentEntry = target.isEntryCurrent ? target.entry : undefined;
+		const playback = await resolvePlayback(this.context, request, currentEntry);
 		const { session } = playback.stream;
 		if (!session || target.audioTrackId !== undefined) {
 			return playback;

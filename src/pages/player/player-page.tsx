@@ -1,5 +1,5 @@
 import { BlurTargetView } from "expo-blur";
-import { type ReactNode, useDeferredValue, useState } from "react";
+import { type ReactNode, useDeferredValue, useEffect, useState } from "react";
 import { View } from "react-native";
 import { useDarkScreen } from "~/components/screen/use-dark-screen";
 import { useFreeOrientation } from "~/components/screen/use-orientation";
@@ -9,6 +9,7 @@ import type { PlaybackRequest } from "~/domain/playback/resolve-playback";
 import { findPlayingFormat } from "~/domain/playback/session-state";
 import { useBackgroundWorkPause } from "~/queries/background-work";
 import type { ContentFit } from "~/services/playback-engine";
+import { useTheme } from "~/theme/use-theme";
 import { PlaybackFailure } from "./playback-failure";
 import { PlayerLoading } from "./playback-status";
 import { createRectStyle, usePlayerLayout } from "./player-layout";
@@ -16,11 +17,12 @@ import { PlayerOverlay } from "./player-overlay";
 import { usePlaybackSession, useSessionState } from "./use-playback-session";
 
 const BLACK_SCREEN = { flex: 1, backgroundColor: "black" };
+/** Most streams resolve sooner, and a spinner would only flash. */
+const LOADING_STATE_DELAY_MS = 200;
 
 export function PlayerPage({ request }: { request: PlaybackRequest }): ReactNode {
 	const session = usePlaybackSession(request);
 	const blurTarget = useScreenBlurTarget();
-	useDarkScreen();
 	useFreeOrientation();
 	useBackgroundWorkPause();
 
@@ -40,8 +42,11 @@ function Player({ session }: { session: PlaybackSession }): ReactNode {
 		contentFit,
 		format: video ? findPlayingFormat(video) : undefined,
 	});
-	// The surface mounts first, so that rendering the controls does not delay the video.
+	// The surface mounts first, so that neither the controls nor a theme change delays the video.
 	const hasSurface = useDeferredValue(video !== null);
+	const hasOverlay = useHasElapsed(LOADING_STATE_DELAY_MS) || hasSurface || error !== null;
+	const { isDark } = useTheme();
+	useDarkScreen({ isEnabled: hasOverlay || isDark });
 
 	function renderOverlay(): ReactNode {
 		if (error) {
@@ -69,7 +74,17 @@ function Player({ session }: { session: PlaybackSession }): ReactNode {
 			<View style={createRectStyle(layout.videoArea)}>
 				{video && <video.engine.VideoSurface contentFit={contentFit} />}
 			</View>
-			{renderOverlay()}
+			{hasOverlay && renderOverlay()}
 		</>
 	);
+}
+
+/** Returns true once the caller has been mounted for `delayMs`. */
+function useHasElapsed(delayMs: number): boolean {
+	const [hasElapsed, setHasElapsed] = useState(false);
+	useEffect(() => {
+		const timer = setTimeout(() => setHasElapsed(true), delayMs);
+		return () => clearTimeout(timer);
+	}, [delayMs]);
+	return hasElapsed;
 }
