@@ -35,3 +35,15 @@ HTMLInputElement.prototype.focus = function focus(options): void {
 	const preventScroll = this.closest("[role=dialog]") !== null;
 	HTMLElement.prototype.focus.call(this, { preventScroll, ...options });
 };
+
+// A native stack keeps a covered screen's layout. The browser's hides it, and its lists would lay out again at size 0.
+window.ResizeObserver = class extends ResizeObserver {
+	constructor(onResize: ResizeObserverCallback) {
+		super((entries, observer) => {
+			const visibleEntries = entries.filter(({ target }) => target.checkVisibility());
+			if (visibleEntries.length > 0) {
+				onResize(visibleEntries, observer);
+			}
+		});
+	}
+};
