@@ -2,6 +2,7 @@ import {
 	hashKey,
 	keepPreviousData,
 	type QueryKey,
+	replaceEqualDeep,
 	type UseQueryResult,
 	useQuery,
 } from "@tanstack/react-query";
@@ -29,6 +30,16 @@ interface UnpagedQuery<Data> extends DatabaseQuery<(context: AppContext) => Prom
 	keepsPreviousData?: boolean;
 }
 
+/**
+ * React Query's default treats every `Date` as changed, so each write of a sync would render all
+ * rows again. The comparison is by JSON: a query must not return a `Map` or a `Set`.
+ */
+function reuseUnchangedData(previousData: unknown, data: unknown): unknown {
+	const isUnchanged =
+		previousData !== undefined && JSON.stringify(previousData) === JSON.stringify(data);
+	return isUnchanged ? previousData : replaceEqualDeep(previousData, data);
+}
+
 /** Reads from the database and follows its changes while the screen is focused. */
 export function useDatabaseQuery<Data>({
 	queryKey,
@@ -41,6 +52,7 @@ export function useDatabaseQuery<Data>({
 		queryKey,
 		queryFn: () => read(context),
 		placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+		structuralSharing: reuseUnchangedData,
 		meta: { tableNames: tables.map(getTableName) },
 		subscribed: use(ScreenFocusContext),
 	});
@@ -77,6 +89,7 @@ export function usePagedDatabaseQuery<Row>({
 		queryKey: [...queryKey, range],
 		queryFn: async () => ({ listKey, range, rows: await read(context, range) }),
 		placeholderData: keepPreviousData,
+		structuralSharing: reuseUnchangedData,
 		gcTime: WINDOW_CACHE_TIME_MS,
 		meta: { tableNames: tables.map(getTableName) },
 		subscribed: use(ScreenFocusContext),
