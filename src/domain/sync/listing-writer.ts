@@ -12,6 +12,8 @@ import { createUuidSequence } from "./uuid-sequence";
 /** Each takes about 2 ms to process without a JIT compiler. */
 const WRITE_BATCH_SIZE = 100;
 const READ_BATCH_SIZE = 250;
+/** Larger than a batch, because each query waits for several turns of the event loop. */
+const STORED_PAGE_SIZE = 1000;
 
 /** Compares one listing with the stored items and writes the differences. Stops once `signal` aborts. */
 export class ListingWriter {
@@ -40,15 +42,13 @@ export class ListingWriter {
 			await this.yieldOrAbort();
 			items = await listStoredItems(this.context.database, this.sourceId, {
 				afterKey: items.at(-1)?.key,
-				limit: READ_BATCH_SIZE,
+				limit: STORED_PAGE_SIZE,
 			});
-			for (const item of items) {
-				this.storedItemsByKey.set(item.key, item);
-				if (!item.isDeleted) {
-					this.unlistedItemsByKey.set(item.key, item);
-				}
+			for (const batch of splitIntoBatches(items, READ_BATCH_SIZE)) {
+				await this.yieldOrAbort();
+				this.indexStoredItems(batch);
 			}
-		} while (items.length === READ_BATCH_SIZE);
+		} while (items.length === STORED_PAGE_SIZE);
 	}
 
 	/** Returns undefined for a new or soft-deleted item. */
@@ -94,6 +94,15 @@ export class ListingWriter {
 			await setItemsDeletedAt(this.context.database, deletedIds, new Date());
 		}
 		this.signal.throwIfAborted();
+	}
+
+	private indexStoredItems(items: StoredItem[]): void {
+		for (const item of items) {
+			this.storedItemsByKey.set(item.key, item);
+			if (!item.isDeleted) {
+				this.unlistedItemsByKey.set(item.key, item);
+			}
+		}
 	}
 
 	private async writeItems(items: SourceItem[]): Promise<void> {
