@@ -82,7 +82,11 @@ describe("a sidecar track", () => {
 		{ encoding: "utf16le", prefix: "\ufeff" },
 	] as const)("is decoded from $encoding", async ({ encoding, prefix }) => {
 		// Detection is statistical, and misreads a file whose only cue is the first of these.
-		const texts = ["¿Qué?", "Mañana estaré en la estación.", "¿Qué pasó con el último tren?"];
+		const texts = [
+			"¿Qué? No lo sé, señor.",
+			"Mañana estaré en la estación.",
+			"¿Qué pasó con el último tren?",
+		];
 		const file = Buffer.from(prefix + createSrt(...texts), encoding);
 
 		const { session } = await playFromFolder({ "a.mkv": "", "a.srt": file });
