@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AppState } from "react-native";
 import { getMediaEntry } from "~/database/media-entry-repository";
 import { saveProgress } from "~/domain/playback/save-progress";
 import { createTestContext } from "../factories/context";
@@ -44,6 +45,19 @@ describe("Player", () => {
 		await pressBack();
 
 		expect((await screen.findAllByText("18 min left"))[0]).toBeOnTheScreen();
+	});
+
+	it("saves the position when the app goes to the background", async () => {
+		const addListener = jest.mocked(AppState.addEventListener).mockClear();
+		const { context, item, engine } = await openPlayerAt(1200);
+		await act(() => engine.update({ status: "ready", positionSec: 1205, durationSec }));
+
+		for (const [, listener] of [...addListener.mock.calls]) {
+			await act(() => listener("background"));
+		}
+
+		const { playbackState } = await getMediaEntry(context.database, item.id);
+		expect(playbackState.positionSec).toBe(1205);
 	});
 
 	it("releases the engine when it closes", async () => {
