@@ -4,7 +4,7 @@ const DATE = `${YEAR}[ .-]?${MONTH}[ .-]?${DAY}`;
 
 const CAMERA_NAME_PATTERNS = [
 	// IMG 0042, VID-20240102-WA0001, DJI 0001, GX010042, C0012
-	String.raw`(?:img|vid|video|mov|mvi|pxl|dji|dsc[fn]?|gopr|g[hpx]|mah|pict|wp|sam|c|p)[ -]?e?\d{4}(?![ .]\(?${YEAR}\b)`,
+	String.raw`(?:img|vid|video|mov|mvi|pxl|dji|dsc[fn]?|gopr|g[hpx]|mah|pict|wp|sam|c|p)[ -]?e?\d{4}(?![ .]\(?${YEAR}\b|.*\b(?:blu-?ray|web-?(?:dl|rip))\b)`,
 	// 2024-01-31 15.30.12, 20240131 Zoo, 31.01.2024
 	DATE,
 	String.raw`\d\d?[.-]\d\d?[.-]${YEAR}(?![.-]\w)`,

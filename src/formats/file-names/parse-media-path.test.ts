@@ -22,6 +22,7 @@ const paths = fc
 describe("parseMediaPath", () => {
 	it.each([
 		["Salt Road (1994).mkv", "Salt Road", 1994],
+		["Sam 2015 1080p BluRay.mkv", "Sam", 2015],
 		["Salt Road (1994) {imdb-tt0000001} [Remux-2160p][TrueHD 7.1]-GRP.mkv", "Salt Road", 1994],
 		["Salt.Road.1994.PROPER.1080p.BluRay.DTS.5.1.x264-GRP.mkv", "Salt Road", 1994],
 		["Salt_Road_1994_DVDRip_XviD.avi", "Salt Road", 1994],
