@@ -1,3 +1,4 @@
+import { getErrorCode } from "~/models/app-error";
 import type { ListingRequest, SourcePage } from "~/services/source-client";
 import type { ItemDto } from "../dto/item-dto";
 import { mapListedProgress } from "../progress";
@@ -21,13 +22,18 @@ import { getRevision, mapFolder, mapItem } from "./map-item";
 const METADATA_PAGE_SIZES: PageSizes = { first: 60, following: 200 };
 const SUMMARY_PAGE_SIZES: PageSizes = { first: 500, following: 500 };
 
-interface GroupListing extends ListingRequest {
+const REFUSAL_ERROR_CODES = ["auth_failed", "forbidden"];
+
+interface ServerListing extends ListingRequest {
 	api: ServerApi;
+	/** Libraries can share a directory. An item belongs to the first one that lists it. */
+	listedIds: Set<string>;
+}
+
+interface GroupListing extends ServerListing {
 	tree: LibraryTree;
 	group: ItemGroup;
 	isIncremental: boolean;
-	/** Libraries can share a directory. An item belongs to the first one that lists it. */
-	listedIds: Set<string>;
 }
 
 /**
@@ -40,13 +46,29 @@ export async function* listItems(
 	request: ListingRequest,
 ): AsyncGenerator<SourcePage> {
 	const listedIds = new Set<string>();
+	let refusalError: unknown;
 	for (const library of await requestLibraries(api, request.signal)) {
-		const isIncremental = request.getStoredRevision?.(library.Id) !== undefined;
-		yield { items: [mapFolder(library)] };
-		const tree = await requestLibraryTree(api, library, request.signal);
-		for (const group of listItemGroups(library.CollectionType)) {
-			yield* listGroup({ ...request, api, tree, group, isIncremental, listedIds });
+		try {
+			yield* listLibrary({ ...request, api, listedIds }, library);
+		} catch (error) {
+			if (!REFUSAL_ERROR_CODES.includes(getErrorCode(error))) {
+				throw error;
+			}
+			refusalError = error;
 		}
+	}
+	// A refused library does not stop the others, but the listing must fail so that its items stay.
+	if (refusalError) {
+		throw refusalError;
+	}
+}
+
+async function* listLibrary(listing: ServerListing, library: ItemDto): AsyncGenerator<SourcePage> {
+	const isIncremental = listing.getStoredRevision?.(library.Id) !== undefined;
+	yield { items: [mapFolder(library)] };
+	const tree = await requestLibraryTree(listing.api, library, listing.signal);
+	for (const group of listItemGroups(library.CollectionType)) {
+		yield* listGroup({ ...listing, tree, group, isIncremental });
 	}
 }
 
