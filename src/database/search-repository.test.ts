@@ -58,6 +58,7 @@ describe("searchEntries", () => {
 		const context = await createTestContext();
 		await addFakeSource(context, [
 			createSourceItem(folderTitle, { kind: "folder" }),
+			createSourceItem("Subs", { kind: "folder", parentKey: folderTitle }),
 			...movieTitles.map((title) =>
 				createSourceItem(title, { kind: "movie", parentKey: folderTitle }),
 			),

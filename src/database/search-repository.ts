@@ -53,13 +53,19 @@ export function searchClipIds(database: Queryable, searchText: string): Promise<
 	});
 }
 
-/** True for a folder whose only child is a movie that matches too, such as `Up (2009)/Up (2009).mkv`. */
+/**
+ * True for a folder whose only child is a movie that matches too, such as `Up (2009)/Up (2009).mkv`.
+ * A subfolder without items, such as `Subs`, does not count as a child.
+ */
 function isFolderOfMatchingMovie(searchText: string): SQL {
 	const child = alias(mediaItems, "child");
 	return sql`(${mediaItems.kind} = 'folder' and (
 		select count(*) = 1 and max(${child.kind} = 'movie' and ${matchesSearchText(searchText, child)})
 		from media_items child
 		where ${child.parentId} = ${mediaItems.id} and ${child.deletedAt} is null
+			and (${child.kind} <> 'folder' or exists (
+				select 1 from media_items grandchild where grandchild.parent_id = ${child.id}
+			))
 	))`;
 }
 
