@@ -77,6 +77,18 @@ test("styled ASS is drawn in its colour above a secondary track, and its missing
 	expect(Math.max(...(await listRowsWithColor(page, GREEN)))).toBeLessThan(secondaryBox?.y ?? 0);
 });
 
+test("a panel opened with a track already selected shows the current line", async ({ page }) => {
+	const lines = Array.from({ length: 25 }, (_, index) => `Line ${index + 1}`);
+	await openSubtitlePanel(page);
+	await addSubtitleFile(page, "Primary", createFile("Holiday.srt", createSrt(...lines)));
+	await tapButton(page, "Close subtitles");
+	await setVideoPosition(page, 3000);
+
+	await openSubtitlePanel(page);
+
+	await expect(page.getByText("Line 25")).toBeInViewport();
+});
+
 test("PGS is drawn over the video once the offset reaches its time", async ({ page }) => {
 	await setVideoPosition(page, 10);
 	await openSubtitlePanel(page);

@@ -43,12 +43,14 @@ export function TranscriptList({
 		findCurrentLineIndex(allLines, positionSec, offsetMs),
 	);
 	const [isLaidOut, setIsLaidOut] = useState(false);
+	const [listHeight, setListHeight] = useState(0);
 	const [hasScrolled, setHasScrolled] = useState(false);
 	const isFollowing = isLaidOut && !hasScrolled && !pattern && lines.length > 0;
 
 	// This also sets the first position: FlashList reapplies `initialScrollIndex` over an early scroll.
 	useEffect(() => {
-		if (isFollowing) {
+		// The panel gets its height after the list has loaded, so a new height scrolls again.
+		if (isFollowing && listHeight > 0) {
 			const isNextLine = followedIndex.current === currentIndex - 1;
 			followedIndex.current = currentIndex;
 			void listRef.current?.scrollToIndex({
@@ -57,7 +59,7 @@ export function TranscriptList({
 				animated: isNextLine && !isMotionReduced,
 			});
 		}
-	}, [isFollowing, currentIndex, isMotionReduced]);
+	}, [isFollowing, listHeight, currentIndex, isMotionReduced]);
 
 	function selectLine(line: TranscriptLine): void {
 		Keyboard.dismiss();
@@ -66,7 +68,11 @@ export function TranscriptList({
 	}
 
 	return (
-		<View style={styles.list} onTouchMove={() => setHasScrolled(true)}>
+		<View
+			style={styles.list}
+			onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
+			onTouchMove={() => setHasScrolled(true)}
+		>
 			<FlashList
 				ref={listRef}
 				data={lines}
