@@ -56,6 +56,7 @@ function BookmarksButton({ mediaId }: { mediaId: string }): ReactNode {
 	);
 }
 
-const styles = StyleSheet.create({
-	row: { flexDirection: "row" },
-});
+const styles = StyleSheet.create((theme) => ({
+	// Five captions need part of the screen's margins at a width of 320 pt.
+	row: { flexDirection: "row", marginHorizontal: -theme.space(1) },
+}));

@@ -38,16 +38,19 @@ function MovieContent({ entry }: { entry: MediaEntry }): ReactNode {
 	const { item, source } = entry;
 	return (
 		<ScreenScrollView>
-			<Hero item={item} heightFraction={0.43}>
-				<View style={styles.heading}>
+			<Hero
+				item={item}
+				heightFraction={0.43}
+				poster={
 					<View style={styles.poster}>
 						<Artwork item={item} shape="portrait" width={112} />
 					</View>
-					<DetailHeading
-						title={item.title}
-						caption={joinCaptionParts(item.year, getRunningTimeText(entry), source.name)}
-					/>
-				</View>
+				}
+			>
+				<DetailHeading
+					title={item.title}
+					caption={joinCaptionParts(item.year, getRunningTimeText(entry), source.name)}
+				/>
 			</Hero>
 			<DetailColumn hasMargins>
 				{!isAvailable(entry) && <SourceNotice sourceId={source.id} />}
@@ -88,7 +91,6 @@ function PlayButtons({ entry }: { entry: MediaEntry }): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-	heading: { flexDirection: "row", alignItems: "flex-end", gap: theme.space(2) },
 	poster: {
 		borderRadius: theme.radius.control,
 		backgroundColor: theme.colors.background,

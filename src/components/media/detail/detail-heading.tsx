@@ -1,16 +1,19 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 import { Text } from "~/primitives/text";
 
-const MAX_LARGE_TITLE_LENGTH = 28;
+/** In Latin characters. */
+const MAX_LARGE_TITLE_WIDTH = 28;
+/** CJK ideographs, kana and Hangul, which are about twice as wide. */
+const WIDE_CHARACTER_PATTERN = /[\u2e80-\ud7af]/g;
 
+/** The children of a `Hero`. */
 export function DetailHeading({ title, caption }: { title: string; caption: string }): ReactNode {
+	const titleWidth = title.length + (title.match(WIDE_CHARACTER_PATTERN)?.length ?? 0);
 	return (
-		<View style={styles.heading}>
+		<>
 			<Text
 				role="heading"
-				variant={title.length > MAX_LARGE_TITLE_LENGTH ? "headline" : "title"}
+				variant={titleWidth > MAX_LARGE_TITLE_WIDTH ? "headline" : "title"}
 				numberOfLines={3}
 			>
 				{title}
@@ -18,10 +21,6 @@ export function DetailHeading({ title, caption }: { title: string; caption: stri
 			<Text color="secondaryText" numberOfLines={2}>
 				{caption}
 			</Text>
-		</View>
+		</>
 	);
 }
-
-const styles = StyleSheet.create((theme) => ({
-	heading: { flexShrink: 1, gap: theme.space(0.5) },
-}));

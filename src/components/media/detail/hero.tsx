@@ -1,4 +1,4 @@
-import { type ReactNode, useId } from "react";
+import { type ReactNode, useId, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Defs, Image, LinearGradient, Mask, Rect, Stop } from "react-native-svg";
@@ -12,43 +12,60 @@ import { DetailColumn } from "./detail-column";
 interface HeroProps {
 	/** Undefined while it loads. */
 	item: MediaItem | undefined;
-	/** The least height, as a fraction of the window's height. */
+	/** The least height with artwork, as a fraction of the window's height. */
 	heightFraction: number;
+	/** Shown before the heading. */
+	poster?: ReactNode;
 	/** The heading, at the bottom edge. */
 	children: ReactNode;
 }
 
 /** The wide artwork at the top of a `Screen` with `hasHero`. */
-export function Hero({ item, heightFraction, children }: HeroProps): ReactNode {
+export function Hero({ item, heightFraction, poster, children }: HeroProps): ReactNode {
 	const insets = useSafeAreaInsets();
 	const { height } = useWindowDimensions();
-	const { data: uri } = useArtworkUri(item, "landscape");
+	const { data: uri, isError } = useArtworkUri(item, "landscape");
+	const [heroHeight, setHeroHeight] = useState(0);
+	const [headingHeight, setHeadingHeight] = useState(0);
+	const minHeight = isError ? 0 : height * heightFraction;
+	const isMeasured = headingHeight > 0 && heroHeight > headingHeight;
 	return (
 		<View
-			style={[
-				styles.hero,
-				{ minHeight: height * heightFraction, paddingTop: insets.top + HEADER_BAR_HEIGHT },
-			]}
+			onLayout={({ nativeEvent }) => setHeroHeight(nativeEvent.layout.height)}
+			style={[styles.hero, { minHeight, paddingTop: insets.top + HEADER_BAR_HEIGHT }]}
 		>
 			<View aria-hidden style={[styles.artwork, { left: -insets.left, right: -insets.right }]}>
-				{uri ? <FadingImage uri={uri} statusBarHeight={insets.top} /> : null}
+				{uri && isMeasured ? (
+					<FadingImage uri={uri} headingOffset={1 - headingHeight / heroHeight} />
+				) : null}
 			</View>
-			<DetailColumn hasMargins>{children}</DetailColumn>
+			<DetailColumn hasMargins>
+				<View style={styles.row}>
+					{poster}
+					<View
+						onLayout={({ nativeEvent }) => setHeadingHeight(nativeEvent.layout.height)}
+						style={styles.heading}
+					>
+						{children}
+					</View>
+				</View>
+			</DetailColumn>
 		</View>
 	);
+}
+
+interface FadingImageProps {
+	uri: string;
+	/** The heading's top edge, as a fraction of the height. The image is faint from there down. */
+	headingOffset: number;
 }
 
 /**
  * Fades through a mask, because the backdrop has no single colour for a gradient to end in.
  * A scrim in the theme's background colour keeps the status bar readable over any image.
  */
-function FadingImage({
-	uri,
-	statusBarHeight,
-}: {
-	uri: string;
-	statusBarHeight: number;
-}): ReactNode {
+function FadingImage({ uri, headingOffset }: FadingImageProps): ReactNode {
+	const insets = useSafeAreaInsets();
 	const { background } = useTheme().colors;
 	const scrimId = useId();
 	const gradientId = useId();
@@ -57,10 +74,10 @@ function FadingImage({
 		<Svg width="100%" height="100%">
 			<Defs>
 				<LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-					<Stop offset={0.4} stopColor="white" />
-					<Stop offset={0.52} stopColor="white" stopOpacity={0.82} />
-					<Stop offset={0.72} stopColor="white" stopOpacity={0.3} />
-					<Stop offset={0.86} stopColor="white" stopOpacity={0.08} />
+					<Stop offset={0.55 * headingOffset} stopColor="white" />
+					<Stop offset={0.72 * headingOffset} stopColor="white" stopOpacity={0.82} />
+					<Stop offset={headingOffset} stopColor="white" stopOpacity={0.32} />
+					<Stop offset={(headingOffset + 1) / 2} stopColor="white" stopOpacity={0.1} />
 					<Stop offset={1} stopColor="white" stopOpacity={0} />
 				</LinearGradient>
 				<LinearGradient id={scrimId} x1="0" y1="0" x2="0" y2="1">
@@ -80,7 +97,7 @@ function FadingImage({
 				preserveAspectRatio="xMidYMid slice"
 				mask={`url(#${maskId})`}
 			/>
-			<Rect width="100%" height={statusBarHeight + HEADER_BAR_HEIGHT} fill={`url(#${scrimId})`} />
+			<Rect width="100%" height={insets.top + HEADER_BAR_HEIGHT} fill={`url(#${scrimId})`} />
 		</Svg>
 	);
 }
@@ -88,4 +105,6 @@ function FadingImage({
 const styles = StyleSheet.create((theme) => ({
 	hero: { justifyContent: "flex-end", marginBottom: theme.space(2) },
 	artwork: { position: "absolute", top: 0, bottom: 0 },
+	row: { flexDirection: "row", alignItems: "flex-end", gap: theme.space(2) },
+	heading: { flex: 1, gap: theme.space(0.5) },
 }));
