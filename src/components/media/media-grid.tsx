@@ -13,6 +13,8 @@ import { MediaTile } from "./media-tile";
 const MIN_COLUMN_COUNTS: Record<ArtworkShape, number> = { portrait: 3, landscape: 2 };
 /** Each of these window widths adds one column. */
 const COLUMN_BREAKPOINTS = [576, 768, 992];
+/** From this text size, the grid has one column fewer so that titles stay readable. */
+const LARGE_FONT_SCALE = 1.3;
 const SKELETON_ENTRIES = Array.from({ length: 12 }, () => null);
 
 interface MediaGridProps extends Pick<ScrollViewProps, "refreshControl"> {
@@ -33,10 +35,7 @@ export function MediaGrid({
 	const { rows, listKey, error, setFirstVisibleIndex, refetch } = entries;
 	const listRef = useRef<FlashListRef<MediaEntry | null>>(null);
 	const scrollProps = useScreenScrollProps();
-	const { width } = useWindowDimensions();
-	const columnCount =
-		MIN_COLUMN_COUNTS[shape] +
-		COLUMN_BREAKPOINTS.filter((breakpoint) => width >= breakpoint).length;
+	const columnCount = useColumnCount(shape);
 
 	useEffect(() => {
 		if (listKey !== undefined) {
@@ -70,6 +69,12 @@ export function MediaGrid({
 			/>
 		</View>
 	);
+}
+
+function useColumnCount(shape: ArtworkShape): number {
+	const { width, fontScale } = useWindowDimensions();
+	const addedCount = COLUMN_BREAKPOINTS.filter((breakpoint) => width >= breakpoint).length;
+	return MIN_COLUMN_COUNTS[shape] + addedCount - (fontScale >= LARGE_FONT_SCALE ? 1 : 0);
 }
 
 const styles = StyleSheet.create((theme) => ({
