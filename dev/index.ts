@@ -1,5 +1,6 @@
 import "@expo/metro-runtime";
 import "./browser/browser-fixes";
+import "./browser/long-press-click";
 import { createAppContext } from "~/domain/app-context";
 import { registerApp } from "~/register-app";
 import { needsPhoneFrame, showPhoneFrame } from "./browser/phone-frame";
