@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { createTestContext } from "../factories/context";
 import { importVideo } from "../factories/imports";
+import { createFakeEngine } from "../fakes/fake-engine";
 import { renderApp } from "./render-app";
 import { pressByRole } from "./screen-actions";
 
@@ -29,8 +30,11 @@ describe("startup", () => {
 		jest.spyOn(console, "error").mockImplementation();
 		const context = await createTestContext();
 		const item = await importVideo(context);
-		jest.spyOn(context, "createSystemEngine").mockImplementation(() => {
-			throw new Error("Native module is missing");
+		jest.spyOn(context, "createSystemEngine").mockReturnValue({
+			...createFakeEngine(),
+			VideoSurface() {
+				throw new Error("Native view is missing");
+			},
 		});
 
 		await renderApp(context, `/player/${item.id}`);
