@@ -21,6 +21,8 @@ const ES_MODULE_PACKAGES = [
 ];
 
 module.exports = {
+	// The default leaves one core idle, which is half of a two-core machine.
+	maxWorkers: "100%",
 	testTimeout: 120_000,
 	projects: ["ios", "android"].map((platform) => ({
 		displayName: platform,

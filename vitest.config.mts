@@ -9,6 +9,7 @@ const TEST_FILES = {
 export default defineConfig({
 	resolve: { tsconfigPaths: true },
 	test: {
+		maxWorkers: "100%",
 		testTimeout: 120_000,
 		hookTimeout: 120_000,
 		projects: Object.entries(TEST_FILES).map(([name, pattern]) => ({

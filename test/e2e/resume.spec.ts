@@ -40,7 +40,8 @@ test("acceptance 4: a video played to 40% resumes from Continue after a restart"
 }) => {
 	const savedPositionSec = await getVideoPositionSec(page);
 	await tapButton(page, "Back");
-	await page.getByRole("button", { name: /^Holiday, 18 min left/ }).waitFor();
+	await tapTab(page, "Home");
+	await getContinueTile(page).waitFor();
 	await restartApp(page);
 
 	await getContinueTile(page).tap();
