@@ -3,7 +3,7 @@ import { parseCueMarkup } from "./cue-markup";
 import { parseTimestampMs } from "./timestamp";
 
 /** Accepts `- >` and the dash that a word processor substitutes for `--`. */
-const TIMING_LINE = /^(?:\d+\s+)?([^\s:]*:\S{1,20}?)\s*(?:-[- ]?|[–—])>\s*([^\s]*)(.*)$/;
+const TIMING_LINE = /^(?:\d+\s+)?([^\s:]*:\S{0,19}[^\s-])\s*(?:-[- ]?|[–—])>\s*([^\s]*)(.*)$/;
 const SEQUENCE_NUMBER = /^\d+$/;
 const WEBVTT_METADATA_BLOCK = /^(?:NOTE(?:\s|$)|STYLE$|REGION$|WEBVTT)/;
 const TOP_ALIGNMENT_TAG = /\\(?:an[789]|a[567])\b/;

@@ -7,5 +7,6 @@ export function parseTimestampMs(text: string): number {
 		return Number.NaN;
 	}
 	const wholeSeconds = Number(match[1] ?? 0) * 3600 + Number(match[2]) * 60 + Number(match[3]);
-	return wholeSeconds * 1000 + Math.round(Number(`0.${match[4] ?? 0}`) * 1000);
+	const fraction = match[4] ?? "0";
+	return wholeSeconds * 1000 + Math.round(Number(fraction) * 10 ** (3 - fraction.length));
 }
