@@ -4,9 +4,10 @@ import type { MediaItemRow } from "~/database/media-item-repository";
 
 /** Bounds how long one statement delays the queries of the screens. */
 const MAX_PENDING_ROW_COUNT = 2000;
+const BATCH_WINDOW_MS = 100;
 
 /**
- * Writes rows in the background, in order. The rows that arrive while SQLite is busy share the next
+ * Writes rows in the background, in order. The rows that arrive within one batch window share a
  * statement, because each commit rewrites pages of every index. Stops once `signal` aborts.
  */
 export class ItemWriteBuffer {
@@ -14,6 +15,7 @@ export class ItemWriteBuffer {
 	private previousWrite = Promise.resolve();
 	/** Starts after `previousWrite`, and takes all of `pendingRows`. */
 	private lastWrite = Promise.resolve();
+	private endBatchWindow: (() => void) | undefined;
 
 	constructor(
 		private readonly database: Queryable,
@@ -22,23 +24,29 @@ export class ItemWriteBuffer {
 
 	/** Resolves once the buffer has room for more rows. */
 	async addRows(rows: MediaItemRow[]): Promise<void> {
-		if (this.pendingRows.length === 0) {
+		if (this.pendingRows.length === 0 && rows.length > 0) {
 			this.scheduleWrite();
 		}
 		this.pendingRows.push(...rows.map(serializeMediaItem));
 		if (this.pendingRows.length >= MAX_PENDING_ROW_COUNT) {
+			this.endBatchWindow?.();
 			await this.previousWrite;
 		}
 	}
 
 	/** Resolves once every row is stored. Rejects if a write has failed. */
 	flushRows(): Promise<void> {
+		this.endBatchWindow?.();
 		return this.lastWrite;
 	}
 
 	private scheduleWrite(): void {
+		const batchWindow = new Promise<void>((resolve) => {
+			this.endBatchWindow = resolve;
+			setTimeout(resolve, BATCH_WINDOW_MS);
+		});
 		this.previousWrite = this.lastWrite;
-		this.lastWrite = this.previousWrite.then(() => {
+		this.lastWrite = Promise.all([this.previousWrite, batchWindow]).then(() => {
 			this.signal.throwIfAborted();
 			return upsertMediaItems(this.database, this.pendingRows.splice(0));
 		});
