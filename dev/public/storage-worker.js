@@ -27,7 +27,8 @@ async function serveFile(path, request) {
 	const file = await openFile(path);
 	const range = /bytes=(\d+)-(\d*)/.exec(request.headers.get("Range") ?? "");
 	if (!range) {
-		return new Response(file);
+		// Lets the browser keep an image in memory, as expo-image does on a phone.
+		return new Response(file, { headers: { "Cache-Control": "max-age=3600" } });
 	}
 	const startOffset = Number(range[1]);
 	const body = file.slice(startOffset, range[2] ? Number(range[2]) + 1 : file.size, file.type);
