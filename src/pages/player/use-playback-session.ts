@@ -1,4 +1,4 @@
-import { useEffect, useState, useSyncExternalStore } from "react";
+import { useLayoutEffect, useState, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 import { PlaybackSession } from "~/domain/playback/playback-session";
 import type { PlaybackRequest } from "~/domain/playback/resolve-playback";
@@ -17,7 +17,8 @@ export function usePlaybackSession({
 	const context = useAppContext();
 	const [session, setSession] = useState<PlaybackSession | null>(null);
 
-	useEffect(() => {
+	// A layout effect starts the database reads before the first frame is drawn.
+	useLayoutEffect(() => {
 		const request = { mediaId, startPositionSec, versionId, queueId };
 		const createdSession = new PlaybackSession(
 			context,
