@@ -40,11 +40,20 @@ export class ItemWriteBuffer {
 		return this.lastWrite;
 	}
 
-	private scheduleWrite(): void {
-		const batchWindow = new Promise<void>((resolve) => {
+	/** The first write has no window, so that a screen shows its rows at once. */
+	private openBatchWindow(): Promise<void> {
+		return new Promise((resolve) => {
+			if (this.endBatchWindow) {
+				setTimeout(resolve, BATCH_WINDOW_MS);
+			} else {
+				resolve();
+			}
 			this.endBatchWindow = resolve;
-			setTimeout(resolve, BATCH_WINDOW_MS);
 		});
+	}
+
+	private scheduleWrite(): void {
+		const batchWindow = this.openBatchWindow();
 		this.previousWrite = this.lastWrite;
 		this.lastWrite = Promise.all([this.previousWrite, batchWindow]).then(() => {
 			this.signal.throwIfAborted();
