@@ -11,7 +11,7 @@ import {
 	statSync,
 	symlinkSync,
 } from "node:fs";
-import { tmpdir } from "node:os";
+import { availableParallelism, tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 
 const MAX_BUNDLE_BYTES = 12_000_000;
@@ -113,6 +113,8 @@ try {
 		"--platform",
 		"android",
 		"--source-maps",
+		"--max-workers",
+		String(availableParallelism()),
 		"--output-dir",
 		exportDirectory,
 	]);
