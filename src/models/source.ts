@@ -23,14 +23,21 @@ export interface SourceSummary extends Source {
 	videoCount: number;
 }
 
-const SOURCE_TRAITS: Record<SourceType, { isRemote: boolean; hasLogin: boolean }> = {
+interface SourceTraits {
+	isRemote: boolean;
+	hasLogin: boolean;
+	/** What the app stores for each video that the user adds. Absent if the source is read-only. */
+	ownedItemKind?: "copy" | "link";
+}
+
+const SOURCE_TRAITS: Record<SourceType, SourceTraits> = {
 	local_folder: { isRemote: false, hasLogin: false },
-	imported: { isRemote: false, hasLogin: false },
+	imported: { isRemote: false, hasLogin: false, ownedItemKind: "copy" },
 	server_a: { isRemote: true, hasLogin: true },
 	server_b: { isRemote: true, hasLogin: true },
 	webdav: { isRemote: true, hasLogin: true },
 	smb: { isRemote: true, hasLogin: true },
-	link: { isRemote: true, hasLogin: false },
+	link: { isRemote: true, hasLogin: false, ownedItemKind: "link" },
 };
 
 export function isRemoteSource({ type }: Pick<Source, "type">): boolean {
@@ -40,4 +47,8 @@ export function isRemoteSource({ type }: Pick<Source, "type">): boolean {
 /** True if the source has an address and a sign-in that the user can change. */
 export function hasSourceLogin({ type }: Pick<Source, "type">): boolean {
 	return SOURCE_TRAITS[type].hasLogin;
+}
+
+export function getOwnedItemKind({ type }: Pick<Source, "type">): SourceTraits["ownedItemKind"] {
+	return SOURCE_TRAITS[type].ownedItemKind;
 }

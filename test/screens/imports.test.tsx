@@ -19,6 +19,18 @@ describe("Import files", () => {
 		expect(await screen.findAllByTestId("media-tile")).toHaveLength(2);
 	});
 
+	it.each([
+		["Beach.mp4", 1],
+		["Harbour S01E01.mp4", 0],
+	])("offers to delete a video but not its series (%s)", async (fileName, expectedCount) => {
+		await importThroughPicker(await createTestContext(), [fileName]);
+
+		await fireEvent(await screen.findByTestId("media-tile"), "longPress");
+
+		await screen.findByText("Add to channel");
+		expect(screen.queryAllByRole("button", { name: /^Delete/ })).toHaveLength(expectedCount);
+	});
+
 	it("names a file that is not a video", async () => {
 		await importThroughPicker(await createTestContext(), ["Notes.pdf"]);
 

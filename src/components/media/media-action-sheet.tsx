@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
-import { isImportedVideo } from "~/domain/imports/delete-imports";
-import { isLink } from "~/domain/links/edit-link";
 import { isInContinue } from "~/domain/playback/continue-watching";
 import { isVideo, type MediaEntry } from "~/models/media-item";
+import { getOwnedItemKind } from "~/models/source";
 import { BookmarksAction } from "../bookmarks/bookmarks-action";
 import { ListRow } from "../list-row";
 import { SheetBody } from "../sheet/sheet-body";
@@ -22,6 +21,7 @@ import { getMediaCaption } from "./media-caption";
 /** The one action sheet for every kind of item. Each action is a component in `actions/`. */
 export function MediaActionSheet({ entry }: { entry: MediaEntry }): ReactNode {
 	const { item } = entry;
+	const ownedItemKind = isVideo(item) ? getOwnedItemKind(entry.source) : undefined;
 	return (
 		<SheetBody
 			title={item.title}
@@ -45,8 +45,8 @@ export function MediaActionSheet({ entry }: { entry: MediaEntry }): ReactNode {
 			{item.kind !== "folder" && <WatchedActions entry={entry} />}
 			{isVideo(item) && <BookmarksAction item={item} />}
 			{item.seriesId !== null && <OpenSeriesAction seriesId={item.seriesId} />}
-			{isImportedVideo(entry) && <DeleteImportAction item={item} />}
-			{isLink(entry) && <LinkActions item={item} />}
+			{ownedItemKind === "copy" && <DeleteImportAction item={item} />}
+			{ownedItemKind === "link" && <LinkActions item={item} />}
 		</SheetBody>
 	);
 }

@@ -1,14 +1,10 @@
 import { deleteImportedFile, findImportedFile } from "~/database/imported-file-repository";
 import { deleteMediaItem } from "~/database/media-item-repository";
-import type { MediaEntry, MediaItem } from "~/models/media-item";
+import type { MediaItem } from "~/models/media-item";
 import type { AppContext } from "../app-context";
 import { getAddedSubtitleDirectory, getItemCacheDirectory } from "../sources/source-directories";
 import { runDeletion } from "../storage/run-deletion";
 import { restartSync } from "../sync/sync-source";
-
-export function isImportedVideo({ item, source }: MediaEntry): boolean {
-	return source.type === "imported" && item.path !== null;
-}
 
 /** Deletes the app's copy of an imported video, with its history, added subtitles and cache. */
 export async function deleteImportedVideo(context: AppContext, item: MediaItem): Promise<void> {

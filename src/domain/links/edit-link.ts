@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { deleteLink, updateLinkTitle } from "~/database/link-repository";
 import { deleteMediaItem } from "~/database/media-item-repository";
-import type { MediaEntry, MediaItem } from "~/models/media-item";
+import type { MediaItem } from "~/models/media-item";
 import { deleteLinkStream } from "~/sources/link/link-secrets";
 import { getLinkId } from "~/sources/link/link-source-client";
 import type { AppContext } from "../app-context";
@@ -12,10 +12,6 @@ import { restartSync } from "../sync/sync-source";
 export const MAX_LINK_TITLE_LENGTH = 255;
 
 export const linkTitleSchema = z.string().trim().min(1).max(MAX_LINK_TITLE_LENGTH);
-
-export function isLink({ source }: MediaEntry): boolean {
-	return source.type === "link";
-}
 
 export async function renameLink(
 	context: AppContext,
