@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from "vitest";
+import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
 import { createTestContext } from "~test/factories/context";
 import { addFakeSource, createSourceItem } from "~test/factories/sources";
 import { listStoredTitles } from "~test/factories/stored-items";
@@ -9,12 +9,17 @@ function createRow(title: string, sourceId = "nas") {
 	return { ...createSourceItem(title), ...columns };
 }
 
-/** Returns a buffer whose write of row "A" waits until `unlockDatabase` is called. */
-async function createBusyBuffer() {
+async function createBuffer() {
 	const context = await createTestContext();
 	await addFakeSource(context, [], { id: "nas" });
 	const controller = new AbortController();
 	const buffer = new ItemWriteBuffer(context.database, controller.signal);
+	return { context, controller, buffer };
+}
+
+/** Returns a buffer whose write of row "A" waits until `unlockDatabase` is called. */
+async function createBusyBuffer() {
+	const { context, controller, buffer } = await createBuffer();
 	const lock = Promise.withResolvers<void>();
 	void context.database.runTransaction(() => lock.promise);
 	await buffer.addRows([createRow("A")]);
@@ -22,13 +27,41 @@ async function createBusyBuffer() {
 }
 
 describe("ItemWriteBuffer", () => {
-	it("stores rows without a flush", async () => {
-		const { context, buffer, unlockDatabase } = await createBusyBuffer();
+	beforeEach(() => void vi.useFakeTimers({ toFake: ["setTimeout"] }));
+	afterEach(() => void vi.useRealTimers());
+
+	it("stores the first rows at once", async () => {
+		const { context, buffer } = await createBuffer();
+
+		await buffer.addRows([createRow("A")]);
+		await vi.advanceTimersByTimeAsync(0);
+
+		expect(await listStoredTitles(context)).toEqual(["A"]);
+	});
+
+	it.each([
+		[99, ["A"]],
+		[100, ["A", "B"]],
+	])("holds later rows for a batch window of 100 ms (%i ms)", async (elapsedMs, expectedTitles) => {
+		const { context, buffer } = await createBuffer();
+		await buffer.addRows([createRow("A")]);
+		await buffer.flushRows();
 
 		await buffer.addRows([createRow("B")]);
-		unlockDatabase();
+		await vi.advanceTimersByTimeAsync(elapsedMs);
 
-		await expect.poll(() => listStoredTitles(context)).toEqual(["A", "B"]);
+		expect(await listStoredTitles(context)).toEqual(expectedTitles);
+	});
+
+	it("ends the batch window at 2,000 pending rows", async () => {
+		const { context, buffer } = await createBuffer();
+		await buffer.addRows([createRow("A")]);
+		await buffer.flushRows();
+
+		await buffer.addRows(Array.from({ length: 2000 }, (_, index) => createRow(String(index))));
+		await vi.advanceTimersByTimeAsync(0);
+
+		expect(await listStoredTitles(context)).toHaveLength(2001);
 	});
 
 	it("writes the rows added during a statement in one further statement", async () => {

@@ -15,6 +15,7 @@ export class ItemWriteBuffer {
 	private previousWrite = Promise.resolve();
 	/** Starts after `previousWrite`, and takes all of `pendingRows`. */
 	private lastWrite = Promise.resolve();
+	private isFirstWrite = true;
 	private endBatchWindow: (() => void) | undefined;
 
 	constructor(
@@ -40,20 +41,18 @@ export class ItemWriteBuffer {
 		return this.lastWrite;
 	}
 
-	/** The first write has no window, so that a screen shows its rows at once. */
+	/** Resolves after `BATCH_WINDOW_MS`, or earlier through `endBatchWindow`. */
 	private openBatchWindow(): Promise<void> {
 		return new Promise((resolve) => {
-			if (this.endBatchWindow) {
-				setTimeout(resolve, BATCH_WINDOW_MS);
-			} else {
-				resolve();
-			}
+			setTimeout(resolve, BATCH_WINDOW_MS);
 			this.endBatchWindow = resolve;
 		});
 	}
 
 	private scheduleWrite(): void {
-		const batchWindow = this.openBatchWindow();
+		// The first write has no window, so that a screen shows its rows at once.
+		const batchWindow = this.isFirstWrite ? undefined : this.openBatchWindow();
+		this.isFirstWrite = false;
 		this.previousWrite = this.lastWrite;
 		this.lastWrite = Promise.all([this.previousWrite, batchWindow]).then(() => {
 			this.signal.throwIfAborted();

@@ -18,9 +18,6 @@ const STORED_PAGE_SIZE = 1000;
 /** Compares one listing with the stored items and writes the differences. Stops once `signal` aborts. */
 export class ListingWriter {
 	videoCount = 0;
-	private readonly context: AppContext;
-	private readonly sourceId: string;
-	private readonly signal: AbortSignal;
 	private readonly createItemId: () => string;
 	private readonly writeBuffer: ItemWriteBuffer;
 	private readonly storedItemsByKey = new Map<string, StoredItem>();
@@ -28,10 +25,11 @@ export class ListingWriter {
 	private readonly unreadableKeyPrefixes: string[] = [];
 	private readonly yieldIfDue = createTimeSlicer();
 
-	constructor(context: AppContext, sourceId: string, signal: AbortSignal) {
-		this.context = context;
-		this.sourceId = sourceId;
-		this.signal = signal;
+	constructor(
+		private readonly context: AppContext,
+		private readonly sourceId: string,
+		private readonly signal: AbortSignal,
+	) {
 		this.createItemId = createUuidSequence(context.createUuid());
 		this.writeBuffer = new ItemWriteBuffer(context.database, signal);
 	}
