@@ -3,13 +3,10 @@ import { use, useSyncExternalStore } from "react";
 import { findDownload } from "~/database/download-repository";
 import { MEDIA_ENTRY_TABLES } from "~/database/media-entry-repository";
 import { downloads } from "~/database/schema/downloads";
-import {
-	type DownloadOverview,
-	getDownloadOverview,
-	getStorageUsage,
-	type StorageUsage,
-} from "~/domain/downloads/download-overview";
+import { type DownloadOverview, getDownloadOverview } from "~/domain/downloads/download-overview";
 import { getTransferProgress } from "~/domain/downloads/queue-state";
+import type { StorageUsage } from "~/domain/downloads/storage-usage";
+import { getStorageUsage } from "~/domain/downloads/storage-usage";
 import type { TransferProgress } from "~/domain/downloads/transfer-progress";
 import { getCacheSizeBytes } from "~/domain/thumbnails/cache";
 import type { Download } from "~/models/download";

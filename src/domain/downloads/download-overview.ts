@@ -1,8 +1,7 @@
-import { listDownloadEntries, listDownloads } from "~/database/download-repository";
+import { listDownloadEntries } from "~/database/download-repository";
 import { getMediaEntry } from "~/database/media-entry-repository";
 import type { DownloadEntry, MediaEntry } from "~/models/media-item";
 import type { AppContext } from "../app-context";
-import { getTransferProgress } from "./queue-state";
 
 /** One finished video, or a series with its finished episodes. */
 export interface DownloadGroup {
@@ -18,12 +17,6 @@ export interface DownloadOverview {
 	groups: DownloadGroup[];
 }
 
-export interface StorageUsage {
-	/** The size of all video files, partial ones included. */
-	usedBytes: number;
-	freeBytes: number;
-}
-
 export async function getDownloadOverview(context: AppContext): Promise<DownloadOverview> {
 	const entries = await listDownloadEntries(context.database);
 	const finishedEntries = entries.filter(({ download }) => download.state === "done");
@@ -33,20 +26,6 @@ export async function getDownloadOverview(context: AppContext): Promise<Download
 			.sort((first, second) => first.download.queuePosition - second.download.queuePosition),
 		groups: await groupBySeries(context, finishedEntries),
 	};
-}
-
-export async function getStorageUsage(context: AppContext): Promise<StorageUsage> {
-	const downloads = await listDownloads(context.database);
-	return {
-		usedBytes: sumBytesDone(
-			downloads.map((download) => getTransferProgress(context.downloadQueue, download) ?? download),
-		),
-		freeBytes: await context.fileStorage.getFreeSpaceBytes(),
-	};
-}
-
-export function sumBytesDone(downloads: { bytesDone: number }[]): number {
-	return downloads.reduce((totalBytes, { bytesDone }) => totalBytes + bytesDone, 0);
 }
 
 async function groupBySeries(

@@ -41,17 +41,14 @@ export async function planDownload(
 	}
 	const { item: firstVideo } = await getMediaEntry(context.database, firstId);
 	const listOptions = isVideo(scope.item) ? listVideoOptions : listBatchOptions;
-	const controller = new AbortController();
-	const timeoutId = setTimeout(() => controller.abort(), CHECK_TIMEOUT_MS);
+	const signal = AbortSignal.timeout(CHECK_TIMEOUT_MS);
 	try {
-		return { mediaIds, options: await listOptions(context, firstVideo, controller.signal) };
+		return { mediaIds, options: await listOptions(context, firstVideo, signal) };
 	} catch (error) {
-		if (controller.signal.aborted || isConnectionFailure(error)) {
+		if (signal.aborted || isConnectionFailure(error)) {
 			return { mediaIds, options: [] };
 		}
 		throw error;
-	} finally {
-		clearTimeout(timeoutId);
 	}
 }
 

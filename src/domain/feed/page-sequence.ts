@@ -1,5 +1,5 @@
 import type { PlayOrder } from "~/models/browse-scope";
-import { shuffleIds } from "../library/play-order";
+import { shuffleIds } from "../library/shuffle";
 
 export type FeedPage =
 	/** `clipIndex` is the clip's index in the sort order, or in its shuffle cycle. */

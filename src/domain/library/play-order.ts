@@ -1,6 +1,7 @@
 import { hasOnlyClips, listScopeEntries, listScopeVideoIds } from "~/database/browse-repository";
 import type { BrowseScope } from "~/models/browse-scope";
 import type { AppContext } from "../app-context";
+import { createShuffleSeed, shuffleIds } from "./shuffle";
 
 /** Lists the scope's videos in its play order. A shuffle is new each time. */
 export async function listPlayOrderIds(
@@ -27,19 +28,4 @@ export async function findFirstClipId(
 		{ offset: 0, limit: 1 },
 	);
 	return entry?.item.id ?? null;
-}
-
-export function createShuffleSeed(): number {
-	return Math.floor(Math.random() * 2 ** 31);
-}
-
-/** The inside-out Fisher–Yates shuffle. */
-export function shuffleIds(ids: string[]): string[] {
-	const shuffledIds: string[] = [];
-	for (const id of ids) {
-		const targetIndex = Math.floor(Math.random() * (shuffledIds.length + 1));
-		shuffledIds.push(shuffledIds[targetIndex] ?? id);
-		shuffledIds[targetIndex] = id;
-	}
-	return shuffledIds;
 }

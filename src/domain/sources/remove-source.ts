@@ -4,6 +4,7 @@ import {
 	listSourcesBeingRemoved,
 	markSourceForRemoval,
 } from "~/database/source-repository";
+import { waitForDelay } from "~/services/delay";
 import type { SourceClient } from "~/services/source-client";
 import type { AppContext } from "../app-context";
 import { deleteDownloads } from "../downloads/download-queue";
@@ -41,12 +42,7 @@ export async function finishSourceRemovals(context: AppContext): Promise<void> {
 }
 
 /** A server that fails or does not answer must not prevent the removal. */
-function tryRevokeAccess(client: SourceClient): Promise<void> {
-	return new Promise((resolve) => {
-		const timeoutId = setTimeout(resolve, REVOKE_TIMEOUT_MS);
-		void Promise.allSettled([client.revokeAccess?.()]).then(() => {
-			clearTimeout(timeoutId);
-			resolve();
-		});
-	});
+async function tryRevokeAccess(client: SourceClient): Promise<void> {
+	const revocation = Promise.allSettled([client.revokeAccess?.()]);
+	await Promise.race([revocation, waitForDelay(REVOKE_TIMEOUT_MS)]);
 }

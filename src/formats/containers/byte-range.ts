@@ -6,6 +6,7 @@ export const MAX_PAYLOAD_BYTES = 16 * 1024 * 1024;
 
 export interface ByteRange {
 	startOffset: number;
+	/** Exclusive. */
 	endOffset: number;
 }
 

@@ -1,4 +1,5 @@
 import { AppError } from "~/models/app-error";
+import { assertSizeWithinLimit } from "~/models/size-limit";
 import { getPlainText } from "./ass/event-text";
 import { parseAssScript } from "./ass/parse-script";
 import type { AssEvent, AssScript } from "./ass/script";
@@ -50,12 +51,8 @@ function parseLines(lines: string[]): TextSubtitles {
 
 /** Parses SRT, WebVTT, ASS or SSA, detected by content. Throws `too_large` or `no_subtitles`. */
 export function parseSubtitles(text: string): TextSubtitles {
-	if (text.length > MAX_TEXT_SUBTITLE_SIZE_BYTES) {
-		throw new AppError(
-			"too_large",
-			`text.length=${text.length} exceeds ${MAX_TEXT_SUBTITLE_SIZE_BYTES}`,
-		);
-	}
+	// Each UTF-16 code unit took at least one byte of the file.
+	assertSizeWithinLimit(text.length, MAX_TEXT_SUBTITLE_SIZE_BYTES);
 	const subtitles = parseLines(splitLines(text));
 	if (subtitles.cues.length === 0) {
 		throw new AppError("no_subtitles", `text has no valid cue of format=${subtitles.format}`);

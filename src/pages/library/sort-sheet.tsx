@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { OptionList } from "~/components/sheet/option-sheet";
 import { SheetBody, SheetSection } from "~/components/sheet/sheet-body";
-import { createShuffleSeed } from "~/domain/library/play-order";
+import { createShuffleSeed } from "~/domain/library/shuffle";
 import {
 	type BrowseOptions,
 	SORT_DIRECTIONS,

@@ -11,7 +11,7 @@ export function splitMarkup(markup: string): MarkupSegment[] {
 	const segments: MarkupSegment[] = [];
 	let block = "";
 	let textIndex = 0;
-	for (;;) {
+	while (true) {
 		const openIndex = markup.indexOf("{", textIndex);
 		const closeIndex = openIndex < 0 ? -1 : markup.indexOf("}", openIndex);
 		if (closeIndex < 0) {

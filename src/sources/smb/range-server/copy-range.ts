@@ -1,5 +1,5 @@
+import type { ByteRange } from "~/formats/containers/byte-range";
 import type { RangeReader } from "~/services/range-reader";
-import type { ByteRange } from "./http-messages";
 
 // 1 MiB in flight allows 400 Mbit/s at a 20 ms round trip, and is all that a seek discards.
 const BLOCK_BYTES = 256 * 1024;

@@ -1,4 +1,5 @@
 /** The part of HTTP/1.1 that media players use (RFC 9110 and RFC 9112). */
+import type { ByteRange } from "~/formats/containers/byte-range";
 import type { TcpSocket } from "~/services/tcp-transport";
 import { encodeAscii } from "../protocol/wire-format";
 
@@ -19,12 +20,6 @@ export interface RangeRequest {
 	method: string;
 	target: string;
 	rangeHeader: string;
-}
-
-export interface ByteRange {
-	startOffset: number;
-	/** Exclusive. The range is unsatisfiable unless this exceeds `startOffset`. */
-	endOffset: number;
 }
 
 /** Returns null if the request is incomplete, oversized or late. */
@@ -49,7 +44,10 @@ function parseRequest(text: string): RangeRequest {
 	return { method, target, rangeHeader: /^range:(.*)$/im.exec(text)?.[1]?.trim() ?? "" };
 }
 
-/** Returns null unless `rangeHeader` is one valid range: a server may ignore others (RFC 9110 14.2). */
+/**
+ * Returns null unless `rangeHeader` is one valid range: a server may ignore others (RFC 9110 14.2).
+ * The result is unsatisfiable unless its `endOffset` exceeds its `startOffset`.
+ */
 export function parseByteRange(rangeHeader: string, sizeBytes: number): ByteRange | null {
 	const [, first, last] = /^bytes=(\d*)-(\d*)$/i.exec(rangeHeader) ?? [];
 	if (!first) {
