@@ -1,9 +1,10 @@
 import { t } from "i18next";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, use, useEffect, useState } from "react";
 import { getSourceProblemText } from "~/components/source-status";
 import type { SyncState } from "~/domain/sync/sync-state";
 import type { Source } from "~/models/source";
 import { Text } from "~/primitives/text";
+import { ScreenFocusContext } from "~/state/screen-focus";
 import { formatTimeAgo } from "~/translations/format-text";
 
 const CLOCK_INTERVAL_MS = 30_000;
@@ -34,11 +35,16 @@ function describeLastSync(lastSyncAt: Date | null, problem: string | null, nowMs
 		: t("sources.syncedAgo", { timeAgo });
 }
 
+/** Stops while another screen covers the caller, so that nothing renders behind the Player. */
 function useCurrentTimeMs(): number {
+	const isFocused = use(ScreenFocusContext);
 	const [nowMs, setNowMs] = useState(Date.now);
 	useEffect(() => {
-		const intervalId = setInterval(() => setNowMs(Date.now()), CLOCK_INTERVAL_MS);
-		return () => clearInterval(intervalId);
-	}, []);
+		if (isFocused) {
+			setNowMs(Date.now());
+			const intervalId = setInterval(() => setNowMs(Date.now()), CLOCK_INTERVAL_MS);
+			return () => clearInterval(intervalId);
+		}
+	}, [isFocused]);
 	return nowMs;
 }
