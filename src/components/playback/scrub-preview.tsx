@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import Animated, { clamp, type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 import type { FrameProvider } from "~/domain/frames/frame-provider";
 import { getPreviewTimeSec } from "~/domain/frames/preview-time";
-import { clamp } from "~/formats/clamp";
 import { Text } from "~/primitives/text";
 import { useSettings } from "~/queries/settings";
 import { formatTimecode, joinCaptionParts } from "~/translations/format-text";
@@ -11,12 +11,19 @@ import { FrameImage, useFrameIndex } from "./frame-image";
 
 const PREVIEW_WIDTH = 176;
 const MAX_FRAME_HEIGHT = 132;
+const ABOVE_BAR = {
+	position: "absolute",
+	bottom: "100%",
+	width: PREVIEW_WIDTH,
+	alignItems: "center",
+} as const;
 
 interface ScrubPreviewProps {
 	/** Without frames, the preview shows only the time. */
 	provider: FrameProvider | null | undefined;
 	positionSec: number;
-	durationSec: number;
+	/** The thumb's position, from 0 to 1. */
+	thumbFraction: SharedValue<number>;
 	chapterTitle: string | undefined;
 	barWidth: number;
 }
@@ -25,21 +32,24 @@ interface ScrubPreviewProps {
 export function ScrubPreview({
 	provider,
 	positionSec,
-	durationSec,
+	thumbFraction,
 	chapterTitle,
 	barWidth,
 }: ScrubPreviewProps): ReactNode {
-	const thumbX = (positionSec / durationSec) * barWidth;
-	const left = clamp(thumbX - PREVIEW_WIDTH / 2, 0, barWidth - PREVIEW_WIDTH);
+	const offsetStyle = useAnimatedStyle(() => {
+		const thumbX = thumbFraction.get() * barWidth;
+		const translateX = clamp(thumbX - PREVIEW_WIDTH / 2, 0, barWidth - PREVIEW_WIDTH);
+		return { transform: [{ translateX }] };
+	});
 	return (
-		<View testID="scrub-preview" style={[styles.preview, { left }]}>
+		<Animated.View testID="scrub-preview" pointerEvents="none" style={[ABOVE_BAR, offsetStyle]}>
 			{provider && <PreviewFrame provider={provider} positionSec={positionSec} />}
 			<View style={styles.caption}>
 				<Text variant="label" color="onArtwork" isTabular numberOfLines={1}>
 					{joinCaptionParts(formatTimecode(positionSec), chapterTitle)}
 				</Text>
 			</View>
-		</View>
+		</Animated.View>
 	);
 }
 
@@ -65,14 +75,6 @@ function PreviewFrame({
 }
 
 const styles = StyleSheet.create((theme) => ({
-	preview: {
-		position: "absolute",
-		bottom: "100%",
-		width: PREVIEW_WIDTH,
-		alignItems: "center",
-		gap: theme.space(0.5),
-		pointerEvents: "none",
-	},
 	frame: {
 		overflow: "hidden",
 		borderWidth: 2,
@@ -82,6 +84,7 @@ const styles = StyleSheet.create((theme) => ({
 	},
 	caption: {
 		maxWidth: "100%",
+		marginTop: theme.space(0.5),
 		paddingHorizontal: theme.space(1),
 		paddingVertical: theme.space(0.25),
 		borderRadius: theme.radius.pill,
