@@ -1,16 +1,12 @@
-import { BlurTargetView } from "expo-blur";
 import { type ReactNode, useDeferredValue, useSyncExternalStore } from "react";
+import { VideoScreen } from "~/components/playback/video-screen";
 import { useDarkScreen } from "~/components/screen/use-dark-screen";
-import { useScreenBlurTarget } from "~/components/screen/use-screen-blur-target";
 import type { FeedRequest } from "~/domain/feed/feed-session";
 import type { PlayOrder } from "~/models/browse-scope";
-import { useBackgroundWorkPause } from "~/queries/background-work";
 import { FeedControls } from "./controls/feed-controls";
 import { Pager } from "./pager/pager";
 import { SlotContent } from "./slot-content";
 import { useFeedSession } from "./use-feed-session";
-
-const BLACK_SCREEN = { flex: 1, backgroundColor: "black" };
 
 export interface FeedProps extends FeedRequest {
 	title: string;
@@ -29,10 +25,8 @@ export function Feed({
 	const { pageIndex, slots, clipCount } = useDeferredValue(
 		useSyncExternalStore(session.subscribe, session.getSnapshot),
 	);
-	const blurTarget = useScreenBlurTarget();
 	const isShuffled = playOrder === "shuffle";
 	useDarkScreen();
-	useBackgroundWorkPause();
 
 	function toggleShuffle(): void {
 		const nextOrder = isShuffled ? "sequential" : "shuffle";
@@ -41,7 +35,7 @@ export function Feed({
 	}
 
 	return (
-		<BlurTargetView ref={blurTarget} style={BLACK_SCREEN}>
+		<VideoScreen>
 			<Pager
 				currentIndex={pageIndex}
 				slots={slots}
@@ -58,6 +52,6 @@ export function Feed({
 					onShuffleToggle={toggleShuffle}
 				/>
 			</Pager>
-		</BlurTargetView>
+		</VideoScreen>
 	);
 }

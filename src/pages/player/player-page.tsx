@@ -1,13 +1,11 @@
-import { BlurTargetView } from "expo-blur";
 import { type ReactNode, useDeferredValue, useEffect, useState } from "react";
 import { View } from "react-native";
+import { VideoScreen } from "~/components/playback/video-screen";
 import { useDarkScreen } from "~/components/screen/use-dark-screen";
 import { useFreeOrientation } from "~/components/screen/use-orientation";
-import { useScreenBlurTarget } from "~/components/screen/use-screen-blur-target";
 import type { PlaybackSession } from "~/domain/playback/playback-session";
 import type { PlaybackRequest } from "~/domain/playback/resolve-playback";
 import { findPlayingFormat } from "~/domain/playback/session-state";
-import { useBackgroundWorkPause } from "~/queries/background-work";
 import type { ContentFit } from "~/services/playback-engine";
 import { useTheme } from "~/theme/use-theme";
 import { PlaybackFailure } from "./playback-failure";
@@ -16,21 +14,14 @@ import { createRectStyle, usePlayerLayout } from "./player-layout";
 import { PlayerOverlay } from "./player-overlay";
 import { usePlaybackSession, useSessionState } from "./use-playback-session";
 
-const BLACK_SCREEN = { flex: 1, backgroundColor: "black" };
 /** Most streams resolve sooner, and a spinner would only flash. */
 const LOADING_STATE_DELAY_MS = 200;
 
 export function PlayerPage({ request }: { request: PlaybackRequest }): ReactNode {
 	const session = usePlaybackSession(request);
-	const blurTarget = useScreenBlurTarget();
 	useFreeOrientation();
-	useBackgroundWorkPause();
 
-	return (
-		<BlurTargetView ref={blurTarget} style={BLACK_SCREEN}>
-			{session && <Player session={session} />}
-		</BlurTargetView>
-	);
+	return <VideoScreen>{session && <Player session={session} />}</VideoScreen>;
 }
 
 function Player({ session }: { session: PlaybackSession }): ReactNode {
