@@ -2,6 +2,7 @@ import { type Database, openDatabase } from "~/database/database";
 import type { AppServices } from "~/services/app-services";
 import type { SourceClient } from "~/services/source-client";
 import { createDownloadQueueState, type DownloadQueueState } from "./downloads/queue-state";
+import type { FirstVideo } from "./playback/first-video";
 import {
 	createProgressSyncState,
 	type ProgressSyncState,
@@ -16,6 +17,8 @@ export interface AppContext extends AppServices {
 	downloadQueue: DownloadQueueState;
 	/** Media ids by queue id; see `storeQueue`. */
 	playbackQueues: Map<string, string[]>;
+	/** By request; see `prefetchFirstVideo`. */
+	prefetchedVideos: Map<string, Promise<FirstVideo>>;
 	progressSync: ProgressSyncState;
 	cache: CacheState;
 	syncs: SyncRegistry;
@@ -34,6 +37,7 @@ export async function createAppContext(services: AppServices): Promise<AppContex
 		workQueues: new WorkQueues(),
 		progressSync: createProgressSyncState(),
 		playbackQueues: new Map(),
+		prefetchedVideos: new Map(),
 		sourceClients: new Map(),
 	};
 }

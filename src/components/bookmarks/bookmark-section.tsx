@@ -1,13 +1,14 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useBookmarks } from "~/queries/bookmarks";
-import { openPlayer } from "../media/media-navigation";
+import { useMediaNavigation } from "../media/use-media-navigation";
 import { Section } from "../section";
 import { BookmarkRow } from "./bookmark-row";
 
 /** A page section with the video's bookmarks. Renders nothing if it has none. */
 export function BookmarkSection({ mediaId }: { mediaId: string }): ReactNode {
 	const { t } = useTranslation();
+	const { openPlayer } = useMediaNavigation();
 	const { data: bookmarks } = useBookmarks(mediaId);
 	if (!bookmarks?.length) {
 		return null;

@@ -10,7 +10,7 @@ import type { PlaybackEngine } from "~/services/playback-engine";
 import { useSheet } from "~/state/sheet";
 import { formatTimecode } from "~/translations/format-text";
 import { ErrorState } from "../error-state";
-import { openPlayer } from "../media/media-navigation";
+import { useMediaNavigation } from "../media/use-media-navigation";
 import { SheetBody, SheetSection } from "../sheet/sheet-body";
 import { AddBookmarkSheet } from "./add-bookmark-sheet";
 import { BookmarkRow } from "./bookmark-row";
@@ -23,6 +23,7 @@ interface BookmarksSheetProps {
 
 export function BookmarksSheet({ mediaId, engine }: BookmarksSheetProps): ReactNode {
 	const { t } = useTranslation();
+	const { openPlayer } = useMediaNavigation();
 	const { closeSheet } = useSheet();
 	const { data: bookmarks, error, isPending, refetch } = useBookmarks(mediaId);
 

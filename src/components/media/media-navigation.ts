@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { t } from "i18next";
 import type { AppContext } from "~/domain/app-context";
 import { findFirstClipId, listPlayOrderIds } from "~/domain/library/play-order";
+import { prefetchFirstVideo } from "~/domain/playback/first-video";
 import { storeQueue } from "~/domain/playback/queue";
 import type { PlaybackRequest } from "~/domain/playback/resolve-playback";
 import type { BrowseScope } from "~/models/browse-scope";
@@ -9,12 +10,9 @@ import type { FeedScope } from "~/models/feed-scope";
 import type { MediaEntry, MediaItem } from "~/models/media-item";
 import { showToast } from "~/primitives/toast";
 
-export function openPlayer(request: PlaybackRequest): void {
+export function openPlayer(context: AppContext, request: PlaybackRequest): void {
+	prefetchFirstVideo(context, request);
 	router.navigate({ pathname: "/player/[mediaId]", params: { ...request } });
-}
-
-export function playEntry({ item }: MediaEntry): void {
-	openPlayer({ mediaId: item.id });
 }
 
 export function openSeries(seriesId: string): void {
@@ -42,12 +40,12 @@ export async function playScope(context: AppContext, scope: BrowseScope): Promis
 	if (mediaId === undefined) {
 		showToast(t("library.nothingToPlay"));
 	} else {
-		openPlayer({ mediaId, queueId: storeQueue(context, mediaIds) });
+		openPlayer(context, { mediaId, queueId: storeQueue(context, mediaIds) });
 	}
 }
 
 /** Handles a tap on a tile. `feedScope` defaults to a home video's own folder. */
-export function openEntry({ item }: MediaEntry, feedScope?: FeedScope): void {
+export function openEntry(context: AppContext, { item }: MediaEntry, feedScope?: FeedScope): void {
 	switch (item.kind) {
 		case "folder":
 			router.navigate(`/library/${item.sourceId}/${item.id}`);
@@ -59,7 +57,7 @@ export function openEntry({ item }: MediaEntry, feedScope?: FeedScope): void {
 			openSeries(item.id);
 			break;
 		case "episode":
-			openPlayer({ mediaId: item.id });
+			openPlayer(context, { mediaId: item.id });
 			break;
 		case "home_video":
 			openFeed(item.id, feedScope ?? getParentFolderScope(item));

@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS, getSettings } from "~/database/settings-repository";
+import { DEFAULT_SETTINGS } from "~/database/settings-repository";
 import type { MediaEntry } from "~/models/media-item";
 import { createObservableStore } from "~/services/observable-store";
 import type { MediaTrack, PlaybackEngine, PlaybackSnapshot } from "~/services/playback-engine";
@@ -6,11 +6,13 @@ import type { AppContext } from "../app-context";
 import { isOnDevice } from "../library/availability";
 import { SubtitleSession } from "../subtitles/subtitle-session";
 import type { SubtitleNotice } from "../subtitles/subtitle-state";
+import { takeFirstVideo } from "./first-video";
 import { LoopController } from "./loop-controller";
 import { isActiveLoop } from "./loop-rules";
-import { findAdjacentEntries, findFirstEntry } from "./queue";
+import { findAdjacentEntries, findQueue } from "./queue";
 import { recordPlayback } from "./record-playback";
 import type { PlaybackRequest } from "./resolve-playback";
+import type { ResolvedTarget } from "./resolve-target";
 import { type EngineKind, getAutoplayEntry, INITIAL_SESSION_STATE } from "./session-state";
 import { createSleepTimer, isPastDeadline, type SleepDuration } from "./sleep-timer";
 import { createLanguagePreference, type TrackPreference } from "./track-matching";
@@ -42,7 +44,7 @@ export class PlaybackSession {
 	) {
 		this.loop = new LoopController(context, this.store, onSaveError);
 		this.subtitles = new SubtitleSession(context, this, onSubtitleNotice);
-		this.queue = request.queueId ? context.playbackQueues.get(request.queueId) : undefined;
+		this.queue = findQueue(context, request.queueId);
 		this.loader = new VideoLoader(context, this.store, {
 			createEngine: (kind) => this.createEngine(kind),
 			getAudioPreference: () => this.getAudioPreference(),
@@ -54,21 +56,20 @@ export class PlaybackSession {
 
 	/** Plays the request. A failure is reported through `error`. */
 	async start(): Promise<void> {
-		const { mediaId, startPositionSec, versionId } = this.request;
 		try {
-			const [settings, entry] = await Promise.all([
-				getSettings(this.context.database),
-				findFirstEntry(this.context, mediaId, this.queue),
-			]);
+			const { settings, target, resolution } = await takeFirstVideo(this.context, this.request);
 			this.settings = settings;
-			const options = entry.item.id === mediaId ? { startPositionSec, versionId } : {};
-			await this.playEntry(entry, { ...options, isEntryCurrent: true });
+			await this.playEntry(target.entry, target, resolution);
 		} catch (error) {
 			this.store.update({ error, isResolving: false });
 		}
 	}
 
-	async playEntry(entry: MediaEntry, options: Partial<LoadTarget> = {}): Promise<void> {
+	async playEntry(
+		entry: MediaEntry,
+		options: Partial<LoadTarget> = {},
+		resolution?: Promise<ResolvedTarget>,
+	): Promise<void> {
 		if (this.isClosed) {
 			return;
 		}
@@ -76,7 +77,7 @@ export class PlaybackSession {
 		const engineKind = isOnDevice(entry) ? preferredKind : "system";
 		const isAutoplayEnabled = this.queue !== undefined || this.settings.autoplayNextEpisode;
 		this.store.update({ isAutoplayEnabled });
-		await this.loader.load({ entry, engineKind, isPaused: false, ...options });
+		await this.loader.load({ entry, engineKind, isPaused: false, ...options }, resolution);
 
 		const adjacentEntries = await findAdjacentEntries(this.context, entry.item, this.queue);
 		if (entry === this.getSnapshot().requestedEntry) {

@@ -17,6 +17,10 @@ export function storeQueue(context: AppContext, mediaIds: string[]): string {
 	return queueId;
 }
 
+export function findQueue(context: AppContext, queueId: string | undefined): string[] | undefined {
+	return queueId ? context.playbackQueues.get(queueId) : undefined;
+}
+
 /** Returns the entry of `mediaId`, or the next available entry of `queue` if that one cannot play now. */
 export async function findFirstEntry(
 	context: AppContext,

@@ -1,26 +1,16 @@
-import type { MediaEntry } from "~/models/media-item";
 import type { WritableStore } from "~/services/observable-store";
 import type { PlaybackEngine, PlaybackSnapshot } from "~/services/playback-engine";
 import type { AppContext } from "../app-context";
 import { checkSourceAccess, createEngineError, getFallbackDelivery } from "./diagnose-failure";
-import { loadSavedLoop } from "./loop-controller";
-import { applySavedLoop, type LoopPoints } from "./loop-rules";
-import { type PlaybackRequest, type ResolvedPlayback, resolvePlayback } from "./resolve-playback";
+import { type PlaybackTarget, type ResolvedTarget, resolveTarget } from "./resolve-target";
 import type { EngineKind, LoadedVideo, SessionState } from "./session-state";
-import { applyAudioPreference, findMatchingTrack, type TrackPreference } from "./track-matching";
+import { applyAudioPreference, type TrackPreference } from "./track-matching";
 import type { ProgressTracker } from "./track-progress";
 import { estimatePositionSec } from "./transport";
 
-export interface LoadTarget extends Omit<PlaybackRequest, "mediaId" | "queueId"> {
-	entry: MediaEntry;
-	/** True if `entry` has just been read, which saves reading it again. */
-	isEntryCurrent?: boolean;
+export interface LoadTarget extends PlaybackTarget {
 	engineKind: EngineKind;
 	isPaused: boolean;
-}
-
-interface LoopedPlayback extends ResolvedPlayback {
-	loop: LoopPoints;
 }
 
 interface VideoLoaderDelegate {
@@ -45,13 +35,14 @@ export class VideoLoader {
 		private readonly delegate: VideoLoaderDelegate,
 	) {}
 
-	async load(target: LoadTarget): Promise<void> {
+	/** `resolution` is a `resolveTarget` call that has already started for `target`. */
+	async load(target: LoadTarget, resolution?: Promise<ResolvedTarget>): Promise<void> {
 		this.stopObserving();
 		this.target = target;
 		this.store.getSnapshot().video?.engine.pause();
 		this.store.update({ requestedEntry: target.entry, isResolving: true, error: null });
 		try {
-			const playback = await this.addLoop(target, await this.resolveTarget(target));
+			const playback = await (resolution ?? this.resolveTarget(target));
 			if (target === this.target) {
 				this.startEngine(target, playback);
 			}
@@ -82,42 +73,17 @@ export class VideoLoader {
 		this.store.getSnapshot().video?.engine.release();
 	}
 
-	/** A server lists its audio tracks with the stream, so a preferred track can take a second request. */
-	private async resolveTarget(target: LoadTarget): Promise<ResolvedPlayback> {
-		const request = { ...target, mediaId: target.entry.item.id };
-		const currentEntry = target.isEntryCurrent ? target.entry : undefined;
-		const playback = await resolvePlayback(this.context, request, currentEntry);
-		const { session } = playback.stream;
-		if (!session || target.audioTrackId !== undefined) {
-			return playback;
-		}
-		const track = findMatchingTrack(session.audioTracks, this.delegate.getAudioPreference());
-		return track && track.id !== session.audioTrackId
-			? resolvePlayback(this.context, {
-					...request,
-					versionId: session.versionId,
-					audioTrackId: track.id,
-				})
-			: playback;
-	}
-
-	/** A reload keeps the current loop. Another entry brings its saved one. */
-	private async addLoop(target: LoadTarget, playback: ResolvedPlayback): Promise<LoopedPlayback> {
+	private resolveTarget(target: LoadTarget): Promise<ResolvedTarget> {
 		const { video, loop } = this.store.getSnapshot();
-		if (target.entry === video?.entry) {
-			return { ...playback, loop };
-		}
-		const savedLoop = await loadSavedLoop(this.context, playback.item.id);
-		const isPositionRequested = target.startPositionSec !== undefined;
-		return {
-			...playback,
-			...applySavedLoop(savedLoop, playback.startPositionSec, isPositionRequested),
-		};
+		return resolveTarget(this.context, target, {
+			audioPreference: this.delegate.getAudioPreference(),
+			currentLoop: target.entry === video?.entry ? loop : undefined,
+		});
 	}
 
 	private startEngine(
 		target: LoadTarget,
-		{ stream, startPositionSec, loop }: LoopedPlayback,
+		{ stream, startPositionSec, loop }: ResolvedTarget,
 	): void {
 		const { entry, engineKind, isPaused } = target;
 		const video = { entry, stream, engineKind, engine: this.acquireEngine(engineKind) };

@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useState } from "react";
 import { DetailColumn } from "~/components/media/detail/detail-column";
-import { openPlayer } from "~/components/media/media-navigation";
+import { useMediaNavigation } from "~/components/media/use-media-navigation";
 import { getPagedListProps } from "~/components/paged-list-props";
 import { useScreenScrollProps } from "~/components/screen/screen-scroll";
 import type { ChannelPlaylist } from "~/domain/channels/playlist";
@@ -14,6 +14,7 @@ import { VideoRow } from "./video-row";
 
 /** Lists every video of `playlist`, and loads the entries of those near the viewport. */
 export function VideoList({ playlist }: { playlist: ChannelPlaylist }): ReactNode {
+	const { openPlayer } = useMediaNavigation();
 	const { videoIds } = playlist;
 	const context = useAppContext();
 	const scrollProps = useScreenScrollProps();

@@ -2,13 +2,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "~/components/empty-state";
 import { MediaGrid } from "~/components/media/media-grid";
-import { playEntry } from "~/components/media/media-navigation";
+import { useMediaNavigation } from "~/components/media/use-media-navigation";
 import { Screen } from "~/components/screen/screen";
 import { VideoIcon } from "~/primitives/icons";
 import { useContinueEntries } from "~/queries/home";
 
 export function ContinuePage(): ReactNode {
 	const { t } = useTranslation();
+	const { playEntry } = useMediaNavigation();
 	const entries = useContinueEntries();
 	const emptyState = (
 		<EmptyState

@@ -8,7 +8,7 @@ import { useTransferAction } from "~/components/media/actions/download-actions";
 import { Artwork } from "~/components/media/artwork";
 import { MediaActionSheet } from "~/components/media/media-action-sheet";
 import { getTimeLeftText } from "~/components/media/media-caption";
-import { openPlayer } from "~/components/media/media-navigation";
+import { useMediaNavigation } from "~/components/media/use-media-navigation";
 import { MoreButton } from "~/components/more-button";
 import type { DownloadGroup } from "~/domain/downloads/download-overview";
 import { sumBytesDone } from "~/domain/downloads/storage-usage";
@@ -42,6 +42,7 @@ export function QueueRow({ entry }: { entry: DownloadEntry }): ReactNode {
 
 export function VideoRow({ entry }: { entry: DownloadEntry }): ReactNode {
 	const { t } = useTranslation();
+	const { openPlayer } = useMediaNavigation();
 	const { item, download } = entry;
 	const format =
 		item.formats.find(({ versionId }) => versionId === download.versionId) ?? item.formats[0];

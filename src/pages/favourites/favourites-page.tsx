@@ -2,13 +2,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "~/components/empty-state";
 import { MediaGrid } from "~/components/media/media-grid";
-import { openEntry } from "~/components/media/media-navigation";
+import { useMediaNavigation } from "~/components/media/use-media-navigation";
 import { Screen } from "~/components/screen/screen";
 import { StarIcon } from "~/primitives/custom-icons";
 import { useFavouriteEntries } from "~/queries/home";
 
 export function FavouritesPage(): ReactNode {
 	const { t } = useTranslation();
+	const { openEntry } = useMediaNavigation();
 	const entries = useFavouriteEntries();
 	const emptyState = (
 		<EmptyState

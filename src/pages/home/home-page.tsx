@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { AddSourceButton } from "~/components/add-source-button";
 import { EmptyState } from "~/components/empty-state";
 import { ErrorState } from "~/components/error-state";
-import { openEntry, playEntry } from "~/components/media/media-navigation";
 import { MediaRow } from "~/components/media/media-row";
+import { useMediaNavigation } from "~/components/media/use-media-navigation";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScrollView } from "~/components/screen/screen-scroll";
 import { SyncRefreshControl } from "~/components/sync-refresh-control";
@@ -35,6 +35,7 @@ export function HomePage(): ReactNode {
 
 function HomeContent(): ReactNode {
 	const { t } = useTranslation();
+	const { playEntry } = useMediaNavigation();
 	const rows = useHomeRows();
 	const channels = useChannelSummaries();
 	const failedQuery = [rows, channels].find((query) => query.isError);
@@ -68,6 +69,7 @@ function HomeSections({
 	channels: ChannelSummary[];
 }): ReactNode {
 	const { t } = useTranslation();
+	const { openEntry, playEntry } = useMediaNavigation();
 	return (
 		<>
 			<MediaRow

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { MediaGrid } from "~/components/media/media-grid";
-import { openEntry } from "~/components/media/media-navigation";
+import { useMediaNavigation } from "~/components/media/use-media-navigation";
 import { MoreButton } from "~/components/more-button";
 import { Screen } from "~/components/screen/screen";
 import { SearchField } from "~/components/search/search-field";
@@ -23,6 +23,7 @@ import { LibraryToolbar } from "./library-toolbar";
 import { SyncStatus } from "./sync-status";
 
 export function LibraryPage({ location }: { location: BrowseLocation }): ReactNode {
+	const { openEntry } = useMediaNavigation();
 	const { sourceId, folderId } = location;
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();

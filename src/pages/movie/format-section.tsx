@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ListRow } from "~/components/list-row";
-import { openPlayer } from "~/components/media/media-navigation";
+import { useMediaNavigation } from "~/components/media/use-media-navigation";
 import { Section } from "~/components/section";
 import { isAvailable, isOnDevice } from "~/domain/library/availability";
 import type { AudioFormat, MediaEntry, MediaFormat } from "~/models/media-item";
@@ -18,6 +18,7 @@ import { joinCaptionParts } from "~/translations/format-text";
 
 export function FormatSection({ entry }: { entry: MediaEntry }): ReactNode {
 	const { t } = useTranslation();
+	const { openPlayer } = useMediaNavigation();
 	const { id: mediaId, formats } = entry.item;
 	// A finished download plays whichever version is requested.
 	const canChooseVersion = formats.length > 1 && isAvailable(entry) && !isOnDevice(entry);

@@ -11,9 +11,9 @@ import { Hero } from "~/components/media/detail/hero";
 import { PlayButtonRow, SquareButton } from "~/components/media/detail/play-button-row";
 import { Synopsis } from "~/components/media/detail/synopsis";
 import { getRunningTimeText, getTimeLeftText } from "~/components/media/media-caption";
-import { openPlayer } from "~/components/media/media-navigation";
 import { getPlayLabel } from "~/components/media/play-label";
 import { SourceNotice } from "~/components/media/source-notice";
+import { useMediaNavigation } from "~/components/media/use-media-navigation";
 import { ScreenScrollView } from "~/components/screen/screen-scroll";
 import { isAvailable } from "~/domain/library/availability";
 import { getPlayedFraction, isResumable } from "~/domain/playback/progress-rules";
@@ -70,6 +70,7 @@ function MovieContent({ entry }: { entry: MediaEntry }): ReactNode {
 
 function PlayButtons({ entry }: { entry: MediaEntry }): ReactNode {
 	const { t } = useTranslation();
+	const { openPlayer } = useMediaNavigation();
 	const canResume = isResumable(entry) && isAvailable(entry);
 	return (
 		<>

@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Artwork } from "~/components/media/artwork";
 import { MediaActionSheet } from "~/components/media/media-action-sheet";
 import { getOriginText, getTimeLeftText } from "~/components/media/media-caption";
-import { openEntry, playEntry } from "~/components/media/media-navigation";
+import { useMediaNavigation } from "~/components/media/use-media-navigation";
 import { useActionSheetProps } from "~/components/sheet/use-action-sheet-props";
 import { getRemainingSec } from "~/domain/playback/progress-rules";
 import type { MediaEntry } from "~/models/media-item";
@@ -27,6 +27,7 @@ export function PickCard({
 	entry: MediaEntry;
 	budgetMinutes: number;
 }): ReactNode {
+	const { openEntry, playEntry } = useMediaNavigation();
 	const { item } = entry;
 	const title = entry.seriesTitle ?? item.title;
 	const actionSheetProps = useActionSheetProps(title, <MediaActionSheet entry={entry} />);

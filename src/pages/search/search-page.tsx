@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { AddSourceButton } from "~/components/add-source-button";
 import { EmptyState } from "~/components/empty-state";
 import { MediaGrid } from "~/components/media/media-grid";
-import { openEntry } from "~/components/media/media-navigation";
+import { useMediaNavigation } from "~/components/media/use-media-navigation";
 import { Screen } from "~/components/screen/screen";
 import { NoResults } from "~/components/search/no-results";
 import { SearchField } from "~/components/search/search-field";
@@ -15,6 +15,7 @@ import { useSourceSummaries } from "~/queries/sources";
 
 export function SearchPage(): ReactNode {
 	const { t } = useTranslation();
+	const { openEntry } = useMediaNavigation();
 	const { inputText, searchText, setInputText } = useSearchText();
 	const results = useSearchResults(searchText);
 	return (

@@ -6,7 +6,7 @@ import { Artwork } from "~/components/media/artwork";
 import { ArtworkBadges } from "~/components/media/artwork-badges";
 import { MediaActionSheet } from "~/components/media/media-action-sheet";
 import { getRunningTimeText, getTimeLeftText } from "~/components/media/media-caption";
-import { openPlayer } from "~/components/media/media-navigation";
+import { useMediaNavigation } from "~/components/media/use-media-navigation";
 import { MoreButton } from "~/components/more-button";
 import { isAvailable } from "~/domain/library/availability";
 import type { MediaEntry } from "~/models/media-item";
@@ -23,6 +23,7 @@ export function EpisodeRow({
 	isNextUp: boolean;
 }): ReactNode {
 	const { t } = useTranslation();
+	const { openPlayer } = useMediaNavigation();
 	const { openSheet } = useSheet();
 	const { id, title, episode } = entry.item;
 	const isDimmed = !isAvailable(entry);

@@ -9,11 +9,13 @@ import { RestartIcon } from "~/primitives/icons";
 import { useSeriesDetail } from "~/queries/library";
 import { useWorkflow } from "~/queries/use-workflow";
 import { useBrowseOptions } from "~/state/browse-options";
-import { openPlayer, playScope } from "../media-navigation";
+import { playScope } from "../media-navigation";
 import { getPlayLabel } from "../play-label";
+import { useMediaNavigation } from "../use-media-navigation";
 
 export function PlayActions({ entry }: { entry: MediaEntry }): ReactNode {
 	const { t } = useTranslation();
+	const { openPlayer } = useMediaNavigation();
 	const mediaId = entry.item.id;
 	if (!isAvailable(entry)) {
 		return null;

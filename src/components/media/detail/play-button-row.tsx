@@ -7,7 +7,7 @@ import { Button } from "~/primitives/button";
 import { PlayIcon } from "~/primitives/custom-icons";
 import { IconButton } from "~/primitives/icon-button";
 import type { MediaAction } from "../actions/media-action";
-import { openPlayer } from "../media-navigation";
+import { useMediaNavigation } from "../use-media-navigation";
 
 interface PlayButtonRowProps {
 	video: MediaEntry;
@@ -17,6 +17,7 @@ interface PlayButtonRowProps {
 }
 
 export function PlayButtonRow({ video, label, children }: PlayButtonRowProps): ReactNode {
+	const { openPlayer } = useMediaNavigation();
 	return (
 		<View style={styles.row}>
 			<View style={styles.playButton}>

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { EmptyState } from "~/components/empty-state";
-import { openPlayer } from "~/components/media/media-navigation";
+import { useMediaNavigation } from "~/components/media/use-media-navigation";
 import { getErrorCode } from "~/models/app-error";
 import { Button } from "~/primitives/button";
 import { ErrorIcon, UnplayableIcon } from "~/primitives/icons";
@@ -19,6 +19,7 @@ interface ClipFailureProps {
 /** For an unsupported format it leads to the Player, which offers the compatibility engine or a download. */
 export function ClipFailure({ mediaId, error, onRetry, onNext }: ClipFailureProps): ReactNode {
 	const { t } = useTranslation();
+	const { openPlayer } = useMediaNavigation();
 	const { title, hint } = getErrorText(error);
 	const isUnsupported = getErrorCode(error) === "unsupported_format";
 	return (

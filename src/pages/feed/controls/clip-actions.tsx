@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { BookmarksSheet } from "~/components/bookmarks/bookmarks-sheet";
 import { useFavouriteAction } from "~/components/media/actions/favourite-action";
-import { openPlayer } from "~/components/media/media-navigation";
+import { useMediaNavigation } from "~/components/media/use-media-navigation";
 import { ToolButton } from "~/components/playback/tool-button";
 import type { ClipPlayer } from "~/domain/feed/clip-player";
 import { estimatePositionSec } from "~/domain/playback/transport";
@@ -33,6 +33,7 @@ export function ClipActions({
 	onShuffleToggle,
 }: ClipActionsProps): ReactNode {
 	const { t } = useTranslation();
+	const { openPlayer } = useMediaNavigation();
 	const { openSheet } = useSheet();
 	const favouriteAction = useFavouriteAction(entry);
 	const mediaId = entry.item.id;
