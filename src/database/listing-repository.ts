@@ -3,7 +3,7 @@ import { and, type Column, eq, getTableColumns, gt, inArray, type SQL, sql } fro
 import { toSnakeCase } from "drizzle-orm/casing";
 import type { MediaKind } from "~/models/media-item";
 import type { Queryable } from "./database";
-import { selectValues } from "./media-conditions";
+import { selectFolderTreeIds, selectValues } from "./media-conditions";
 import type { MediaItemRow } from "./media-item-repository";
 import { mediaItems } from "./schema/media-items";
 
@@ -71,6 +71,21 @@ export async function setItemsDeletedAt(
 		.update(mediaItems)
 		.set({ deletedAt })
 		.where(inArray(mediaItems.id, selectValues(mediaIds)));
+}
+
+/** Lists the ids of all items below `folderIds`, and of the series of the episodes among them. */
+export async function listFolderContentIds(
+	database: Queryable,
+	folderIds: string[],
+): Promise<string[]> {
+	const rowsByFolder = await Promise.all(
+		folderIds.map((folderId) =>
+			database.values<[string, string | null]>(
+				sql`select id, series_id from media_items where parent_id in ${selectFolderTreeIds(folderId)}`,
+			),
+		),
+	);
+	return rowsByFolder.flat(2).filter((id) => id !== null);
 }
 
 export interface StoredItem {

@@ -1,7 +1,7 @@
-/** A directory or an NFO file that a scan left out. */
+/** A directory, a server's library or an NFO file that a scan left out. */
 export interface SkippedEntry {
-	/** The directory itself, or the one that holds the file. */
-	folderPath: string;
+	/** The `path` or `remoteId` of the folder itself, or of the one that holds the file. */
+	folderKey: string;
 	name: string;
 	reason: "forbidden" | "too_deep" | "too_large" | "unreadable";
 }

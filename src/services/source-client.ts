@@ -41,8 +41,8 @@ export interface SourcePage {
 	items: SourceItem[];
 	/** Items that still exist and have not changed since they were stored. */
 	unchangedKeys?: string[];
-	/** Stored items whose key starts with one of these could not be listed, and are kept. */
-	unreadableKeyPrefixes?: string[];
+	/** A folder that could not be listed. The stored items below it are kept. */
+	unreadableFolderKey?: string;
 	/** The source's own progress for videos on this or an earlier page. Null means unplayed. */
 	progressByKey?: Map<string, PlaybackProgress | null>;
 }

@@ -1,4 +1,9 @@
-import { listStoredItems, type StoredItem, setItemsDeletedAt } from "~/database/listing-repository";
+import {
+	listFolderContentIds,
+	listStoredItems,
+	type StoredItem,
+	setItemsDeletedAt,
+} from "~/database/listing-repository";
 import type { MediaItemRow } from "~/database/media-item-repository";
 import { splitIntoBatches } from "~/formats/batches";
 import { createSortKey, normalizeForSearch } from "~/formats/text/collation";
@@ -22,7 +27,7 @@ export class ListingWriter {
 	private readonly writeBuffer: ItemWriteBuffer;
 	private readonly storedItemsByKey = new Map<string, StoredItem>();
 	private readonly unlistedItemsByKey = new Map<string, StoredItem>();
-	private readonly unreadableKeyPrefixes: string[] = [];
+	private readonly unreadableFolderIds: string[] = [];
 	private readonly yieldIfDue = createTimeSlicer();
 
 	constructor(
@@ -65,7 +70,10 @@ export class ListingWriter {
 			await this.yieldOrAbort();
 			await this.keepUnchangedItems(keys);
 		}
-		this.unreadableKeyPrefixes.push(...(page.unreadableKeyPrefixes ?? []));
+		const unreadableFolderId = this.findId(page.unreadableFolderKey);
+		if (unreadableFolderId !== null) {
+			this.unreadableFolderIds.push(unreadableFolderId);
+		}
 		await this.yieldOrAbort();
 	}
 
@@ -76,20 +84,12 @@ export class ListingWriter {
 
 	/** Keeps the contents of unreadable folders, and the series of the episodes among them. */
 	async deleteUnlistedItems(): Promise<void> {
-		const batches = splitIntoBatches([...this.unlistedItemsByKey.values()], READ_BATCH_SIZE);
-		const keptIds = new Set<string | null>();
-		for (const items of batches) {
-			await this.yieldOrAbort();
-			for (const { id, key, seriesId } of items) {
-				if (this.unreadableKeyPrefixes.some((prefix) => key.startsWith(prefix))) {
-					keptIds.add(id).add(seriesId);
-				}
-			}
-		}
-		for (const items of batches) {
+		const { database } = this.context;
+		const keptIds = new Set(await listFolderContentIds(database, this.unreadableFolderIds));
+		for (const items of splitIntoBatches([...this.unlistedItemsByKey.values()], READ_BATCH_SIZE)) {
 			await this.yieldOrAbort();
 			const deletedIds = items.map((item) => item.id).filter((id) => !keptIds.has(id));
-			await setItemsDeletedAt(this.context.database, deletedIds, new Date());
+			await setItemsDeletedAt(database, deletedIds, new Date());
 		}
 		this.signal.throwIfAborted();
 	}

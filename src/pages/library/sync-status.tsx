@@ -24,7 +24,7 @@ export function SyncStatus({ source, folderPath }: SyncStatusProps): ReactNode {
 			</View>
 		);
 	}
-	const skippedEntry = skippedEntries.find((entry) => entry.folderPath === folderPath);
+	const skippedEntry = skippedEntries.find((entry) => entry.folderKey === folderPath);
 	if (skippedEntry) {
 		return (
 			<View role="status" style={styles.margins}>

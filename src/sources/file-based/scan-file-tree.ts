@@ -59,11 +59,7 @@ export async function* scanFileTree(
 	};
 	for await (const { location, directory } of walkDirectories(scan)) {
 		if (!directory) {
-			yield {
-				items: [],
-				unchangedKeys: [location.path],
-				unreadableKeyPrefixes: [`${location.path}/`],
-			};
+			yield { items: [], unchangedKeys: [location.path], unreadableFolderKey: location.path };
 			continue;
 		}
 		const { items, unchangedKeys } = await scanDirectory(scan, directory);
@@ -152,7 +148,7 @@ async function completeItem(scan: Scan, scanned: ScannedItem): Promise<SourceIte
 		await assertTreeReadable(scan, error);
 		if (getErrorCode(error) === "too_large") {
 			const { directoryPath, name } = splitTreePath(nfoPath);
-			scan.onEntrySkipped?.({ folderPath: directoryPath, name, reason: "too_large" });
+			scan.onEntrySkipped?.({ folderKey: directoryPath, name, reason: "too_large" });
 		}
 		return { ...item, revision: INCOMPLETE_REVISION };
 	}

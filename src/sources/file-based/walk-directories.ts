@@ -78,7 +78,7 @@ function skipDirectory(
 	location: DirectoryLocation,
 	reason: SkippedEntry["reason"],
 ): WalkStep {
-	walk.onEntrySkipped?.({ folderPath: location.path, name: location.name, reason });
+	walk.onEntrySkipped?.({ folderKey: location.path, name: location.name, reason });
 	return { location, directory: null };
 }
 

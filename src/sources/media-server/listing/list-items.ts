@@ -46,7 +46,6 @@ export async function* listItems(
 	request: ListingRequest,
 ): AsyncGenerator<SourcePage> {
 	const listedIds = new Set<string>();
-	let refusalError: unknown;
 	for (const library of await requestLibraries(api, request.signal)) {
 		try {
 			yield* listLibrary({ ...request, api, listedIds }, library);
@@ -54,13 +53,21 @@ export async function* listItems(
 			if (!REFUSAL_ERROR_CODES.includes(getErrorCode(error))) {
 				throw error;
 			}
-			refusalError = error;
+			yield await skipRefusedLibrary(api, request, library);
 		}
 	}
-	// A refused library does not stop the others, but the listing must fail so that its items stay.
-	if (refusalError) {
-		throw refusalError;
-	}
+}
+
+/** Rejects if the server refuses the list of libraries too, because the token has then expired. */
+async function skipRefusedLibrary(
+	api: ServerApi,
+	{ signal, onEntrySkipped }: ListingRequest,
+	library: ItemDto,
+): Promise<SourcePage> {
+	await requestLibraries(api, signal);
+	const { key, title } = mapFolder(library);
+	onEntrySkipped?.({ folderKey: key, name: title, reason: "forbidden" });
+	return { items: [], unreadableFolderKey: key };
 }
 
 async function* listLibrary(listing: ServerListing, library: ItemDto): AsyncGenerator<SourcePage> {
