@@ -10,6 +10,7 @@ import { OptionSheet, type OptionSheetProps } from "./sheet/option-sheet";
 interface ValueRowProps {
 	title: string;
 	value?: string;
+	leading?: ReactNode;
 	isCompact?: boolean;
 	onPress(): void;
 }
@@ -28,13 +29,17 @@ export function ValueRow({ value, ...rowProps }: ValueRowProps): ReactNode {
 }
 
 /** A row that shows the selected option and opens a sheet with the others. */
-export function OptionRow<Value>(props: OptionSheetProps<Value>): ReactNode {
+export function OptionRow<Value>({
+	leading,
+	...props
+}: OptionSheetProps<Value> & Pick<ValueRowProps, "leading">): ReactNode {
 	const { openSheet } = useSheet();
 	const selectedOption = props.options.find((option) => option.value === props.value);
 	return (
 		<ValueRow
 			title={props.title}
 			value={selectedOption?.label}
+			leading={leading}
 			onPress={() => openSheet(<OptionSheet {...props} />)}
 		/>
 	);

@@ -71,7 +71,12 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create((theme) => ({
-	valueRow: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
+	valueRow: {
+		flexDirection: "row",
+		alignItems: "center",
+		justifyContent: "center",
+		paddingVertical: theme.space(1),
+	},
 	value: { minWidth: 136 },
 	presets: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -theme.space(0.5) },
 	preset: { width: "25%", paddingHorizontal: theme.space(0.5) },

@@ -1,12 +1,16 @@
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 import { StyleSheet } from "react-native-unistyles";
+import { darkScreenCountAtom } from "~/state/appearance";
 import { getErrorText } from "~/translations/error-text";
 import { Text } from "./text";
 
+/** Clears the title bar of the Player. */
+const TOP_OFFSET = 64;
 /** Clears the tab bar. */
 const BOTTOM_OFFSET = 72;
 const KEYBOARD_OFFSET = 10;
@@ -38,13 +42,16 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost(): ReactNode {
 	const insets = useSafeAreaInsets();
+	// The Player and the Swipe Feed have their controls along the bottom edge.
+	const isOverVideo = useAtomValue(darkScreenCountAtom) > 0;
 	// The library avoids the keyboard only on iOS.
 	const keyboardHeight = useKeyboardState(({ height }) => height);
 	return (
 		<Toast
 			config={toastConfig}
 			type="message"
-			position="bottom"
+			position={isOverVideo ? "top" : "bottom"}
+			topOffset={insets.top + TOP_OFFSET}
 			bottomOffset={Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + KEYBOARD_OFFSET)}
 		/>
 	);

@@ -5,9 +5,10 @@ import type { MediaFormat } from "~/models/media-item";
 import type { ContentFit } from "~/services/playback-engine";
 
 /** The heights of the controls along the bottom edge, above the safe area's inset. */
-export const CONTROLS_HEIGHTS = { portrait: 280, landscape: 92 };
-const SKIP_ROW_HEIGHT = 56;
-const TOP_BAR_HEIGHT = 60;
+export const CONTROLS_HEIGHTS = { portrait: 280, compact: 184, landscape: 92 };
+/** The row of the Skip button and the next episode's countdown. */
+const PROMPT_ROW_HEIGHT = 64;
+export const TOP_BAR_HEIGHT = 60;
 const PANEL_GAP = 10;
 const SIDE_PANEL_WIDTH = 380;
 const VIDEO_ASPECT_RATIO = 16 / 9;
@@ -26,13 +27,31 @@ interface LayoutOptions {
 	format: MediaFormat | undefined;
 }
 
+/** Returns `compact` for a portrait window that is too short for the full controls below the picture. */
+export function useControlsVariant(): keyof typeof CONTROLS_HEIGHTS {
+	const { width, height } = useWindowDimensions();
+	const insets = useSafeAreaInsets();
+	if (width > height) {
+		return "landscape";
+	}
+	const pictureBottom = insets.top + TOP_BAR_HEIGHT + width / VIDEO_ASPECT_RATIO;
+	const freeHeight = height - insets.bottom - pictureBottom - PROMPT_ROW_HEIGHT;
+	return freeHeight < CONTROLS_HEIGHTS.portrait ? "compact" : "portrait";
+}
+
 /** The open Subtitle Panel lies below the video in portrait, and beside it in landscape. */
 export function usePlayerLayout({ isPanelOpen, contentFit, format }: LayoutOptions): PlayerLayout {
 	const { width, height } = useWindowDimensions();
 	const insets = useSafeAreaInsets();
+	const controlsHeight = CONTROLS_HEIGHTS[useControlsVariant()];
 	if (!isPanelOpen) {
+		const controlInsets = {
+			...insets,
+			top: insets.top + TOP_BAR_HEIGHT,
+			bottom: insets.bottom + controlsHeight + PROMPT_ROW_HEIGHT,
+		};
 		const isLetterboxed = width < height && contentFit === "contain";
-		const offset = isLetterboxed ? getPictureOffset({ width, height }, insets, format) : 0;
+		const offset = isLetterboxed ? getPictureOffset({ width, height }, controlInsets, format) : 0;
 		return { videoArea: { x: 0, y: 0, width, height: height - 2 * offset }, panelArea: null };
 	}
 	if (width > height) {
@@ -51,13 +70,17 @@ export function usePlayerLayout({ isPanelOpen, contentFit, format }: LayoutOptio
 	};
 }
 
-/** Returns how far a centred picture moves up to clear the Skip button, stopping at the top bar. */
-function getPictureOffset(windowSize: Size, insets: EdgeInsets, format?: MediaFormat): number {
+/** Returns how far a centred picture moves up to clear the bottom controls, stopping at the top bar. */
+function getPictureOffset(
+	windowSize: Size,
+	controlInsets: EdgeInsets,
+	format?: MediaFormat,
+): number {
 	const aspectRatio =
 		format?.width && format.height ? format.width / format.height : VIDEO_ASPECT_RATIO;
 	const letterboxHeight = (windowSize.height - windowSize.width / aspectRatio) / 2;
-	const overlap = insets.bottom + CONTROLS_HEIGHTS.portrait + SKIP_ROW_HEIGHT - letterboxHeight;
-	const maxOffset = letterboxHeight - insets.top - TOP_BAR_HEIGHT;
+	const overlap = controlInsets.bottom - letterboxHeight;
+	const maxOffset = letterboxHeight - controlInsets.top;
 	return Math.max(0, Math.round(Math.min(overlap, maxOffset)));
 }
 

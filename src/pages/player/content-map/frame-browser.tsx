@@ -67,6 +67,7 @@ export function FrameBrowser({
 function IntervalButton({ viewport }: { viewport: MapViewport }): ReactNode {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
+	const isLandscape = useIsLandscape();
 	const sheet = (
 		<OptionSheet
 			title={t("player.contentMap.interval")}
@@ -79,7 +80,7 @@ function IntervalButton({ viewport }: { viewport: MapViewport }): ReactNode {
 	);
 	return (
 		<Button
-			size="small"
+			size={isLandscape ? "medium" : "small"}
 			variant="tonal"
 			label={formatInterval(viewport.intervalSec)}
 			onPress={() => openSheet(sheet)}

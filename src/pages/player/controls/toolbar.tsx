@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { BookmarksSheet } from "~/components/bookmarks/bookmarks-sheet";
 import { ToolButton, type ToolButtonProps } from "~/components/playback/tool-button";
@@ -21,6 +21,7 @@ import {
 } from "~/primitives/icons";
 import { useAppContext } from "~/state/app-context";
 import { useSheet } from "~/state/sheet";
+import { useControlsVariant } from "../player-layout";
 import type { PlayerProps } from "../player-props";
 import { formatRate } from "../player-text";
 import { AudioSheet } from "../sheets/audio-sheet";
@@ -31,26 +32,41 @@ import { SpeedSheet } from "../sheets/speed-sheet";
 import { useSubtitleState } from "../subtitles/use-subtitle-state";
 import { useIsLandscape } from "../use-is-landscape";
 
+/** Leaves half a button of the second group in view, which shows that the row scrolls. */
+const SCROLLING_GROUP_WIDTH_FRACTION = 0.9;
+
 export interface ToolbarProps extends PlayerProps {
 	onLock(): void;
 	onOpenSubtitles(): void;
 	onOpenContentMap(): void;
 }
 
-/** Two groups of buttons: captioned rows in portrait, and the two ends of one row in landscape. */
+/** Two groups of buttons: two rows in portrait, one that scrolls in a short window, and one in landscape. */
 export function Toolbar(props: ToolbarProps): ReactNode {
 	const isLandscape = useIsLandscape();
+	const isScrollable = useControlsVariant() === "compact";
+	const { width } = useWindowDimensions();
 	const toolGroups = { playback: usePlaybackTools(props), navigation: useNavigationTools(props) };
-	return (
-		<View style={[styles.toolbar, isLandscape && styles.singleRow]}>
-			{Object.entries(toolGroups).map(([groupName, tools]) => (
-				<View key={groupName} style={[styles.group, isLandscape && styles.compactGroup]}>
-					{tools.map((tool) => (
-						<ToolButton key={tool.label} {...tool} isCompact={isLandscape} />
-					))}
-				</View>
+	const groups = Object.entries(toolGroups).map(([groupName, tools]) => (
+		<View
+			key={groupName}
+			style={[
+				styles.group,
+				isLandscape && styles.iconGroup,
+				isScrollable && { width: width * SCROLLING_GROUP_WIDTH_FRACTION },
+			]}
+		>
+			{tools.map((tool) => (
+				<ToolButton key={tool.label} {...tool} isCompact={isLandscape} />
 			))}
 		</View>
+	));
+	return isScrollable ? (
+		<ScrollView horizontal showsHorizontalScrollIndicator={false}>
+			{groups}
+		</ScrollView>
+	) : (
+		<View style={[styles.toolbar, isLandscape && styles.singleRow]}>{groups}</View>
 	);
 }
 
@@ -132,5 +148,5 @@ const styles = StyleSheet.create((theme) => ({
 		paddingHorizontal: theme.space(0.5),
 	},
 	group: { flexDirection: "row" },
-	compactGroup: { gap: theme.space(0.5) },
+	iconGroup: { gap: theme.space(0.5) },
 }));

@@ -22,6 +22,7 @@ import {
 } from "~/primitives/icons";
 import type { PlaybackSnapshot } from "~/services/playback-engine";
 import { MIN_TOUCH_SIZE } from "~/theme/themes";
+import { useControlsVariant } from "../player-layout";
 import type { PlayerProps } from "../player-props";
 import { useIsLandscape } from "../use-is-landscape";
 import { useSessionState } from "../use-playback-session";
@@ -55,8 +56,12 @@ export function TransportButtons({
 	// In landscape the buttons lie in the middle of the picture, where the spinner also appears.
 	const isLandscape = useIsLandscape();
 	const variant = isLandscape ? "overlay" : "tonal";
+	const isCompact = useControlsVariant() === "compact";
 	return (
-		<View pointerEvents="box-none" style={[styles.row, isHidden && styles.hidden]}>
+		<View
+			pointerEvents="box-none"
+			style={[styles.row, isCompact && styles.compactRow, isHidden && styles.hidden]}
+		>
 			<QueueButton session={session} direction="previous" />
 			<IconButton
 				icon={SeekBackwardIcon}
@@ -95,6 +100,7 @@ function QueueButton({
 }): ReactNode {
 	const { t } = useTranslation();
 	const { previousEntry, nextEntry } = useSessionState(session);
+	const isLandscape = useIsLandscape();
 	const entry = direction === "next" ? nextEntry : previousEntry;
 	return (
 		<View pointerEvents="box-none" style={styles.queueButton}>
@@ -103,6 +109,7 @@ function QueueButton({
 					icon={direction === "next" ? NextIcon : PreviousIcon}
 					iconVariant="bold"
 					label={t(`player.${direction}`)}
+					variant={isLandscape ? "overlay" : "plain"}
 					isDisabled={!entry}
 					onPress={() => entry && session.playEntry(entry)}
 				/>
@@ -121,6 +128,7 @@ const styles = StyleSheet.create((theme) => ({
 		justifyContent: "space-between",
 		padding: theme.space(1),
 	},
+	compactRow: { paddingVertical: 0 },
 	hidden: { opacity: 0 },
 	queueButton: { width: MIN_TOUCH_SIZE },
 }));

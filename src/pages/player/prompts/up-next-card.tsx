@@ -7,7 +7,10 @@ import { useEngineState } from "~/components/playback/use-engine-state";
 import { getAutoplayEntry } from "~/domain/playback/session-state";
 import { getCountdownSec } from "~/domain/playback/transport";
 import { Button } from "~/primitives/button";
+import { IconButton } from "~/primitives/icon-button";
+import { ClearIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
+import { useControlsVariant } from "../player-layout";
 import type { PlayerProps } from "../player-props";
 import { formatEntryTitle } from "../player-text";
 import { useSessionState } from "../use-playback-session";
@@ -22,52 +25,50 @@ export function UpNextCard({ session, video, fallback }: UpNextCardProps): React
 	const { t } = useTranslation();
 	const entry = getAutoplayEntry(useSessionState(session));
 	const seconds = useEngineState(video.engine, (snapshot) => entry && getCountdownSec(snapshot));
+	const controlsVariant = useControlsVariant();
 	if (!entry || seconds === null) {
 		return fallback;
 	}
 	return (
-		<View style={styles.card}>
-			<View style={styles.row}>
-				<Artwork item={entry.item} shape="landscape" width={72} />
-				<View style={styles.column}>
-					<Text variant="caption" color="secondaryText" isTabular>
-						{t("player.upNext.countdown", { seconds })}
-					</Text>
-					<Text variant="item" numberOfLines={2}>
-						{formatEntryTitle(entry)}
-					</Text>
-				</View>
+		<View
+			testID="up-next-card"
+			style={[styles.card, controlsVariant === "landscape" && styles.topCard]}
+		>
+			{controlsVariant !== "compact" && <Artwork item={entry.item} shape="landscape" width={72} />}
+			<View style={styles.lines}>
+				<Text variant="caption" color="secondaryText" numberOfLines={1} isTabular>
+					{t("player.upNext.countdown", { seconds })}
+				</Text>
+				<Text variant="item" numberOfLines={1}>
+					{formatEntryTitle(entry)}
+				</Text>
 			</View>
-			<View style={styles.row}>
-				<View style={styles.column}>
-					<Button
-						size="small"
-						variant="tonal"
-						label={t("common.cancel")}
-						onPress={() => session.cancelAutoplay()}
-					/>
-				</View>
-				<View style={styles.column}>
-					<Button
-						size="small"
-						label={t("player.upNext.playNow")}
-						onPress={() => session.playEntry(entry)}
-					/>
-				</View>
-			</View>
+			<Button
+				size="small"
+				label={t("player.upNext.playNow")}
+				onPress={() => session.playEntry(entry)}
+			/>
+			<IconButton
+				icon={ClearIcon}
+				label={t("common.cancel")}
+				onPress={() => session.cancelAutoplay()}
+			/>
 		</View>
 	);
 }
 
 const styles = StyleSheet.create((theme) => ({
 	card: {
-		width: 224,
-		gap: theme.space(0.5),
-		padding: theme.space(1.5),
-		paddingBottom: theme.space(0.75),
+		width: "100%",
+		maxWidth: 400,
+		flexDirection: "row",
+		alignItems: "center",
+		paddingVertical: theme.space(0.75),
+		paddingLeft: theme.space(1),
 		borderRadius: theme.radius.card,
 		backgroundColor: theme.colors.background,
 	},
-	row: { flexDirection: "row", alignItems: "center", gap: theme.space(1.25) },
-	column: { flex: 1 },
+	// In landscape, the transport buttons leave no room above the seek bar.
+	topCard: { marginTop: theme.space(1), marginBottom: "auto" },
+	lines: { flex: 1, marginHorizontal: theme.space(1) },
 }));

@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ListRow } from "~/components/list-row";
 import { OptionRow } from "~/components/option-row";
+import { ActionRow } from "~/components/sheet/action-row";
 import { SheetBody } from "~/components/sheet/sheet-body";
 import type { PlaybackSession } from "~/domain/playback/playback-session";
 import type { SleepDuration } from "~/domain/playback/sleep-timer";
 import { playFrom } from "~/domain/playback/transport";
-import { useSheet } from "~/state/sheet";
+import { Icon } from "~/primitives/icon";
+import { RestartIcon, TimerIcon, VideoIcon } from "~/primitives/icons";
 import { formatResolution } from "~/translations/format-media";
 import { joinCaptionParts } from "~/translations/format-text";
 import type { PlayerProps } from "../player-props";
@@ -17,17 +18,15 @@ const SLEEP_MINUTES = [15, 30, 45, 60, 90];
 
 export function MoreSheet({ session, video }: PlayerProps): ReactNode {
 	const { t } = useTranslation();
-	const { closeSheet } = useSheet();
+
 	return (
 		<SheetBody title={t("player.more")}>
 			<SleepTimerRow session={session} />
 			<VersionRow session={session} video={video} />
-			<ListRow
-				title={t("media.playFromStart")}
-				onPress={() => {
-					closeSheet();
-					playFrom(video.engine, 0);
-				}}
+			<ActionRow
+				icon={RestartIcon}
+				label={t("media.playFromStart")}
+				onPress={() => playFrom(video.engine, 0)}
 			/>
 		</SheetBody>
 	);
@@ -47,6 +46,7 @@ function SleepTimerRow({ session }: { session: PlaybackSession }): ReactNode {
 	return (
 		<OptionRow<SleepDuration | null>
 			title={t("player.sleepTimer.title")}
+			leading={<Icon icon={TimerIcon} />}
 			options={[
 				{ value: null, label: t("common.off") },
 				...minuteOptions,
@@ -77,6 +77,7 @@ function VersionRow({ session, video: { entry, stream } }: PlayerProps): ReactNo
 	return (
 		<OptionRow
 			title={t("player.version")}
+			leading={<Icon icon={VideoIcon} />}
 			options={options}
 			value={stream.session.versionId}
 			onChange={(versionId) => session.selectVersion(versionId)}

@@ -8,7 +8,7 @@ import { findPlayingFormat, type LoadedVideo } from "~/domain/playback/session-s
 import type { Rect, Size } from "~/formats/geometry";
 import { useSettings } from "~/queries/settings";
 import type { ContentFit } from "~/services/playback-engine";
-import { CONTROLS_HEIGHTS } from "../../player-layout";
+import { CONTROLS_HEIGHTS, useControlsVariant } from "../../player-layout";
 import type { PlayerProps } from "../../player-props";
 import { useSubtitleState } from "../use-subtitle-state";
 import { createEngineClock } from "./engine-clock";
@@ -89,9 +89,9 @@ function useVideoSize(video: LoadedVideo): Size | null {
 
 /** Returns a margin, plus whatever the safe area and the controls cover of `videoRect`. */
 function useEdgeInsets(videoRect: Rect, areControlsVisible: boolean): ReservedInsets {
-	const { width, height } = useWindowDimensions();
+	const { height } = useWindowDimensions();
 	const insets = useSafeAreaInsets();
-	const controlsHeight = CONTROLS_HEIGHTS[width > height ? "landscape" : "portrait"];
+	const controlsHeight = CONTROLS_HEIGHTS[useControlsVariant()];
 	const maxY = height - insets.bottom - (areControlsVisible ? controlsHeight : 0);
 	const { topInset, bottomInset } = getHiddenInsets(videoRect, insets.top, maxY);
 	const margin = videoRect.height * EDGE_MARGIN_PER_HEIGHT;
