@@ -1,10 +1,6 @@
 import assert from "node:assert/strict";
 import { AlphaType, ColorType, type SkCanvas, Skia } from "@shopify/react-native-skia";
-import {
-	type AssRenderer,
-	type AssRendererOptions,
-	createAssRenderer,
-} from "~/components/subtitles/ass/ass-renderer";
+import { AssRenderer, type AssRendererOptions } from "~/components/subtitles/ass/ass-renderer";
 import { createFontLibrary } from "~/components/subtitles/ass/fonts/font-library";
 import { getBoundingRect, type Point, type Rect } from "~/formats/geometry";
 import type { AssScript } from "~/formats/subtitles/ass/script";
@@ -20,7 +16,7 @@ export function createTestRenderer(
 	fontFiles: Uint8Array[] = [],
 	options: Partial<AssRendererOptions> = {},
 ): AssRenderer {
-	return createAssRenderer({
+	return new AssRenderer({
 		script,
 		fonts: createFontLibrary(script, fontFiles, createSystemFonts()),
 		outputSize: FRAME_SIZE,

@@ -5,7 +5,7 @@ import type { SystemFonts } from "~/services/system-fonts";
 import type { AssOverlayProps } from "../overlay-props";
 import { PictureLayer, recordPicture } from "../picture-layer";
 import { scheduleFrames } from "../subtitle-clock";
-import { type AssRenderer, createAssRenderer } from "./ass-renderer";
+import { AssRenderer } from "./ass-renderer";
 import { createFontLibrary, type FontLibrary } from "./fonts/font-library";
 
 const ERROR_RETRY_DELAY_MS = 1000;
@@ -61,7 +61,7 @@ export function AssCanvas(props: AssCanvasProps): ReactNode {
 		if (!fonts || width <= 0 || height <= 0) {
 			return;
 		}
-		const renderer = createAssRenderer({
+		const renderer = new AssRenderer({
 			script,
 			fonts,
 			outputSize: { width: width * pixelRatio, height: height * pixelRatio },

@@ -25,7 +25,7 @@ function getDrawnBounds(renderer: AssRenderer, timeMs: number) {
 	return getMaskBounds(renderFrame((canvas) => renderer.drawFrame(canvas, timeMs)));
 }
 
-describe("createAssRenderer", () => {
+describe("AssRenderer", () => {
 	it.each([
 		["Static", 1000, 4000],
 		["Ended", 5000, Infinity],

@@ -4,6 +4,7 @@ import { type EventState, evaluateEvent } from "~/formats/subtitles/ass/evaluate
 import { parseMarkup, type TaggedSegment } from "~/formats/subtitles/ass/parse-markup";
 import type { AssEvent, AssScript } from "~/formats/subtitles/ass/script";
 import { type CueTiming, coversTime } from "~/formats/subtitles/cue";
+import type { CueIndex } from "~/formats/subtitles/cue-index";
 import { createCueIndex } from "~/formats/subtitles/cue-index";
 import { findCollisionOffset, getReservedRects, type ReservedInsets } from "../collisions";
 import {
@@ -13,9 +14,10 @@ import {
 	rasterizeEvent,
 } from "./drawing/draw-event";
 import type { FontLibrary } from "./fonts/font-library";
-import { createTextShaper } from "./fonts/text-shaper";
+import { TextShaper } from "./fonts/text-shaper";
 import { layoutEvent } from "./layout/layout-event";
 import { createShapes } from "./layout/shapes";
+import type { Viewport } from "./layout/viewport";
 import { createViewport } from "./layout/viewport";
 
 const MAX_BOTTOM_ALIGNMENT = 3;
@@ -26,12 +28,6 @@ export interface AssRendererOptions extends ReservedInsets {
 	fonts: FontLibrary;
 	outputSize: Size;
 	videoSize: Size;
-}
-
-export interface AssRenderer {
-	/** Returns the next time at which the frame changes, which is `timeMs` during an animation. */
-	drawFrame(canvas: SkCanvas, timeMs: number): number;
-	dispose(): void;
 }
 
 /** What is kept for as long as an event is on screen. */
@@ -52,18 +48,38 @@ function disposeCachedBitmap(activeEvent: ActiveEvent): void {
 	activeEvent.cache = undefined;
 }
 
-export function createAssRenderer(options: AssRendererOptions): AssRenderer {
-	const { script } = options;
-	const viewport = createViewport(script, options.outputSize, options.videoSize);
-	const shaper = createTextShaper(options.fonts, script.hasKerning);
-	const eventIndex = createCueIndex(script.events);
-	let activeEvents = new Map<AssEvent, ActiveEvent>();
+export class AssRenderer {
+	private readonly viewport: Viewport;
+	private readonly shaper: TextShaper;
+	private readonly eventIndex: CueIndex<AssEvent>;
+	private activeEvents = new Map<AssEvent, ActiveEvent>();
 
-	function setActiveEvents(events: AssEvent[]): void {
-		const previousEvents = activeEvents;
-		activeEvents = new Map();
+	constructor(private readonly options: AssRendererOptions) {
+		const { script, fonts, outputSize, videoSize } = options;
+		this.viewport = createViewport(script, outputSize, videoSize);
+		this.shaper = new TextShaper(fonts, script.hasKerning);
+		this.eventIndex = createCueIndex(script.events);
+	}
+
+	/** Returns the next time at which the frame changes, which is `timeMs` during an animation. */
+	drawFrame(canvas: SkCanvas, timeMs: number): number {
+		this.setActiveEvents(this.eventIndex.findActiveCues(timeMs).sort(compareDrawOrder));
+		let nextChangeMs = this.eventIndex.findNextChangeMs(timeMs);
+		for (const activeEvent of this.activeEvents.values()) {
+			nextChangeMs = Math.min(nextChangeMs, this.drawActiveEvent(canvas, activeEvent, timeMs));
+		}
+		return nextChangeMs;
+	}
+
+	dispose(): void {
+		this.setActiveEvents([]);
+	}
+
+	private setActiveEvents(events: AssEvent[]): void {
+		const previousEvents = this.activeEvents;
+		this.activeEvents = new Map();
 		for (const event of events) {
-			activeEvents.set(
+			this.activeEvents.set(
 				event,
 				previousEvents.get(event) ?? { event, segments: parseMarkup(event.markup) },
 			);
@@ -72,38 +88,38 @@ export function createAssRenderer(options: AssRendererOptions): AssRenderer {
 		previousEvents.forEach(disposeCachedBitmap);
 	}
 
-	function findPlacement(layer: number, state: EventState, box: Rect): ActiveEvent["placement"] {
-		const occupiedBoxes = [...activeEvents.values()].flatMap(({ event, placement }) =>
+	private findPlacement(layer: number, state: EventState, box: Rect): ActiveEvent["placement"] {
+		const occupiedBoxes = [...this.activeEvents.values()].flatMap(({ event, placement }) =>
 			placement && event.layer === layer ? placement.box : [],
 		);
-		const obstacles = [...getReservedRects(viewport, options), ...occupiedBoxes];
+		const obstacles = [...getReservedRects(this.viewport, this.options), ...occupiedBoxes];
 		const direction = state.alignment <= MAX_BOTTOM_ALIGNMENT ? "up" : "down";
 		const offsetY = findCollisionOffset(box, obstacles, direction);
 		return { offsetY, box: { ...box, y: box.y + offsetY } };
 	}
 
-	function prepareEvent(activeEvent: ActiveEvent, timeMs: number): DrawableEvent {
+	private prepareEvent(activeEvent: ActiveEvent, timeMs: number): DrawableEvent {
 		const { event, segments } = activeEvent;
-		const state = evaluateEvent(script, event, segments, timeMs);
-		const layout = layoutEvent(state, viewport, shaper);
+		const state = evaluateEvent(this.options.script, event, segments, timeMs);
+		const layout = layoutEvent(state, this.viewport, this.shaper);
 		if (state.avoidsCollisions) {
-			activeEvent.placement ??= findPlacement(event.layer, state, layout.collisionBox);
+			activeEvent.placement ??= this.findPlacement(event.layer, state, layout.collisionBox);
 		}
-		const shapes = createShapes(layout, activeEvent.placement?.offsetY ?? 0, viewport);
-		return { state, shapes, viewport };
+		const shapes = createShapes(layout, activeEvent.placement?.offsetY ?? 0, this.viewport);
+		return { state, shapes, viewport: this.viewport };
 	}
 
 	/** Draws a static event from its bitmap. Returns the next time at which the event changes. */
-	function drawActiveEvent(canvas: SkCanvas, activeEvent: ActiveEvent, timeMs: number): number {
+	private drawActiveEvent(canvas: SkCanvas, activeEvent: ActiveEvent, timeMs: number): number {
 		if (!activeEvent.cache || !coversTime(activeEvent.cache.validity, timeMs)) {
 			disposeCachedBitmap(activeEvent);
-			const drawableEvent = prepareEvent(activeEvent, timeMs);
+			const drawableEvent = this.prepareEvent(activeEvent, timeMs);
 			const { validity } = drawableEvent.state;
 			if (!coversTime(validity, timeMs)) {
-				drawEvent({ canvas, shaper }, drawableEvent);
+				drawEvent({ canvas, shaper: this.shaper }, drawableEvent);
 				return timeMs;
 			}
-			activeEvent.cache = { validity, bitmap: rasterizeEvent(shaper, drawableEvent) };
+			activeEvent.cache = { validity, bitmap: rasterizeEvent(this.shaper, drawableEvent) };
 		}
 		const { bitmap, validity } = activeEvent.cache;
 		if (bitmap) {
@@ -111,16 +127,4 @@ export function createAssRenderer(options: AssRendererOptions): AssRenderer {
 		}
 		return validity.endMs;
 	}
-
-	return {
-		drawFrame(canvas, timeMs) {
-			setActiveEvents(eventIndex.findActiveCues(timeMs).sort(compareDrawOrder));
-			let nextChangeMs = eventIndex.findNextChangeMs(timeMs);
-			for (const activeEvent of activeEvents.values()) {
-				nextChangeMs = Math.min(nextChangeMs, drawActiveEvent(canvas, activeEvent, timeMs));
-			}
-			return nextChangeMs;
-		},
-		dispose: () => setActiveEvents([]),
-	};
 }
