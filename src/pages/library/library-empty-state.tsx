@@ -2,26 +2,24 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "~/components/empty-state";
 import { NoResults } from "~/components/search/no-results";
+import { syncSource } from "~/domain/sync/sync-source";
 import type { BrowseOptions, BrowseScope } from "~/models/browse-scope";
 import { Button } from "~/primitives/button";
 import { StarIcon } from "~/primitives/custom-icons";
 import { DownloadedIcon, FolderIcon, VideoIcon } from "~/primitives/icons";
 import { useSyncState } from "~/queries/sources";
+import { useWorkflow } from "~/queries/use-workflow";
 
 interface LibraryEmptyStateProps {
 	scope: BrowseScope;
 	onChange(changes: Partial<BrowseOptions>): void;
-	onRefresh(): void;
 }
 
 /** Names the reason why `scope` has no entries, and offers the way to get some. */
-export function LibraryEmptyState({
-	scope,
-	onChange,
-	onRefresh,
-}: LibraryEmptyStateProps): ReactNode {
+export function LibraryEmptyState({ scope, onChange }: LibraryEmptyStateProps): ReactNode {
 	const { t } = useTranslation();
 	const { isScanning } = useSyncState(scope.sourceId);
+	const sync = useWorkflow(syncSource);
 
 	function getTexts(reason: "downloaded" | "favourites" | "scanning" | "subfolders" | "media"): {
 		title: string;
@@ -65,7 +63,7 @@ export function LibraryEmptyState({
 	}
 	return (
 		<EmptyState icon={VideoIcon} {...getTexts("media")}>
-			<Button label={t("library.refresh")} onPress={onRefresh} />
+			<Button label={t("library.refresh")} onPress={() => sync.mutate(scope.sourceId)} />
 		</EmptyState>
 	);
 }

@@ -2,21 +2,17 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { MediaGrid } from "~/components/media/media-grid";
 import { useMediaNavigation } from "~/components/media/use-media-navigation";
-import { MoreButton } from "~/components/more-button";
 import { Screen } from "~/components/screen/screen";
 import { SearchField } from "~/components/search/search-field";
 import { useSearchText } from "~/components/search/use-search-text";
 import { SyncRefreshControl } from "~/components/sync-refresh-control";
-import { syncSource } from "~/domain/sync/sync-source";
 import type { BrowseLocation, BrowseScope } from "~/models/browse-scope";
 import { isRemoteSource } from "~/models/source";
 import { useFolderPriority } from "~/queries/folders";
 import { useOptionalEntry, useScopeEntries } from "~/queries/library";
 import { useSource } from "~/queries/sources";
-import { useWorkflow } from "~/queries/use-workflow";
 import { useBrowseOptions } from "~/state/browse-options";
-import { useSheet } from "~/state/sheet";
-import { FolderMenu } from "./folder-menu";
+import { FolderMenuButton } from "./folder-menu";
 import { LibraryEmptyState } from "./library-empty-state";
 import { LibraryHeaderActions } from "./library-header-actions";
 import { LibraryToolbar } from "./library-toolbar";
@@ -26,11 +22,8 @@ export function LibraryPage({ location }: { location: BrowseLocation }): ReactNo
 	const { openEntry } = useMediaNavigation();
 	const { sourceId, folderId } = location;
 	const { t } = useTranslation();
-	const { openSheet } = useSheet();
 	const { data: source } = useSource(sourceId);
 	const { data: folder } = useOptionalEntry(folderId);
-	const sync = useWorkflow(syncSource);
-	const refreshSource = (): void => sync.mutate(sourceId);
 	useFolderPriority(folder?.item);
 
 	const [options, updateOptions] = useBrowseOptions(location);
@@ -43,14 +36,6 @@ export function LibraryPage({ location }: { location: BrowseLocation }): ReactNo
 	function toggleSearch(): void {
 		setIsSearchOpen(!isSearchOpen);
 		setInputText("");
-	}
-
-	function openMenu(): void {
-		if (folder !== undefined) {
-			openSheet(
-				<FolderMenu title={title} sourceId={sourceId} folder={folder} onRefresh={refreshSource} />,
-			);
-		}
 	}
 
 	return (
@@ -78,20 +63,16 @@ export function LibraryPage({ location }: { location: BrowseLocation }): ReactNo
 					<LibraryToolbar
 						scope={scope}
 						hasDownloadedFilter={source !== undefined && isRemoteSource(source)}
-						menuButton={<MoreButton name={title} onPress={openMenu} />}
+						menuButton={<FolderMenuButton title={title} sourceId={sourceId} folder={folder} />}
 						onChange={updateOptions}
 					/>
-					{source && (
-						<SyncStatus source={source} folderPath={folderId === null ? "" : folder?.item.path} />
-					)}
+					{source && <SyncStatus source={source} folder={folder} />}
 				</>
 			}
 		>
 			<MediaGrid
 				entries={entries}
-				emptyState={
-					<LibraryEmptyState scope={scope} onChange={updateOptions} onRefresh={refreshSource} />
-				}
+				emptyState={<LibraryEmptyState scope={scope} onChange={updateOptions} />}
 				refreshControl={<SyncRefreshControl sourceId={sourceId} />}
 				onEntryPress={(entry) => openEntry(entry, { type: "library", ...location, searchText })}
 			/>

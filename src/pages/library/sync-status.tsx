@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SourceNotice } from "~/components/media/source-notice";
+import type { MediaEntry } from "~/models/media-item";
 import type { Source } from "~/models/source";
 import { Spinner } from "~/primitives/spinner";
 import { Text } from "~/primitives/text";
@@ -10,11 +11,12 @@ import { useSyncState } from "~/queries/sources";
 
 interface SyncStatusProps {
 	source: Source;
-	folderPath: string | null | undefined;
+	/** Null for the source's root, and undefined while it loads. */
+	folder: MediaEntry | null | undefined;
 }
 
 /** The source's problem, else what its scan skipped in the folder, else the progress of a running scan. */
-export function SyncStatus({ source, folderPath }: SyncStatusProps): ReactNode {
+export function SyncStatus({ source, folder }: SyncStatusProps): ReactNode {
 	const { t } = useTranslation();
 	const { isScanning, foundCount, errorCode, skippedEntries } = useSyncState(source.id);
 	if (source.status !== "ok" || errorCode !== null) {
@@ -24,6 +26,7 @@ export function SyncStatus({ source, folderPath }: SyncStatusProps): ReactNode {
 			</View>
 		);
 	}
+	const folderPath = folder === null ? "" : folder?.item.path;
 	const skippedEntry = skippedEntries.find((entry) => entry.folderKey === folderPath);
 	if (skippedEntry) {
 		return (
