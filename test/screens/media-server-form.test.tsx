@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { listSources } from "~/database/source-repository";
+import { listSources, updateSource } from "~/database/source-repository";
 import { syncAllSources } from "~/domain/sync/automatic-sync";
 import type { Product } from "~dev/servers/media-server/catalog";
 import { approveQuickConnect } from "~dev/servers/media-server/routes/quick-connect-routes";
@@ -94,6 +94,19 @@ describe("Media server form", () => {
 		await pressByRole("button", "Use Quick Connect");
 
 		expect(await screen.findByText("This server doesn't offer Quick Connect")).toBeOnTheScreen();
+	});
+
+	it("asks below the password field for the password of a new address", async () => {
+		jest.useRealTimers();
+		const { context, source } = await addMediaServer("jellyfin");
+		await updateSource(context.database, source.id, { baseUrl: "http://old.local:8096" });
+		await renderApp(context, `/source-form/server_a?sourceId=${source.id}`);
+		await enterText("Server address", SERVER_URL);
+
+		await pressByRole("button", "Save");
+
+		const invalidField = (await screen.findByText("Enter the password again")).parent.parent;
+		expect(invalidField).toContainElement(screen.getByLabelText("Password"));
 	});
 
 	it("signs in again from the prompt of a refusing server", async () => {

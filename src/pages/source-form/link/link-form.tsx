@@ -6,8 +6,8 @@ import { MAX_LINK_TITLE_LENGTH } from "~/domain/links/edit-link";
 import { IconButton } from "~/primitives/icon-button";
 import { PasteIcon } from "~/primitives/icons";
 import { useWorkflow } from "~/queries/use-workflow";
+import { AddressField } from "../address-field";
 import { addressSchema, optionalTextSchema } from "../field-schemas";
-import { FormField } from "../form-field";
 import { NameField } from "../name-field";
 import { SourceForm } from "../source-form";
 import { useSourceForm } from "../use-source-form";
@@ -37,12 +37,10 @@ export function LinkForm(): ReactNode {
 			secondaryAction={<StrmImportButton isDisabled={form.isBusy} onImported={form.closeForm} />}
 			footnote={t("links.footnote")}
 		>
-			<FormField
+			<AddressField
 				form={form}
 				name="address"
-				label={t("links.address")}
-				placeholder={t("links.addressExample")}
-				inputMode="url"
+				textKey="links"
 				trailing={
 					<IconButton
 						icon={PasteIcon}

@@ -5,7 +5,8 @@ import { SERVER_TYPES, type ServerType } from "~/models/server-type";
 import { Button } from "~/primitives/button";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import { showToast } from "~/primitives/toast";
-import { FormField } from "../form-field";
+import { AddressField } from "../address-field";
+import { getLoginValues, LOGIN_ERROR_FIELDS } from "../login-values";
 import { NameField } from "../name-field";
 import { PasswordField } from "../password-field";
 import { SourceForm } from "../source-form";
@@ -32,13 +33,8 @@ export function MediaServerForm({ source, initialType }: MediaServerFormProps): 
 	const form = useSourceForm({
 		source,
 		schema: mediaServerSchema,
-		defaultValues: {
-			address: source?.baseUrl ?? "",
-			username: source?.username ?? "",
-			password: "",
-			name: source?.name ?? "",
-		},
-		errorFields: { default: "address", auth_failed: "password", sign_in_blocked: "username" },
+		defaultValues: getLoginValues(source),
+		errorFields: LOGIN_ERROR_FIELDS,
 		connect: (context, values, signal) =>
 			connectMediaServer(context, { ...values, source, signal, onTypeDetected: correctType }),
 	});
@@ -67,14 +63,7 @@ export function MediaServerForm({ source, initialType }: MediaServerFormProps): 
 				value={serverType}
 				onChange={setServerType}
 			/>
-			<FormField
-				form={form}
-				name="address"
-				nextName="username"
-				label={t("mediaServer.address")}
-				placeholder={t("mediaServer.addressExample")}
-				inputMode="url"
-			/>
+			<AddressField form={form} name="address" nextName="username" textKey="mediaServer" />
 			<UsernameField form={form} name="username" nextName="password" />
 			<PasswordField form={form} name="password" />
 			{source && <NameField form={form} name="name" />}

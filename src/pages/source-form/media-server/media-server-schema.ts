@@ -1,16 +1,9 @@
-import { z } from "zod";
-import {
-	addressSchema,
-	createRequiredTextSchema,
-	optionalTextSchema,
-	passwordSchema,
-} from "../field-schemas";
+import type { z } from "zod";
+import { createRequiredTextSchema } from "../field-schemas";
+import { loginSchema } from "../login-values";
 
-export const mediaServerSchema = z.object({
-	address: addressSchema,
+export const mediaServerSchema = loginSchema.extend({
 	username: createRequiredTextSchema("server_username_required"),
-	password: passwordSchema,
-	name: optionalTextSchema,
 });
 
 export type MediaServerValues = z.infer<typeof mediaServerSchema>;

@@ -7,18 +7,15 @@ import {
 	type SmbAddress,
 } from "~/formats/addresses/smb-address";
 import type { Source } from "~/models/source";
-import { addressSchema, optionalTextSchema, passwordSchema } from "../field-schemas";
+import { optionalTextSchema } from "../field-schemas";
+import { loginSchema } from "../login-values";
 import type { SourceFormControls } from "../use-source-form";
 
 /** The address can supply the share and the username, so `connectSmb` checks that they exist. */
-export const smbFormSchema = z.object({
-	address: addressSchema,
+export const smbFormSchema = loginSchema.extend({
 	sharePath: optionalTextSchema,
 	access: z.enum(["account", "guest"]),
-	username: optionalTextSchema,
-	password: passwordSchema,
 	domain: optionalTextSchema,
-	name: optionalTextSchema,
 });
 
 export type SmbFormValues = z.infer<typeof smbFormSchema>;

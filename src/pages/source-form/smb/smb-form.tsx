@@ -3,7 +3,9 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { connectSmb } from "~/domain/connections/connect-smb";
 import { SegmentedControl } from "~/primitives/segmented-control";
+import { AddressField } from "../address-field";
 import { FormField } from "../form-field";
+import { LOGIN_ERROR_FIELDS } from "../login-values";
 import { NameField } from "../name-field";
 import { PasswordField } from "../password-field";
 import { SourceForm } from "../source-form";
@@ -17,15 +19,12 @@ import {
 } from "./smb-form-values";
 
 const ERROR_FIELDS = {
-	default: "address",
-	auth_failed: "password",
+	...LOGIN_ERROR_FIELDS,
 	directory_not_found: "sharePath",
 	forbidden: "sharePath",
 	guest_refused: "sharePath",
-	password_required: "password",
 	share_not_found: "sharePath",
 	share_required: "sharePath",
-	username_required: "username",
 } as const;
 
 export function SmbForm({ source }: SourceFormProps): ReactNode {
@@ -51,13 +50,11 @@ export function SmbForm({ source }: SourceFormProps): ReactNode {
 			footnote={hasAccount ? undefined : t("smb.guestNote")}
 			submitLabel={t(form.isSignedIn ? "common.save" : "sourceForm.connect")}
 		>
-			<FormField
+			<AddressField
 				form={form}
 				name="address"
 				nextName="sharePath"
-				label={t("smb.address")}
-				placeholder={t("smb.addressExample")}
-				inputMode="url"
+				textKey="smb"
 				onBlur={() => splitAddressField(form)}
 			/>
 			<FormField
