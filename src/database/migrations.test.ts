@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { createNodeSqlExecutor } from "~test/fakes/node-sql-executor";
 import { openDatabase } from "./database";
+import { listLinks } from "./link-repository";
 import { getMediaEntry } from "./media-entry-repository";
 import { migrateDatabase } from "./migrate";
 import migrationScripts from "./migrations/scripts.json";
@@ -50,5 +51,19 @@ describe("the migrations from the first schema", () => {
 			downloadState: "done",
 			isFavourite: true,
 		});
+	});
+});
+
+describe("the migration that adds links.is_being_removed", () => {
+	it("keeps a stored link listed", async () => {
+		const executor = createNodeSqlExecutor();
+		await migrateDatabase(executor, migrationScripts.slice(0, 10));
+		await executor.executeScript(`
+			INSERT INTO sources (id, type, name) VALUES ('links', 'link', 'Links');
+			INSERT INTO links VALUES ('link', 'links', 'Race day', 1)`);
+
+		const database = await openDatabase(executor);
+
+		expect(await listLinks(database)).toMatchObject([{ title: "Race day" }]);
 	});
 });

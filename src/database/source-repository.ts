@@ -17,6 +17,18 @@ export async function insertSource(
 		.get();
 }
 
+/** Inserts a source that the next launch removes, unless `confirmSource` is called first. */
+export function insertProvisionalSource(
+	database: Queryable,
+	source: typeof sources.$inferInsert,
+): Promise<Source> {
+	return insertSource(database, { ...source, isBeingRemoved: true });
+}
+
+export async function confirmSource(database: Queryable, sourceId: string): Promise<void> {
+	await database.update(sources).set({ isBeingRemoved: false }).where(eq(sources.id, sourceId));
+}
+
 export async function updateSource(
 	database: Queryable,
 	sourceId: string,

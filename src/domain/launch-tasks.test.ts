@@ -1,10 +1,13 @@
 import { describe, expect, it } from "vitest";
 import { listFonts } from "~/database/font-repository";
-import { listSources } from "~/database/source-repository";
+import { getSource, listSources } from "~/database/source-repository";
+import type { Source } from "~/models/source";
+import { loadSourceLogin, type SourceLogin } from "~/sources/source-login";
 import { createTestContext, type TestContext } from "~test/factories/context";
 import { addLinkedVideo, downloadVideo, mountFileServer } from "~test/factories/downloads";
 import { createPickedFile, importVideo } from "~test/factories/imports";
 import { createFolderContext } from "~test/factories/local-folders";
+import type { MountedServer } from "~test/factories/media-servers";
 import { addMediaServer, mountMediaServer } from "~test/factories/media-servers";
 import { createMp4 } from "~test/factories/mp4";
 import { listStoredTitles, listStoredVideos } from "~test/factories/stored-items";
@@ -13,7 +16,9 @@ import { readRubikFont } from "~test/factories/subtitles";
 import { terminateAtEachCall, waitForAllSyncs } from "~test/factories/termination";
 import { createFakeEngine } from "~test/fakes/fake-engine";
 import { connectMediaServer } from "./connections/connect-media-server";
+import { saveSource } from "./connections/save-source";
 import { deleteImportedVideo } from "./imports/delete-imports";
+import { removeLink } from "./links/edit-link";
 import { recordPlayback } from "./playback/record-playback";
 import { resolvePlayback } from "./playback/resolve-playback";
 import { removeSource } from "./sources/remove-source";
@@ -21,6 +26,9 @@ import { addSubtitleFile } from "./subtitles/added-tracks";
 import { importFonts } from "./subtitles/imported-fonts";
 import { syncAllSources } from "./sync/automatic-sync";
 import { getPreviewUri } from "./thumbnails/preview";
+
+const OLD_LOGIN = { baseUrl: "https://old.test", username: "ana", password: "old password" };
+const NEW_LOGIN = { baseUrl: "https://new.test", username: "ben", password: "new password" };
 
 async function createEmptyFixture() {
 	return { context: await createTestContext() };
@@ -52,6 +60,32 @@ async function createFolderFixture() {
 	return { context, item };
 }
 
+function saveShare(context: TestContext, { password, ...login }: SourceLogin, source?: Source) {
+	const fields = { type: "webdav", name: "NAS", ...login } as const;
+	return saveSource(context, { source, fields, secret: password });
+}
+
+async function createShareFixture() {
+	const context = await createTestContext();
+	const source = await saveShare(context, OLD_LOGIN);
+	await waitForAllSyncs(context);
+	return { context, source };
+}
+
+async function playServerMovie({ context, getEntry }: MountedServer): Promise<void> {
+	const entry = await getEntry("The Keeper");
+	const { stream } = await resolvePlayback(context, { mediaId: entry.item.id });
+	const engine = createFakeEngine();
+	const tracker = recordPlayback(context, { entry, stream, engine }, expect.unreachable);
+	const waitForReports = () =>
+		context.progressSync.runExclusive(entry.source.id, () => Promise.resolve());
+	engine.update({ status: "ready", isPaused: false, durationSec: 6000 });
+	await waitForReports();
+	engine.update({ positionSec: 1500 });
+	tracker.stop();
+	await waitForReports();
+}
+
 async function countResources({ database, fileStorage, folderAccess, secureStore }: TestContext) {
 	return {
 		sourceCount: (await listSources(database)).length,
@@ -67,6 +101,15 @@ describe("a launch after a termination at any call", () => {
 
 		for await (const { context } of launches) {
 			expect(await listStoredVideos(context)).toHaveLength(context.fileStorage.files.size);
+		}
+	});
+
+	it("of the first import keeps the source only if it has a video", async () => {
+		const launches = terminateAtEachCall(createEmptyFixture, ({ context }) => importVideo(context));
+
+		for await (const { context } of launches) {
+			const sources = await listSources(context.database);
+			expect(await listStoredVideos(context)).toHaveLength(sources.length);
 		}
 	});
 
@@ -91,7 +134,7 @@ describe("a launch after a termination at any call", () => {
 		}
 	});
 
-	it("of a sign-in keeps no token without a source", async () => {
+	it("of a sign-in keeps the source and its token, or neither", async () => {
 		const launches = terminateAtEachCall(
 			() => mountMediaServer("jellyfin"),
 			({ context, values }) => connectMediaServer(context, values),
@@ -99,18 +142,43 @@ describe("a launch after a termination at any call", () => {
 
 		for await (const { context } of launches) {
 			const sources = await listSources(context.database);
-			expect(context.secureStore.secrets.size).toBeLessThanOrEqual(sources.length);
+			expect(context.secureStore.secrets.size).toBe(sources.length);
 		}
 	});
 
-	it("of adding a link keeps no address without a video", async () => {
+	it("of a source's edit keeps its old login or its new one", async () => {
+		const launches = terminateAtEachCall(createShareFixture, ({ context, source }) =>
+			saveShare(context, NEW_LOGIN, source),
+		);
+
+		for await (const { context, source } of launches) {
+			const storedSource = await getSource(context.database, source.id);
+			const login = await loadSourceLogin(storedSource, context.secureStore);
+			expect(login).toBeOneOf([OLD_LOGIN, NEW_LOGIN]);
+		}
+	});
+
+	it("of adding the first link keeps its source, video and address, or none", async () => {
 		const launches = terminateAtEachCall(createEmptyFixture, ({ context }) =>
 			addLinkedVideo(context, mountFileServer(context), "Film"),
 		);
 
 		for await (const { context } of launches) {
-			const videos = await listStoredVideos(context);
-			expect(context.secureStore.secrets.size).toBeLessThanOrEqual(videos.length);
+			const videoCount = (await listStoredVideos(context)).length;
+			expect(await countResources(context)).toMatchObject({
+				sourceCount: videoCount,
+				secretCount: videoCount,
+			});
+		}
+	});
+
+	it("of removing a link keeps its video and its address, or neither", async () => {
+		const launches = terminateAtEachCall(createLinkFixture, ({ context, item }) =>
+			removeLink(context, item),
+		);
+
+		for await (const { context } of launches) {
+			expect(await listStoredVideos(context)).toHaveLength(context.secureStore.secrets.size);
 		}
 	});
 
@@ -146,25 +214,20 @@ describe("a launch after a termination at any call", () => {
 	});
 
 	it("of a playback leaves the app and the server at one position", async () => {
-		const launches = terminateAtEachCall(
-			() => addMediaServer("jellyfin"),
-			async ({ context, source, getEntry }) => {
-				const entry = await getEntry("The Keeper");
-				const { stream } = await resolvePlayback(context, { mediaId: entry.item.id });
-				const engine = createFakeEngine();
-				const tracker = recordPlayback(context, { entry, stream, engine }, expect.unreachable);
-				engine.update({ status: "ready", isPaused: false, durationSec: 6000 });
-				await context.progressSync.runExclusive(source.id, () => Promise.resolve());
-				engine.update({ positionSec: 1500 });
-				tracker.stop();
-				await context.progressSync.runExclusive(source.id, () => Promise.resolve());
-			},
-		);
+		const launches = terminateAtEachCall(() => addMediaServer("jellyfin"), playServerMovie);
 
 		for await (const { state, getEntry } of launches) {
 			const { playbackState } = await getEntry("The Keeper");
 			const { positionSec } = state.getUserData(state.catalog.getItemByName("The Keeper"));
 			expect(playbackState?.positionSec ?? 0).toBe(positionSec);
+		}
+	});
+
+	it("of a playback leaves no active playback on the server", async () => {
+		const launches = terminateAtEachCall(() => addMediaServer("jellyfin"), playServerMovie);
+
+		for await (const { state } of launches) {
+			expect(state.activePlaybacks.size).toBe(0);
 		}
 	});
 

@@ -15,7 +15,7 @@ export const sources = sqliteTable("sources", {
 	status: text().$type<SourceStatus>().notNull().default("ok"),
 	lastSyncAt: integer({ mode: "timestamp_ms" }),
 	initialName: text(),
-	/** True from the user's confirmation until the row is deleted. */
+	/** A launch removes such a source. A new source also has this set until it is complete. */
 	isBeingRemoved: integer({ mode: "boolean" }).notNull().default(false),
 });
 
@@ -45,6 +45,8 @@ export const links = sqliteTable("links", {
 	sourceId: createSourceIdColumn(),
 	title: text().notNull(),
 	addedAt: integer({ mode: "timestamp_ms" }).notNull(),
+	/** A launch removes such a link. A new link also has this set until its address is stored. */
+	isBeingRemoved: integer({ mode: "boolean" }).notNull().default(false),
 });
 
 /** Declares a column whose row is deleted with its source. Its builder type is inferred. */

@@ -1,8 +1,15 @@
-import { getSource, insertSource, updateSource } from "~/database/source-repository";
+import {
+	confirmSource,
+	getSource,
+	insertProvisionalSource,
+	updateSource,
+} from "~/database/source-repository";
 import type { Source } from "~/models/source";
 import type { AppContext } from "../app-context";
 import { closeSourceClient } from "../sources/source-clients";
 import { cancelSync, startSync } from "../sync/sync-source";
+
+const ALTERNATE_KEY_SUFFIX = ".alternate";
 
 export interface SaveSourceRequest {
 	/** The source to change, which keeps its items and history. Absent for a new source. */
@@ -15,27 +22,48 @@ export interface SaveSourceRequest {
 	secret: string;
 }
 
-/**
- * Stores a remote source whose connection has been tested, and starts its sync. An interruption
- * can leave a source that needs a sign-in, but no secret without a source or with another address.
- */
+/** Stores a remote source whose connection has been tested, and starts its sync. */
 export async function saveSource(context: AppContext, request: SaveSourceRequest): Promise<Source> {
-	const { source, fields, secret } = request;
-	const id = source?.id ?? request.id ?? context.createUuid();
-	const keychainKey = source?.keychainKey ?? `source.${id}`;
-	const changes = { ...fields, keychainKey, status: "ok" } as const;
-
+	const id = request.source?.id ?? request.id ?? context.createUuid();
 	cancelSync(context, id);
-	if (source) {
-		if (source.baseUrl !== fields.baseUrl) {
-			await context.secureStore.deleteSecret(keychainKey);
-		}
-		await updateSource(context.database, id, changes);
-	} else {
-		await insertSource(context.database, { id, ...changes });
-	}
-	await context.secureStore.setSecret(keychainKey, secret);
+	await (request.source ? replaceLogin(context, id, request) : addSource(context, id, request));
 	closeSourceClient(context, id);
 	startSync(context, id);
 	return getSource(context.database, id);
+}
+
+/** Returns the other of a source's two keychain keys. */
+export function getAlternateKeychainKey(keychainKey: string): string {
+	return keychainKey.endsWith(ALTERNATE_KEY_SUFFIX)
+		? keychainKey.slice(0, -ALTERNATE_KEY_SUFFIX.length)
+		: keychainKey + ALTERNATE_KEY_SUFFIX;
+}
+
+function getInitialKeychainKey(sourceId: string): string {
+	return `source.${sourceId}`;
+}
+
+/** Inserts the row first: the keychain cannot be listed, so an entry without a row would stay. */
+async function addSource(
+	{ database, secureStore }: AppContext,
+	id: string,
+	{ fields, secret }: SaveSourceRequest,
+): Promise<void> {
+	const keychainKey = getInitialKeychainKey(id);
+	await insertProvisionalSource(database, { ...fields, id, keychainKey });
+	await secureStore.setSecret(keychainKey, secret);
+	await confirmSource(database, id);
+}
+
+/** Stores `secret` under the unused key, so that one statement changes the address and the secret. */
+async function replaceLogin(
+	{ database, secureStore }: AppContext,
+	id: string,
+	{ fields, secret }: SaveSourceRequest,
+): Promise<void> {
+	const previousKey = (await getSource(database, id)).keychainKey ?? getInitialKeychainKey(id);
+	const keychainKey = getAlternateKeychainKey(previousKey);
+	await secureStore.setSecret(keychainKey, secret);
+	await updateSource(database, id, { ...fields, keychainKey, status: "ok" });
+	await secureStore.deleteSecret(previousKey);
 }

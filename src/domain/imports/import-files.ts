@@ -1,5 +1,9 @@
 import { findImportedFile, insertImportedFile } from "~/database/imported-file-repository";
-import { findSourceByType, insertSource } from "~/database/source-repository";
+import {
+	confirmSource,
+	findSourceByType,
+	insertProvisionalSource,
+} from "~/database/source-repository";
 import { splitFileName } from "~/formats/file-names/file-name";
 import type { PickedFile } from "~/services/file-picker";
 import type { StoredFile } from "~/services/file-storage";
@@ -36,7 +40,7 @@ export async function importFiles(
 	const existingSource = await findSourceByType(database, "imported");
 	const { id: sourceId } =
 		existingSource ??
-		(await insertSource(database, {
+		(await insertProvisionalSource(database, {
 			id: context.createUuid(),
 			type: "imported",
 			name: sourceName,
@@ -72,12 +76,16 @@ async function registerCopy(
 	copy: StoredFile,
 ): Promise<void> {
 	try {
-		await insertImportedFile(context.database, {
-			name: await findUnusedName(context, pickedName),
-			sourceId,
-			storagePath: copy.path,
-			sizeBytes: copy.sizeBytes,
-			importedAt: new Date(),
+		const name = await findUnusedName(context, pickedName);
+		await context.database.runTransaction(async (transaction) => {
+			await insertImportedFile(transaction, {
+				name,
+				sourceId,
+				storagePath: copy.path,
+				sizeBytes: copy.sizeBytes,
+				importedAt: new Date(),
+			});
+			await confirmSource(transaction, sourceId);
 		});
 	} catch (error) {
 		await context.fileStorage.deletePath(copy.path);

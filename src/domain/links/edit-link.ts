@@ -1,5 +1,10 @@
 import { z } from "zod";
-import { deleteLink, updateLinkTitle } from "~/database/link-repository";
+import {
+	deleteLink,
+	listLinksBeingRemoved,
+	markLinkForRemoval,
+	updateLinkTitle,
+} from "~/database/link-repository";
 import { deleteMediaItem } from "~/database/media-item-repository";
 import type { MediaItem } from "~/models/media-item";
 import { deleteLinkStream } from "~/sources/link/link-secrets";
@@ -26,11 +31,23 @@ export async function renameLink(
 export async function removeLink(context: AppContext, item: MediaItem): Promise<void> {
 	const linkId = getLinkId(item);
 	await deleteDownloads(context, { mediaId: item.id });
-	await deleteLinkStream(context.secureStore, linkId);
 	await context.fileStorage.deletePath(getItemCacheDirectory(item));
 	await context.database.runTransaction(async (transaction) => {
-		await deleteLink(transaction, linkId);
+		await markLinkForRemoval(transaction, linkId);
 		await deleteMediaItem(transaction, item.id);
 	});
 	await context.fileStorage.deletePath(getAddedSubtitleDirectory(item));
+	await deleteMarkedLink(context, linkId);
+}
+
+export async function finishLinkRemovals(context: AppContext): Promise<void> {
+	for (const { id } of await listLinksBeingRemoved(context.database)) {
+		await deleteMarkedLink(context, id);
+	}
+}
+
+/** Deletes the row last, so that the next launch can finish an interrupted removal. */
+async function deleteMarkedLink(context: AppContext, linkId: string): Promise<void> {
+	await deleteLinkStream(context.secureStore, linkId);
+	await deleteLink(context.database, linkId);
 }

@@ -1,5 +1,9 @@
-import { deleteLink, insertLink } from "~/database/link-repository";
-import { findSourceByType, insertSource } from "~/database/source-repository";
+import { confirmLink, insertProvisionalLink } from "~/database/link-repository";
+import {
+	confirmSource,
+	findSourceByType,
+	insertProvisionalSource,
+} from "~/database/source-repository";
 import type { Source } from "~/models/source";
 import { type LinkStream, saveLinkStream } from "~/sources/link/link-secrets";
 import type { AppContext } from "../app-context";
@@ -19,18 +23,21 @@ export async function saveLinks(
 	const { database, secureStore } = context;
 	const source =
 		(await findSourceByType(database, "link")) ??
-		(await insertSource(database, { id: context.createUuid(), type: "link", name: sourceName }));
+		(await insertProvisionalSource(database, {
+			id: context.createUuid(),
+			type: "link",
+			name: sourceName,
+		}));
 
 	for (const { title, stream } of links) {
 		const id = context.createUuid();
 		// The keychain cannot be listed, so an entry without a row could never be deleted.
-		await insertLink(database, { id, sourceId: source.id, title, addedAt: new Date() });
-		try {
-			await saveLinkStream(secureStore, id, stream);
-		} catch (error) {
-			await deleteLink(database, id);
-			throw error;
-		}
+		await insertProvisionalLink(database, { id, sourceId: source.id, title, addedAt: new Date() });
+		await saveLinkStream(secureStore, id, stream);
+		await database.runTransaction(async (transaction) => {
+			await confirmLink(transaction, id);
+			await confirmSource(transaction, source.id);
+		});
 	}
 	await restartSync(context, source.id);
 	return source;

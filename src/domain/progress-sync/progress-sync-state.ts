@@ -6,6 +6,8 @@ export interface ProgressSyncState {
 	mediaIdBySession: Map<ServerSession, string>;
 	/** Sources with a background push that has yet to start, and so will include any newer progress. */
 	queuedSourceIds: Set<string>;
+	/** Sources that can still show a playback that the previous process did not stop. */
+	uncheckedSourceIds: Set<string>;
 	/** Runs the progress requests of one source in order, because a later one overwrites an earlier. */
 	runExclusive(sourceId: string, task: () => Promise<void>): Promise<void>;
 }
@@ -15,6 +17,7 @@ export function createProgressSyncState(): ProgressSyncState {
 	return {
 		mediaIdBySession: new Map(),
 		queuedSourceIds: new Set(),
+		uncheckedSourceIds: new Set(),
 		runExclusive(sourceId, task) {
 			const mutex = mutexBySourceId.get(sourceId) ?? new Mutex();
 			mutexBySourceId.set(sourceId, mutex);

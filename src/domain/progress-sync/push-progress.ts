@@ -3,6 +3,7 @@ import {
 	listPendingProgress,
 	type PendingProgress,
 } from "~/database/progress-sync-repository";
+import { listSources } from "~/database/source-repository";
 import { getErrorCode, isSourceFailure } from "~/models/app-error";
 import type { SourceClient } from "~/services/source-client";
 import type { AppContext } from "../app-context";
@@ -17,13 +18,22 @@ export function pushPendingProgress(context: AppContext, sourceId: string): Prom
 		const client = await getSourceClient(context, sourceId);
 		const pendingRows = await listPendingProgress(database, sourceId);
 		const reportingMediaIds = new Set(progressSync.mediaIdBySession.values());
-		if (pendingRows.length > 0 && reportingMediaIds.size === 0) {
+		const isStopUncertain = pendingRows.length > 0 || progressSync.uncheckedSourceIds.has(sourceId);
+		if (isStopUncertain && reportingMediaIds.size === 0) {
 			await client.stopStalePlayback?.().catch(rethrowSourceFailure);
+			progressSync.uncheckedSourceIds.delete(sourceId);
 		}
 		for (const pending of pendingRows.filter(({ item }) => !reportingMediaIds.has(item.id))) {
 			await resolvePendingProgress(context, client, pending).catch(rethrowSourceFailure);
 		}
 	});
+}
+
+/** Makes each source's next push stop a stale playback, which can predate any saved progress. */
+export async function scheduleStalePlaybackChecks(context: AppContext): Promise<void> {
+	for (const { id } of await listSources(context.database)) {
+		context.progressSync.uncheckedSourceIds.add(id);
+	}
 }
 
 /** `pushPendingProgress` in the background. After a failure, the next sync tries again. */

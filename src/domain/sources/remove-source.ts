@@ -7,6 +7,7 @@ import {
 import { waitForDelay } from "~/services/delay";
 import type { SourceClient } from "~/services/source-client";
 import type { AppContext } from "../app-context";
+import { getAlternateKeychainKey } from "../connections/save-source";
 import { deleteDownloads } from "../downloads/download-queue";
 import { runDeletion } from "../storage/run-deletion";
 import { cancelSync } from "../sync/sync-source";
@@ -29,6 +30,8 @@ export async function removeSource(context: AppContext, sourceId: string): Promi
 	await tryRevokeAccess(await getSourceClient(context, sourceId));
 	if (keychainKey !== null) {
 		await context.secureStore.deleteSecret(keychainKey);
+		// An interrupted edit can leave a secret under the alternate key.
+		await context.secureStore.deleteSecret(getAlternateKeychainKey(keychainKey));
 	}
 	await context.fileStorage.deletePath(getSourceCacheDirectory(sourceId));
 	await deleteSource(context.database, sourceId);

@@ -78,18 +78,19 @@ describe("on a full disk", () => {
 		expect(context.fileStorage.files.size).toBe(1);
 	});
 
-	it("a failed edit does not leave the new password with the old address", async () => {
+	it("a failed edit keeps the old password", async () => {
 		const context = await createTestContext();
 		const { source } = await addFakeSource(context, [], {
 			baseUrl: "https://old.test",
 			keychainKey: "key",
 		});
+		await context.secureStore.setSecret("key", "old password");
 		const fields = { ...source, baseUrl: "https://new.test" };
 		await fillDisk(context);
 
 		await Promise.allSettled([saveSource(context, { source, fields, secret: "new password" })]);
 
-		expect(await context.secureStore.getSecret("key")).toBeNull();
+		expect(await context.secureStore.getSecret("key")).toBe("old password");
 	});
 
 	it("a truncated poster is not cached", async () => {

@@ -1,0 +1,1 @@
+ALTER TABLE `links` ADD `is_being_removed` integer DEFAULT false NOT NULL;
