@@ -26,8 +26,8 @@ export function SyncStatus({ source, folder }: SyncStatusProps): ReactNode {
 			</View>
 		);
 	}
-	const folderPath = folder === null ? "" : folder?.item.path;
-	const skippedEntry = skippedEntries.find((entry) => entry.folderKey === folderPath);
+	const folderKey = folder === null ? "" : (folder?.item.path ?? folder?.item.remoteId);
+	const skippedEntry = skippedEntries.find((entry) => entry.folderKey === folderKey);
 	if (skippedEntry) {
 		return (
 			<View role="status" style={styles.margins}>
