@@ -29,6 +29,7 @@ export interface DownloadFilter {
 	sourceId?: string;
 	sourceStatus?: SourceStatus;
 	states?: DownloadState[];
+	needsExtras?: true;
 }
 
 /** Selects a video's download, or those of a series' episodes. */
@@ -37,13 +38,14 @@ export function createDownloadFilter({ id, kind }: MediaItem): DownloadFilter {
 }
 
 function getFilterCondition(filter: DownloadFilter): SQL | undefined {
-	const { mediaId, seriesId, sourceId, sourceStatus, states } = filter;
+	const { mediaId, seriesId, sourceId, sourceStatus, states, needsExtras } = filter;
 	return and(
 		mediaId === undefined ? undefined : eq(downloads.mediaId, mediaId),
 		seriesId === undefined ? undefined : eq(mediaItems.seriesId, seriesId),
 		sourceId === undefined ? undefined : eq(sources.id, sourceId),
 		sourceStatus && eq(sources.status, sourceStatus),
 		states && inArray(downloads.state, states),
+		needsExtras && eq(downloads.needsExtras, true),
 	);
 }
 

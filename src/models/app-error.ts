@@ -84,3 +84,9 @@ export function isConnectionFailure(error: unknown): boolean {
 	const code = getErrorCode(error);
 	return code === "unreachable" || code === "timeout";
 }
+
+/** Returns whether a repeated request would fail with `error` again. */
+export function isPermanentFailure(error: unknown): boolean {
+	const code = getErrorCode(error);
+	return code === "not_found" || code === "too_large";
+}

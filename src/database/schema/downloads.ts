@@ -17,4 +17,6 @@ export const downloads = sqliteTable("downloads", {
 	versionId: text(),
 	delivery: text().$type<DownloadChoice["delivery"]>().notNull().default("original"),
 	revision: text(),
+	/** False once the artwork, subtitles, fonts, timeline and time thumbnails are stored. */
+	needsExtras: integer({ mode: "boolean" }).notNull().default(true),
 });

@@ -26,3 +26,9 @@ export const bookmarks = sqliteTable(
 	},
 	(table) => [index("bookmarks_by_media").on(table.mediaId, table.timeSec)],
 );
+
+/** Series that were removed from Next up. A viewing after `dismissedAt` restores one. */
+export const dismissedSeries = sqliteTable("dismissed_series", {
+	mediaId: createMediaIdColumn().primaryKey(),
+	dismissedAt: integer({ mode: "timestamp_ms" }).notNull(),
+});

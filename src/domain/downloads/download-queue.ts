@@ -69,6 +69,7 @@ export function deleteDownloads(context: AppContext, filter: DownloadFilter): Pr
 export function resumeInterruptedDownloads(context: AppContext): Promise<void> {
 	return runQueueCommand(context, async () => {
 		context.downloadQueue.stalledAttemptCounts.clear();
+		context.downloadQueue.attemptedExtrasIds.clear();
 		if (await isNetworkAllowed(context)) {
 			await applyDownloadEvent(context, { states: ["paused"] }, { type: "reconnect" });
 		}

@@ -16,6 +16,8 @@ export interface DownloadQueueState {
 	transfers: Map<string, RunningTransfer>;
 	/** Consecutive attempts that ended without adding to the partial file. */
 	stalledAttemptCounts: Map<string, number>;
+	/** Downloads whose extras were requested since the last return to the foreground or network change. */
+	attemptedExtrasIds: Set<string>;
 	/** Kept out of the database, where each write would refetch every list of media. */
 	progress: WritableStore<Record<string, TransferProgress | undefined>>;
 }
@@ -25,6 +27,7 @@ export function createDownloadQueueState(): DownloadQueueState {
 		mutex: new Mutex(),
 		transfers: new Map(),
 		stalledAttemptCounts: new Map(),
+		attemptedExtrasIds: new Set(),
 		progress: createObservableStore({}),
 	};
 }

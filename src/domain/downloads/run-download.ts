@@ -45,17 +45,13 @@ async function attemptDownload(
 	controller: AbortController,
 ): Promise<DownloadEvent> {
 	const { signal } = controller;
-	let pendingExtras: Promise<void> | undefined;
+	let pendingExtras: Promise<unknown> | undefined;
 	try {
 		const { item } = await getMediaEntry(context.database, download.mediaId);
 		const remoteFile = await openRemoteFile(context, item, download, signal);
 		const { outputPath, bytesDone } = await prepareOutput(context, download, remoteFile);
 		// The extras run beside the video, because iOS can suspend the app at either end of a transfer.
-		pendingExtras = saveExtras(context, {
-			item,
-			versionId: download.versionId ?? undefined,
-			signal,
-		});
+		pendingExtras = Promise.allSettled([saveExtras(context, download, signal)]);
 		if (bytesDone !== remoteFile.sizeBytes) {
 			const onProgress = createProgressListener(context, item.id, controller);
 			await remoteFile.transfer({ outputPath, signal, onProgress });

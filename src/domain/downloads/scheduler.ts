@@ -2,12 +2,12 @@ import {
 	type DownloadFilter,
 	listDownloads,
 	listNextDownloads,
-	type StoredDownload,
 } from "~/database/download-repository";
 import { getSettings } from "~/database/settings-repository";
 import type { AppContext } from "../app-context";
 import { applyDownloadEvent } from "./apply-event";
 import { getAwaitedNetwork } from "./download-rules";
+import { saveExtras } from "./extras/save-extras";
 import { runDownload } from "./run-download";
 
 const MAX_CONCURRENT_TRANSFERS = 2;
@@ -18,6 +18,7 @@ export function runQueueCommand(context: AppContext, command?: () => Promise<voi
 		await command?.();
 		if (await isNetworkAllowed(context)) {
 			await startNextTransfers(context);
+			await retryMissingExtras(context);
 		} else {
 			await stopTransfers(context, { states: ["downloading"] });
 			await applyDownloadEvent(context, { states: ["queued"] }, { type: "interrupt", error: null });
@@ -46,17 +47,40 @@ async function startNextTransfers(context: AppContext): Promise<void> {
 	const freeSlotCount = MAX_CONCURRENT_TRANSFERS - context.downloadQueue.transfers.size;
 	for (const download of await listNextDownloads(context.database, freeSlotCount)) {
 		await applyDownloadEvent(context, { mediaId: download.mediaId }, { type: "start" });
-		startTransfer(context, download);
+		startTransfer(context, download.mediaId, (controller) =>
+			runDownload(context, download, controller),
+		);
 	}
 }
 
-function startTransfer(context: AppContext, download: StoredDownload): void {
+/** Fetches the missing extras of one finished download, if the queue is idle. */
+async function retryMissingExtras(context: AppContext): Promise<void> {
+	const { transfers, attemptedExtrasIds } = context.downloadQueue;
+	if (transfers.size > 0) {
+		return;
+	}
+	const downloads = await listDownloads(context.database, {
+		states: ["done"],
+		sourceStatus: "ok",
+		needsExtras: true,
+	});
+	const download = downloads.find(({ mediaId }) => !attemptedExtrasIds.has(mediaId));
+	if (download) {
+		startTransfer(context, download.mediaId, ({ signal }) => saveExtras(context, download, signal));
+	}
+}
+
+function startTransfer(
+	context: AppContext,
+	mediaId: string,
+	runTransfer: (controller: AbortController) => Promise<void>,
+): void {
 	const { transfers } = context.downloadQueue;
 	const controller = new AbortController();
 	// Only the database can reject either promise. The next launch repairs a row that stays `downloading`.
-	const settled = Promise.allSettled([runDownload(context, download, controller)]).then(() => {
-		transfers.delete(download.mediaId);
+	const settled = Promise.allSettled([runTransfer(controller)]).then(() => {
+		transfers.delete(mediaId);
 		void Promise.allSettled([runQueueCommand(context)]);
 	});
-	transfers.set(download.mediaId, { controller, settled });
+	transfers.set(mediaId, { controller, settled });
 }

@@ -1,4 +1,4 @@
-import { isSourceFailure } from "~/models/app-error";
+import { isPermanentFailure, isSourceFailure } from "~/models/app-error";
 import type { MediaItem } from "~/models/media-item";
 import type { StoragePath } from "~/services/file-storage";
 import { readJsonFile, writeJsonFile } from "~/services/stored-files";
@@ -14,34 +14,47 @@ import { readStorableTrack } from "./subtitle-files";
 
 const LISTING_FILE_NAME = "listing.json";
 
+interface OfflineListing extends SubtitleListing {
+	/** True if a track or font could not be stored. */
+	isPartial?: boolean;
+}
+
 function getOfflineDirectory(item: MediaItem): StoragePath {
 	return `${getDownloadDirectory(item.sourceId, item.id)}/subtitles`;
 }
 
 /**
  * Stores the tracks and fonts of a download. Embedded ones stay in the video file, and burn-in
- * needs the server. Rejects only if the listing or the source fails, or `request.signal` aborts.
+ * needs the server. If one cannot be read, it stores the others and then rejects with that error.
  */
 export function saveOfflineSubtitles(context: AppContext, request: SubtitleRequest): Promise<void> {
 	return requestFromSource(context, request.item.sourceId, async ({ subtitles: provider }) => {
-		if (!provider || (await readOfflineListing(context, request.item))) {
+		const storedListing = await readOfflineListing(context, request.item);
+		if (!provider || (storedListing && !storedListing.isPartial)) {
 			return;
 		}
 		const directory = getOfflineDirectory(request.item);
 		const { tracks, fonts } = await provider.listSubtitles(request);
-		const listing: SubtitleListing = {
-			tracks: await storeResources(context, request, {
-				resources: tracks.filter(({ renderer }) => renderer !== "server"),
-				directory: `${directory}/tracks`,
-				read: (track) => readStorableTrack(provider.openTrack(track, request), track.format),
-			}),
-			fonts: await storeResources(context, request, {
-				resources: fonts,
-				directory: `${directory}/fonts`,
-				read: (font) => provider.readFont(font, request),
-			}),
+		const storedTracks = await storeResources(context, request, {
+			resources: tracks.filter(({ renderer }) => renderer !== "server"),
+			directory: `${directory}/tracks`,
+			read: (track) => readStorableTrack(provider.openTrack(track, request), track.format),
+		});
+		const storedFonts = await storeResources(context, request, {
+			resources: fonts,
+			directory: `${directory}/fonts`,
+			read: (font) => provider.readFont(font, request),
+		});
+		const errors = [...storedTracks.errors, ...storedFonts.errors];
+		const listing: OfflineListing = {
+			tracks: storedTracks.resources,
+			fonts: storedFonts.resources,
+			isPartial: errors.length > 0,
 		};
 		await writeJsonFile(context.fileStorage, `${directory}/${LISTING_FILE_NAME}`, listing);
+		if (listing.isPartial) {
+			throw errors[0];
+		}
 	});
 }
 
@@ -49,7 +62,7 @@ export function saveOfflineSubtitles(context: AppContext, request: SubtitleReque
 export async function readOfflineListing(
 	{ fileStorage }: AppContext,
 	item: MediaItem,
-): Promise<SubtitleListing | null> {
+): Promise<OfflineListing | null> {
 	return readJsonFile(fileStorage, `${getOfflineDirectory(item)}/${LISTING_FILE_NAME}`);
 }
 
@@ -59,13 +72,14 @@ interface ResourceGroup<Resource> {
 	read(resource: Resource): Promise<Uint8Array>;
 }
 
-/** Returns the resources that are available offline. One that cannot be read is omitted. */
+/** Returns the resources that are available offline, and the errors of those that a retry could add. */
 async function storeResources<Resource extends SubtitleResource>(
 	{ fileStorage }: AppContext,
 	{ signal }: SubtitleRequest,
 	{ resources, directory, read }: ResourceGroup<Resource>,
-): Promise<Resource[]> {
+): Promise<{ resources: Resource[]; errors: unknown[] }> {
 	const storedResources: Resource[] = [];
+	const errors: unknown[] = [];
 	for (const [index, resource] of resources.filter(({ isEmbedded }) => !isEmbedded).entries()) {
 		const storagePath: StoragePath = `${directory}/${index}`;
 		try {
@@ -75,7 +89,11 @@ async function storeResources<Resource extends SubtitleResource>(
 			if (isSourceFailure(error) || signal?.aborted) {
 				throw error;
 			}
+			if (!isPermanentFailure(error)) {
+				errors.push(error);
+			}
 		}
 	}
-	return [...storedResources, ...resources.filter(({ isEmbedded }) => isEmbedded)];
+	const embeddedResources = resources.filter(({ isEmbedded }) => isEmbedded);
+	return { resources: [...storedResources, ...embeddedResources], errors };
 }
