@@ -52,7 +52,7 @@ export async function seedHome(context: AppContext): Promise<void> {
 		}
 	}
 	for (const { item } of await findEntries(context, PINNED_TITLES)) {
-		await setFolderPinned(context, { folderId: item.id, isPinned: true });
+		await setFolderPinned(context, { sourceId: item.sourceId, folderId: item.id, isPinned: true });
 	}
 	for (const { item } of await findEntries(context, FAVOURITE_TITLES)) {
 		await setFavourite(context, { mediaId: item.id, isFavourite: true });

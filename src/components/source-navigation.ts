@@ -5,3 +5,7 @@ import type { Source } from "~/models/source";
 export function openSourceForm({ type, id }: Pick<Source, "type"> & { id?: string }): void {
 	router.navigate({ pathname: "/source-form/[type]", params: { type, sourceId: id } });
 }
+
+export function openLibrary(sourceId: string): void {
+	router.navigate(`/library/${sourceId}`);
+}

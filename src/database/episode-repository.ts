@@ -87,11 +87,15 @@ export async function findNextUpEntry(
 	return (await selectMediaEntries(database).where(isNextUp).get()) ?? null;
 }
 
+/** Omits the viewings before a series was removed from Next up. */
 function selectEpisodeViews(stateCondition: SQL): SQL {
 	return sql`
 		select played.series_id, played_state.last_played_at from playback_states played_state
 		cross join media_items played on played.id = played_state.media_id
-		where played.series_id is not null and ${stateCondition}`;
+		left join dismissed_series on dismissed_series.media_id = played.series_id
+		where played.series_id is not null
+			and ${stateCondition}
+			and (dismissed_at is null or played_state.last_played_at > dismissed_at)`;
 }
 
 /**
@@ -107,7 +111,10 @@ const STARTED_SERIES_IDS = sql`(
 	)
 )`;
 
-/** Lists each started series' Next up if played below `maxFraction`, the most recently played series first. */
+/**
+ * Lists each started series' Next up if it is played below `maxFraction` or was removed from
+ * Continue, the most recently played series first.
+ */
 export async function listNextUpEntries(
 	database: Queryable,
 	{ maxFraction, limit }: { maxFraction: number; limit: number },
@@ -116,7 +123,7 @@ export async function listNextUpEntries(
 		select media_items.id from ${STARTED_SERIES_IDS} started_series
 		cross join media_items on media_items.id = ${selectNextUpId(sql`started_series.id`)}
 		left join playback_states on playback_states.media_id = media_items.id
-		where ${PLAYED_FRACTION} < ${maxFraction}
+		where ${PLAYED_FRACTION} < ${maxFraction} or playback_states.is_dismissed
 		limit ${limit}
 	`);
 	return listEntriesByIds(database, rows.flat());

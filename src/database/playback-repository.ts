@@ -5,7 +5,7 @@ import type { Queryable } from "./database";
 import { isVisible } from "./media-conditions";
 import { type RowRange, selectMediaEntries } from "./media-entry-repository";
 import { mediaItems } from "./schema/media-items";
-import { playbackStates } from "./schema/playback";
+import { dismissedSeries, playbackStates } from "./schema/playback";
 
 /** 0 for an item without progress or without a duration. */
 export const PLAYED_FRACTION = sql`coalesce(${playbackStates.positionSec} / ${mediaItems.durationSec}, 0)`;
@@ -54,4 +54,15 @@ export async function dismissPlaybackState(database: Queryable, mediaId: string)
 		.update(playbackStates)
 		.set({ isDismissed: true })
 		.where(eq(playbackStates.mediaId, mediaId));
+}
+
+export async function dismissSeries(
+	database: Queryable,
+	seriesId: string,
+	dismissedAt: Date,
+): Promise<void> {
+	await database
+		.insert(dismissedSeries)
+		.values({ mediaId: seriesId, dismissedAt })
+		.onConflictDoUpdate({ target: dismissedSeries.mediaId, set: { dismissedAt } });
 }

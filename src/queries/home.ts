@@ -1,7 +1,8 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { listFavouriteEntries } from "~/database/favourite-repository";
 import { MEDIA_ENTRY_TABLES } from "~/database/media-entry-repository";
-import { pinnedFolders } from "~/database/schema/library";
+import { pinnedFolders, pinnedSources } from "~/database/schema/library";
+import { dismissedSeries } from "~/database/schema/playback";
 import { listContinueEntries } from "~/domain/playback/continue-watching";
 import { getHomeRows, type HomeRows } from "~/domain/recommendations/home-rows";
 import { getPickPage, type PickPage, type PickRequest } from "~/domain/recommendations/picks";
@@ -11,7 +12,7 @@ import { type PagedRows, useDatabaseQuery, usePagedDatabaseQuery } from "./use-d
 export function useHomeRows(): UseQueryResult<HomeRows> {
 	return useDatabaseQuery({
 		queryKey: ["homeRows"],
-		tables: [...MEDIA_ENTRY_TABLES, pinnedFolders],
+		tables: [...MEDIA_ENTRY_TABLES, pinnedFolders, pinnedSources, dismissedSeries],
 		read: getHomeRows,
 	});
 }

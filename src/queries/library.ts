@@ -1,11 +1,11 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { listScopeEntries } from "~/database/browse-repository";
 import { getMediaEntry, MEDIA_ENTRY_TABLES } from "~/database/media-entry-repository";
-import { isFolderPinned } from "~/database/pinned-folder-repository";
-import { pinnedFolders } from "~/database/schema/library";
+import { pinnedFolders, pinnedSources } from "~/database/schema/library";
 import { searchEntries } from "~/database/search-repository";
+import { isLocationPinned } from "~/domain/library/pinned-folders";
 import { getSeriesDetail, type SeriesDetail } from "~/domain/library/series";
-import type { BrowseScope } from "~/models/browse-scope";
+import type { BrowseLocation, BrowseScope } from "~/models/browse-scope";
 import type { MediaEntry } from "~/models/media-item";
 import { type PagedRows, useDatabaseQuery, usePagedDatabaseQuery } from "./use-database-query";
 
@@ -43,10 +43,10 @@ export function useSeriesDetail(seriesId: string): UseQueryResult<SeriesDetail> 
 	});
 }
 
-export function useIsFolderPinned(folderId: string): UseQueryResult<boolean> {
+export function useIsFolderPinned(location: BrowseLocation): UseQueryResult<boolean> {
 	return useDatabaseQuery({
-		queryKey: ["isFolderPinned", folderId],
-		tables: [pinnedFolders],
-		read: ({ database }) => isFolderPinned(database, folderId),
+		queryKey: ["isFolderPinned", location],
+		tables: [pinnedFolders, pinnedSources],
+		read: (context) => isLocationPinned(context, location),
 	});
 }

@@ -10,19 +10,23 @@ import { expectTileTitles, pressByRole } from "./screen-actions";
 
 async function createLibrary() {
 	const context = await createTestContext();
-	const { itemsByKey } = await addFakeSource(context, [
+	const { source, itemsByKey } = await addFakeSource(context, [
 		createSourceItem("Harbour", { kind: "movie", durationSec: 6000 }),
 		createSourceItem("Trips", { kind: "folder" }),
 		...createSeriesItems("Show", ["S1E1", "S1E2"]),
 	]);
-	return { context, itemsByKey };
+	return { context, source, itemsByKey };
 }
 
 async function createUsedLibrary() {
-	const { context, itemsByKey } = await createLibrary();
+	const { context, source, itemsByKey } = await createLibrary();
 	await storeProgress(context, itemsByKey.Harbour, { positionSec: 2400 });
 	await storeProgress(context, itemsByKey.S1E1, { completed: true });
-	await setFolderPinned(context, { folderId: itemsByKey.Trips.id, isPinned: true });
+	await setFolderPinned(context, {
+		sourceId: source.id,
+		folderId: itemsByKey.Trips.id,
+		isPinned: true,
+	});
 	await setFavourite(context, { mediaId: itemsByKey.Show.id, isFavourite: true });
 	return context;
 }
@@ -60,6 +64,25 @@ describe("Home", () => {
 		await pressByRole("button", "Remove from Continue");
 
 		await waitFor(() => expect(screen.queryByText("Continue")).toBeNull());
+	});
+
+	it("removes a series from Next up through its episode's action sheet", async () => {
+		await renderApp(await createUsedLibrary());
+		await fireEvent(await screen.findByRole("button", { name: /^S1E2, / }), "longPress");
+
+		await pressByRole("button", "Remove from Next up");
+
+		await waitFor(() => expect(screen.queryByText("Next up")).toBeNull());
+	});
+
+	it("opens a pinned root folder, whose pin toggle is on", async () => {
+		const { context, source } = await createLibrary();
+		await setFolderPinned(context, { sourceId: source.id, folderId: null, isPinned: true });
+		await renderApp(context);
+
+		await pressByRole("button", new RegExp(`^${source.name}, `));
+
+		expect(await screen.findByRole("button", { name: "Unpin from Home" })).toBeOnTheScreen();
 	});
 
 	it.each([

@@ -14,6 +14,7 @@ import { OpenSeriesAction } from "./actions/open-series-action";
 import { PinAction } from "./actions/pin-action";
 import { PlayActions, PlayFolderAction, PlaySeriesActions } from "./actions/play-actions";
 import { RemoveFromContinueAction } from "./actions/remove-from-continue-action";
+import { RemoveFromNextUpAction } from "./actions/remove-from-next-up-action";
 import { WatchedActions } from "./actions/watched-action";
 import { Artwork } from "./artwork";
 import { getMediaCaption } from "./media-caption";
@@ -37,7 +38,8 @@ export function MediaActionSheet({ entry }: { entry: MediaEntry }): ReactNode {
 			{isVideo(item) && <PlayActions entry={entry} />}
 			{item.kind === "series" && <PlaySeriesActions seriesId={item.id} />}
 			{item.kind === "folder" && <PlayFolderAction folder={item} />}
-			{item.kind === "folder" && <PinAction folderId={item.id} />}
+			{item.kind === "folder" && <PinAction sourceId={item.sourceId} folderId={item.id} />}
+			{item.kind === "episode" && <RemoveFromNextUpAction item={item} />}
 			{isInContinue(entry) && <RemoveFromContinueAction mediaId={item.id} />}
 			<DownloadActions entry={entry} />
 			<ChannelAction mediaId={item.id} />

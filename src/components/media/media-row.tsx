@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { ArtworkShape } from "~/domain/thumbnails/artwork";
@@ -14,22 +14,25 @@ const CELL_PADDING = 6;
 interface MediaRowProps {
 	title: string;
 	action?: ReactNode;
-	/** Undefined renders skeletons; an empty array renders nothing. */
+	/** Keyed tiles that precede `entries`. */
+	leadingTiles?: ReactElement[];
+	/** Undefined renders skeletons. */
 	entries: MediaEntry[] | undefined;
 	shape: ArtworkShape;
 	onEntryPress(entry: MediaEntry): void;
 }
 
-/** A titled row of tiles that scrolls horizontally. */
+/** A titled row of tiles that scrolls horizontally. Renders nothing if it has no tiles. */
 export function MediaRow({
 	title,
 	action,
+	leadingTiles = [],
 	entries,
 	shape,
 	onEntryPress,
 }: MediaRowProps): ReactNode {
 	const { screenMargin } = useTheme();
-	if (entries?.length === 0) {
+	if (entries?.length === 0 && leadingTiles.length === 0) {
 		return null;
 	}
 	return (
@@ -41,6 +44,15 @@ export function MediaRow({
 				maintainVisibleContentPosition={{ disabled: true }}
 				showsHorizontalScrollIndicator={false}
 				contentContainerStyle={{ paddingHorizontal: screenMargin - CELL_PADDING }}
+				ListHeaderComponent={
+					<View style={styles.leadingTiles}>
+						{leadingTiles.map((tile) => (
+							<View key={tile.key} style={[styles.cell, styles[shape]]}>
+								{tile}
+							</View>
+						))}
+					</View>
+				}
 				renderItem={({ item: entry }) => (
 					<View style={[styles.cell, styles[shape]]}>
 						<MediaTile entry={entry} shape={shape} onPress={onEntryPress} />
@@ -52,6 +64,7 @@ export function MediaRow({
 }
 
 const styles = StyleSheet.create({
+	leadingTiles: { flexDirection: "row" },
 	cell: { paddingHorizontal: CELL_PADDING },
 	// Not variants, because React Compiler skips a component that calls `useVariants`.
 	portrait: { width: 120 },

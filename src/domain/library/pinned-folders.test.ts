@@ -7,13 +7,14 @@ import { setFolderPinned } from "./pinned-folders";
 async function createPinnedFolders(pinOrder: string[]) {
 	const context = await createTestContext();
 	const folders = pinOrder.toSorted().map((key) => createSourceItem(key, { kind: "folder" }));
-	const { itemsByKey } = await addFakeSource(context, folders);
+	const { source, itemsByKey } = await addFakeSource(context, folders);
+	const sourceId = source.id;
 	for (const key of pinOrder) {
-		await setFolderPinned(context, { folderId: itemsByKey[key].id, isPinned: true });
+		await setFolderPinned(context, { sourceId, folderId: itemsByKey[key].id, isPinned: true });
 	}
 	const listTitles = async () =>
 		(await listPinnedFolderEntries(context.database)).map(({ item }) => item.title);
-	return { context, itemsByKey, listTitles };
+	return { context, sourceId, itemsByKey, listTitles };
 }
 
 describe("setFolderPinned", () => {
@@ -24,9 +25,9 @@ describe("setFolderPinned", () => {
 	});
 
 	it("unpins a folder", async () => {
-		const { context, itemsByKey, listTitles } = await createPinnedFolders(["A", "B"]);
+		const { context, sourceId, itemsByKey, listTitles } = await createPinnedFolders(["A", "B"]);
 
-		await setFolderPinned(context, { folderId: itemsByKey.A.id, isPinned: false });
+		await setFolderPinned(context, { sourceId, folderId: itemsByKey.A.id, isPinned: false });
 
 		expect(await listTitles()).toEqual(["B"]);
 	});

@@ -1,5 +1,9 @@
 import { listNextUpEntries } from "~/database/episode-repository";
-import { dismissPlaybackState, listEntriesInProgress } from "~/database/playback-repository";
+import {
+	dismissPlaybackState,
+	dismissSeries,
+	listEntriesInProgress,
+} from "~/database/playback-repository";
 import type { MediaEntry } from "~/models/media-item";
 import type { AppContext } from "../app-context";
 import { COMPLETED_FRACTION, getPlayedFraction } from "./progress-rules";
@@ -20,11 +24,8 @@ export function listContinueEntries(
 	});
 }
 
-/** Lists Next up without the episodes that have been played far enough for Continue. */
-export function listUnstartedNextUpEntries(
-	context: AppContext,
-	limit: number,
-): Promise<MediaEntry[]> {
+/** Lists Next up without the episodes that Continue shows. */
+export function listHomeNextUpEntries(context: AppContext, limit: number): Promise<MediaEntry[]> {
 	return listNextUpEntries(context.database, { maxFraction: MIN_CONTINUE_FRACTION, limit });
 }
 
@@ -37,4 +38,9 @@ export function isInContinue(entry: MediaEntry): boolean {
 /** Hides the entry until it is played again, on any device. Its position is kept. */
 export function removeFromContinue({ database }: AppContext, mediaId: string): Promise<void> {
 	return dismissPlaybackState(database, mediaId);
+}
+
+/** Hides the series from Home's Next up until one of its episodes is played or marked as watched. */
+export function removeFromNextUp({ database }: AppContext, seriesId: string): Promise<void> {
+	return dismissSeries(database, seriesId, new Date());
 }

@@ -6,7 +6,7 @@ import { createTestContext } from "~test/factories/context";
 import { storeProgress } from "~test/factories/progress";
 import { addFakeSeries } from "~test/factories/series";
 import { addFakeSource, createSourceItem } from "~test/factories/sources";
-import { removeFromContinue } from "../playback/continue-watching";
+import { removeFromContinue, removeFromNextUp } from "../playback/continue-watching";
 import { getHomeRows } from "./home-rows";
 
 function getTitles(entries: MediaEntry[]): string[] {
@@ -55,6 +55,13 @@ describe("getHomeRows", () => {
 });
 
 describe("removeFromContinue", () => {
+	it("leaves an unfinished episode as its series' Next up", async () => {
+		const { context, episode } = await createStartedSeries(200);
+
+		await removeFromContinue(context, episode.id);
+
+		expect(getTitles((await getHomeRows(context)).nextUpEntries)).toEqual(["S1E2"]);
+	});
 	it("keeps the resume position", async () => {
 		const { context, episode } = await createStartedSeries(200);
 
@@ -89,4 +96,23 @@ describe("removeFromContinue", () => {
 			expect((await getHomeRows(context)).continueEntries).toHaveLength(expectedCount);
 		},
 	);
+});
+
+describe("removeFromNextUp", () => {
+	it("hides the series", async () => {
+		const { context, episode } = await createStartedSeries(0);
+
+		await removeFromNextUp(context, episode.seriesId);
+
+		expect((await getHomeRows(context)).nextUpEntries).toEqual([]);
+	});
+
+	it("lasts until the series is played again", async () => {
+		const { context, episode } = await createStartedSeries(0);
+		await removeFromNextUp(context, episode.seriesId);
+
+		await storeProgress(context, episode, { positionSec: 5, ageDays: -1 });
+
+		expect(getTitles((await getHomeRows(context)).nextUpEntries)).toEqual(["S1E2"]);
+	});
 });

@@ -4,7 +4,8 @@ import { listRecentlyAddedEntries } from "~/database/recently-added-repository";
 import { listSources } from "~/database/source-repository";
 import type { MediaEntry } from "~/models/media-item";
 import type { AppContext } from "../app-context";
-import { listContinueEntries, listUnstartedNextUpEntries } from "../playback/continue-watching";
+import { listPinnedRoots, type PinnedRoot } from "../library/pinned-folders";
+import { listContinueEntries, listHomeNextUpEntries } from "../playback/continue-watching";
 
 const ROW_ENTRY_LIMIT = 20;
 
@@ -12,6 +13,7 @@ export interface HomeRows {
 	hasSources: boolean;
 	continueEntries: MediaEntry[];
 	nextUpEntries: MediaEntry[];
+	pinnedRoots: PinnedRoot[];
 	pinnedEntries: MediaEntry[];
 	favouriteEntries: MediaEntry[];
 	recentlyAddedEntries: MediaEntry[];
@@ -23,7 +25,8 @@ export async function getHomeRows(context: AppContext): Promise<HomeRows> {
 	return {
 		hasSources: (await listSources(database)).length > 0,
 		continueEntries: await listContinueEntries(context, ROW_ENTRY_LIMIT),
-		nextUpEntries: await listUnstartedNextUpEntries(context, ROW_ENTRY_LIMIT),
+		nextUpEntries: await listHomeNextUpEntries(context, ROW_ENTRY_LIMIT),
+		pinnedRoots: await listPinnedRoots(context),
 		pinnedEntries: await listPinnedFolderEntries(database),
 		favouriteEntries: await listFavouriteEntries(database, ROW_ENTRY_LIMIT),
 		recentlyAddedEntries: await listRecentlyAddedEntries(database, ROW_ENTRY_LIMIT),

@@ -23,7 +23,11 @@ async function createSoftDeletedFolder() {
 	const { source, client, itemsByKey } = await addFakeSource(context, ITEMS);
 	const { Trips: folder, Beach: video } = itemsByKey;
 	const channelId = await addChannel(context, [folder]);
-	await setFolderPinned(context, { folderId: folder.id, isPinned: true });
+	await setFolderPinned(context, {
+		sourceId: folder.sourceId,
+		folderId: folder.id,
+		isPinned: true,
+	});
 	await setFavourite(context, { mediaId: video.id, isFavourite: true });
 	await storeProgress(context, video, { positionSec: 200 });
 	await addBookmark(context, { mediaId: video.id, name: "Wave", timeSec: 12 });

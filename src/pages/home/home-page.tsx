@@ -18,6 +18,7 @@ import { useChannelSummaries } from "~/queries/channels";
 import { useHomeRows } from "~/queries/home";
 import { ChannelRow } from "./channel-row";
 import { PickForMeCard } from "./pick-for-me-card";
+import { PinnedRootTile } from "./pinned-root-tile";
 
 export function HomePage(): ReactNode {
 	const { t } = useTranslation();
@@ -89,6 +90,9 @@ function HomeSections({
 			<ChannelRow channels={channels} />
 			<MediaRow
 				title={t("home.pinnedFolders")}
+				leadingTiles={rows.pinnedRoots.map((root) => (
+					<PinnedRootTile key={root.source.id} {...root} />
+				))}
 				entries={rows.pinnedEntries}
 				shape="portrait"
 				onEntryPress={openEntry}

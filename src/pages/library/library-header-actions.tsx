@@ -16,12 +16,13 @@ interface LibraryHeaderActionsProps {
 }
 
 export function LibraryHeaderActions({
-	scope: { folderId, onlyFavourites },
+	scope: { sourceId, folderId, onlyFavourites },
 	isSearchOpen,
 	onSearchToggle,
 	onChange,
 }: LibraryHeaderActionsProps): ReactNode {
 	const { t } = useTranslation();
+	const pinAction = usePinAction({ sourceId, folderId });
 	return (
 		<View style={styles.actions}>
 			<IconButton
@@ -35,13 +36,9 @@ export function LibraryHeaderActions({
 				label={t(onlyFavourites ? "library.showAll" : "library.showFavourites")}
 				onPress={() => onChange({ onlyFavourites: !onlyFavourites })}
 			/>
-			{folderId !== null && <PinButton folderId={folderId} />}
+			<IconButton {...pinAction} />
 		</View>
 	);
-}
-
-function PinButton({ folderId }: { folderId: string }): ReactNode {
-	return <IconButton {...usePinAction(folderId)} />;
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,6 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { ListRow } from "~/components/list-row";
 import { MoreButton } from "~/components/more-button";
 import { SOURCE_ICONS } from "~/components/source-icons";
+import { openLibrary } from "~/components/source-navigation";
 import { SourceRecoveryButton } from "~/components/source-status";
 import { cancelSync } from "~/domain/sync/sync-source";
 import type { SourceSummary } from "~/models/source";
@@ -60,7 +60,7 @@ export function SourceRow({ source }: { source: SourceSummary }): ReactNode {
 					<MoreButton name={source.name} onPress={openActionSheet} />
 				</>
 			}
-			onPress={() => router.navigate(`/library/${source.id}`)}
+			onPress={() => openLibrary(source.id)}
 			onLongPress={openActionSheet}
 		>
 			{showsProgress ? (
