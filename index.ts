@@ -1,3 +1,4 @@
+import { startBackgroundTimer } from "~/adapters/background-timer";
 import { createDeviceServices } from "~/adapters/device-services";
 import { createAppContext } from "~/domain/app-context";
 import { registerApp } from "~/register-app";
@@ -8,7 +9,11 @@ const openSmbShare: SmbShareOpener = async (location, credentials) => {
 	const { createSmbFileTree } = await import("~/sources/smb/smb-file-tree");
 	const { nativeTcpTransport } = await import("~/adapters/native-tcp-transport");
 	const { quickCryptoPrimitives } = await import("~/adapters/quick-crypto-primitives");
-	const platform = { tcp: nativeTcpTransport, crypto: quickCryptoPrimitives };
+	const platform = {
+		tcp: nativeTcpTransport,
+		crypto: quickCryptoPrimitives,
+		startTimer: startBackgroundTimer,
+	};
 	return createSmbFileTree(platform, location, credentials);
 };
 

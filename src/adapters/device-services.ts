@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 import type { AppServices } from "~/services/app-services";
 import { createHttpClient } from "~/services/http/http-client";
 import { asyncPreferenceStore } from "./async-preference-store";
+import { startBackgroundTimer } from "./background-timer";
 import { expoDeviceInfo } from "./expo-device-info";
 import { createExpoDisplay } from "./expo-display";
 import { ExpoDownloadTransport } from "./expo-download-transport";
@@ -33,7 +34,7 @@ export function createDeviceServices(): Omit<AppServices, "openSmbShare"> {
 		filePicker: expoFilePicker,
 		fileStorage: expoFileStorage,
 		folderAccess: expoFolderAccess,
-		httpClient: createHttpClient(fetchWithoutCache),
+		httpClient: createHttpClient(fetchWithoutCache, startBackgroundTimer),
 		localNetworkPermission: systemLocalNetworkPermission,
 		networkMonitor: createExpoNetworkMonitor(),
 		haptics: expoHaptics,

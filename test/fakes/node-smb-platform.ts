@@ -4,6 +4,7 @@ import { type AddressInfo, connect, createServer, type Socket } from "node:net";
 import { createOpenSslPrimitives } from "~/adapters/openssl-primitives";
 import { AppError } from "~/models/app-error";
 import { LOOPBACK_HOST, type TcpSocket, type TcpTransport } from "~/services/tcp-transport";
+import { startForegroundTimer } from "~/services/timer";
 import type { SmbPlatform } from "~/sources/smb/connect-share";
 
 function wrapSocket(socket: Socket): TcpSocket {
@@ -41,4 +42,5 @@ const nodeTcpTransport: TcpTransport = {
 export const nodeSmbPlatform: SmbPlatform = {
 	tcp: nodeTcpTransport,
 	crypto: createOpenSslPrimitives(crypto),
+	startTimer: startForegroundTimer,
 };

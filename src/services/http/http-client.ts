@@ -1,4 +1,5 @@
 import { AppError } from "~/models/app-error";
+import { startForegroundTimer, type TimerStarter } from "../timer";
 import { createStatusError, createTransportError } from "./http-errors";
 import { describeRequest, type HttpRequest } from "./http-request";
 import type { HttpResponse } from "./http-response";
@@ -25,11 +26,11 @@ export interface HttpClient {
 }
 
 /** Creates the app's one caller of `fetch`. */
-export function createHttpClient(fetch: Fetch): HttpClient {
+export function createHttpClient(fetch: Fetch, startTimer = startForegroundTimer): HttpClient {
 	return {
 		async sendRequest(request) {
 			request.signal?.throwIfAborted();
-			const timeout = startIdleTimeout(request);
+			const timeout = startIdleTimeout(request, startTimer);
 			try {
 				return await fetchResponse(fetch, { ...request, signal: timeout.signal }, timeout.restart);
 			} catch (error) {
@@ -83,7 +84,7 @@ interface IdleTimeout {
 	dispose(): void;
 }
 
-function startIdleTimeout(request: HttpRequest): IdleTimeout {
+function startIdleTimeout(request: HttpRequest, startTimer: TimerStarter): IdleTimeout {
 	const { timeoutMs = DEFAULT_TIMEOUT_MS } = request;
 	const controller = new AbortController();
 	const forwardAbort = (): void => controller.abort(request.signal?.reason);
@@ -91,17 +92,17 @@ function startIdleTimeout(request: HttpRequest): IdleTimeout {
 		controller.abort(
 			new AppError("timeout", `${describeRequest(request)} exceeded timeoutMs=${timeoutMs}`),
 		);
-	let timer = setTimeout(abortWithTimeout, timeoutMs);
+	let timer = startTimer(abortWithTimeout, timeoutMs);
 	request.signal?.addEventListener("abort", forwardAbort);
 
 	return {
 		signal: controller.signal,
 		restart() {
-			clearTimeout(timer);
-			timer = setTimeout(abortWithTimeout, timeoutMs);
+			timer.cancel();
+			timer = startTimer(abortWithTimeout, timeoutMs);
 		},
 		dispose() {
-			clearTimeout(timer);
+			timer.cancel();
 			request.signal?.removeEventListener("abort", forwardAbort);
 			controller.abort();
 		},

@@ -1,5 +1,5 @@
 import { AppError, getErrorCode, isConnectionFailure } from "~/models/app-error";
-import { waitForDelay } from "~/services/delay";
+import type { TimerStarter } from "~/services/timer";
 import { LazyResource } from "./lazy-resource";
 import type { SmbConnection } from "./protocol/connection";
 
@@ -11,7 +11,10 @@ export class ShareConnector {
 	private readonly connection: LazyResource<SmbConnection>;
 	private isClosed = false;
 
-	constructor(openConnection: () => Promise<SmbConnection>) {
+	constructor(
+		openConnection: () => Promise<SmbConnection>,
+		private readonly startTimer: TimerStarter,
+	) {
 		this.connection = new LazyResource(openConnection);
 	}
 
@@ -58,7 +61,7 @@ export class ShareConnector {
 				if (this.isClosed || getErrorCode(error) !== "unreachable") {
 					throw error;
 				}
-				await waitForDelay(delayMs);
+				await new Promise<void>((resolve) => this.startTimer(resolve, delayMs));
 			}
 		}
 		return this.getConnection();

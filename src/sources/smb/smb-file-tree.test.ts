@@ -21,9 +21,12 @@ const PROPERTY_OPTIONS = { seed: 445, numRuns: 1000 };
 /** The responses to a handshake, one listing and one read. */
 const RESPONSE_COUNT = 11;
 
-function openShare(options: FakeSmbOptions = {}): SmbShare {
+function openShare(
+	options: FakeSmbOptions = {},
+	startTimer = nodeSmbPlatform.startTimer,
+): SmbShare {
 	return createSmbFileTree(
-		{ ...nodeSmbPlatform, tcp: createFakeSmbTransport(options) },
+		{ ...nodeSmbPlatform, tcp: createFakeSmbTransport(options), startTimer },
 		{ host: "nas.test", port: 445, shareName: "media", directory: "" },
 		{ username: "", password: "", domain: "" },
 	);
@@ -99,6 +102,15 @@ describe("createSmbFileTree", () => {
 
 	it("times out if the server never responds", async () => {
 		expect(await getOutcome(() => [])).toBe("timeout");
+	});
+
+	it("times out by the platform's timer while JavaScript timers are stopped", async () => {
+		const share = openShare({ filterResponse: () => [] }, (callback) => {
+			const immediate = setImmediate(callback);
+			return { cancel: () => clearImmediate(immediate) };
+		});
+
+		await expect(share.listDirectory("")).rejects.toMatchObject({ code: "timeout" });
 	});
 
 	it("times out if the server grants no credits", async () => {

@@ -13,7 +13,10 @@ export function createSmbFileTree(
 	location: SmbLocation,
 	credentials: SmbCredentials,
 ): SmbShare {
-	const connector = new ShareConnector(() => connectShare(platform, location, credentials));
+	const connector = new ShareConnector(
+		() => connectShare(platform, location, credentials),
+		platform.startTimer,
+	);
 	const rangeServer = createRangeServer(platform, openReader);
 	const getSharePath = (path: string): string => joinTreePath(location.directory, path);
 

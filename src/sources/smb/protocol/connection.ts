@@ -1,5 +1,6 @@
 import { AppError } from "~/models/app-error";
 import type { TcpSocket } from "~/services/tcp-transport";
+import type { Timer, TimerStarter } from "~/services/timer";
 import { isEncryptedMessage, type MessageCipher } from "../security/encryption";
 import type { MessageSigner } from "../security/signing";
 import { BYTES_PER_CREDIT, CreditWindow } from "./credit-window";
@@ -48,10 +49,13 @@ export class SmbConnection {
 	private readonly frameDecoder = new FrameDecoder();
 	private readonly queuedRequests: QueuedRequest[] = [];
 	private readonly sentRequests = new Map<number, SentRequest>();
-	private timer: ReturnType<typeof setTimeout> | undefined;
+	private timer: Timer | undefined;
 	private isSocketOpen = true;
 
-	constructor(private readonly socket: TcpSocket) {
+	constructor(
+		private readonly socket: TcpSocket,
+		private readonly startTimer: TimerStarter,
+	) {
 		socket.onData((chunk) => this.receiveChunk(chunk));
 		socket.onClose(() => this.close());
 	}
@@ -81,7 +85,7 @@ export class SmbConnection {
 			return;
 		}
 		this.isSocketOpen = false;
-		clearTimeout(this.timer);
+		this.timer?.cancel();
 		this.socket.close();
 		for (const request of [...this.sentRequests.values(), ...this.queuedRequests.splice(0)]) {
 			request.reject(error);
@@ -95,8 +99,8 @@ export class SmbConnection {
 
 	private restartTimer(): void {
 		const timeoutMs = this.isIdle() ? IDLE_TIMEOUT_MS : RESPONSE_TIMEOUT_MS;
-		clearTimeout(this.timer);
-		this.timer = setTimeout(
+		this.timer?.cancel();
+		this.timer = this.startTimer(
 			() => this.close(new AppError("timeout", `No SMB response within timeoutMs=${timeoutMs}`)),
 			timeoutMs,
 		);

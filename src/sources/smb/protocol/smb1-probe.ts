@@ -1,5 +1,6 @@
 import { concatBytes } from "@noble/hashes/utils.js";
 import type { TcpSocket } from "~/services/tcp-transport";
+import type { TimerStarter } from "~/services/timer";
 import { encodeFrame, FrameDecoder } from "./framing";
 import { encodeAscii, encodeUint16, encodeUint32, FieldReader } from "./wire-format";
 
@@ -14,8 +15,11 @@ const PROBE_TIMEOUT_MS = 3000;
  * Sends an SMB1 NEGOTIATE (MS-CIFS 2.2.4.52) and closes `socket`. An SMB1-only server drops a
  * connection that starts with SMB2, and only this distinguishes it from a network failure.
  */
-export async function probeSmb1Support(socket: TcpSocket): Promise<boolean> {
-	const timer = setTimeout(() => socket.close(), PROBE_TIMEOUT_MS);
+export async function probeSmb1Support(
+	socket: TcpSocket,
+	startTimer: TimerStarter,
+): Promise<boolean> {
+	const timer = startTimer(() => socket.close(), PROBE_TIMEOUT_MS);
 	try {
 		const [response] = await Promise.all([
 			receiveMessage(socket),
@@ -27,7 +31,7 @@ export async function probeSmb1Support(socket: TcpSocket): Promise<boolean> {
 	} catch {
 		return false;
 	} finally {
-		clearTimeout(timer);
+		timer.cancel();
 		socket.close();
 	}
 }
