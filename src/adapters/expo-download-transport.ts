@@ -1,5 +1,6 @@
 import { DownloadTask, type DownloadTaskOptions, type File } from "expo-file-system";
 import { Platform } from "react-native";
+import { AppError } from "~/models/app-error";
 import type { DownloadTransport, TransferOptions } from "~/services/download-transport";
 import type { StoragePath } from "~/services/file-storage";
 import { createStatusError, createTransportError } from "~/services/http/http-errors";
@@ -11,6 +12,12 @@ const PAUSE_REPEAT_INTERVAL_MS = 2000;
 /** iOS wakes the app when a transfer ends. It stays awake this long, to start the next one. */
 const BACKGROUND_WAKE_TIME_MS = 10_000;
 const DISCARDED_FILE_PATH = "cache/discarded-download";
+/**
+ * Android names the errno. On iOS the patch for expo-file-system appends the code: ENOSPC,
+ * NSFileWriteOutOfSpaceError or NSURLErrorCannotWriteToFile.
+ */
+const FULL_DISK_PATTERN =
+	/\b(ENOSPC|NSPOSIXErrorDomain 28|NSCocoaErrorDomain 640|NSURLErrorDomain -3003)\b/;
 
 interface ResumePoint {
 	/** On iOS it holds the URL and the headers, so it stays in memory. */
@@ -132,8 +139,11 @@ function releaseTask(task: DownloadTask): void {
 	}, BACKGROUND_WAKE_TIME_MS);
 }
 
-/** Both platforms state a response's status only in the error's message. */
+/** Both platforms state the cause, a response's status included, only in the error's message. */
 function classifyError(location: StreamLocation, error: unknown): Error {
+	if (FULL_DISK_PATTERN.test(String(error))) {
+		return new AppError("not_enough_space", "The disk filled up during the transfer");
+	}
 	const [, status] = /\bHTTP (\d{3})\b/.exec(String(error)) ?? [];
 	return status
 		? createStatusError(location, Number(status))

@@ -13,7 +13,7 @@ const STATUS_ERROR_CODES: Record<number, ErrorCode> = {
 
 /** expo/fetch has no error codes: it passes on the text of the NSError or the Java exception. */
 const CERTIFICATE_ERROR_PATTERN = /certificate|CertPath|SSLPeerUnverified|Chain validation failed/i;
-/** The text is localised on iOS, so the patch for `expo` appends the code. See NSURLError.h. */
+/** The text is localised on iOS, so the Expo patches append the code. See NSURLError.h. */
 const IOS_CERTIFICATE_CODE_PATTERN = /NSURLErrorDomain -120[1-6]\b/;
 
 export function createStatusError(request: HttpRequest, status: number): AppError {

@@ -7,14 +7,7 @@ import { createVideoBytes, FAULT_OFFSET } from "../../factories/downloads";
 import { FakeFileServer } from "../../fakes/fake-file-server";
 import { installFakeDownloadTask } from "./fake-native-download-task";
 
-jest.mock("~/adapters/folder-access-module", () => ({
-	folderAccessModule: {
-		async deleteRecursively(uri: string) {
-			const file = new (require("expo-file-system").File)(uri);
-			return file.exists && file.delete();
-		},
-	},
-}));
+jest.mock("~/adapters/folder-access-module", () => require("./fake-folder-access-module"));
 
 const VIDEO_BYTES = createVideoBytes("video");
 const LOCATION = { url: "https://files.test/video.mp4?token=secret" };
@@ -148,6 +141,23 @@ describe("ExpoDownloadTransport", () => {
 		server.deleteFile("/video.mp4");
 
 		await expect(transferVideo(transport)).rejects.toMatchObject({ code: "not_found" });
+	});
+
+	it.each([
+		["write failed: ENOSPC (No space left on device)", "not_enough_space"],
+		["Kein Speicherplatz mehr (NSPOSIXErrorDomain 28)", "not_enough_space"],
+		["Impossible d’écrire le fichier (NSURLErrorDomain -3003)", "not_enough_space"],
+		[
+			"Das Zertifikat für diesen Server ist ungültig. (NSURLErrorDomain -1202)",
+			"certificate_invalid",
+		],
+		["Die Netzwerkverbindung wurde unterbrochen. (NSURLErrorDomain -1005)", "unreachable"],
+	])("maps the native error %s to %s", async (message, expectedCode) => {
+		const { transport, server, system } = await createFixture();
+		server.setFault("reset");
+		system.errorMessage = message;
+
+		await expect(transferVideo(transport)).rejects.toMatchObject({ code: expectedCode });
 	});
 
 	it("keeps the URL's token out of an error", async () => {

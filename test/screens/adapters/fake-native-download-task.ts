@@ -36,6 +36,8 @@ export function installFakeDownloadTask(fetchResponse: FetchResponse) {
 		sessionStorage: new MemoryFileStorage(),
 		/** Pauses that arrive before the native request exists. */
 		lostPauseCount: 0,
+		/** The description of a failure that has no HTTP status. The URL is used if this is empty. */
+		errorMessage: "",
 	};
 	let sessionFileCount = 0;
 
@@ -62,7 +64,8 @@ export function installFakeDownloadTask(fetchResponse: FetchResponse) {
 				return false;
 			}
 			const [, status] = /status=(\d+)/.exec(String(error)) ?? [];
-			throw new Error(`Unable to download a file: ${status ? `HTTP ${status}` : location.url}`);
+			const description = status ? `HTTP ${status}` : system.errorMessage || location.url;
+			throw new Error(`Unable to download a file: ${description}`);
 		}
 	}
 
