@@ -25,6 +25,7 @@ import { openEmbeddedTrack } from "./embedded-subtitles/open-embedded-track";
 import { readContainer } from "./read-container";
 
 const SUBTITLE_TRACK_IDS = [2, 3];
+const NESTING_DEPTH = 1000;
 const MAX_REQUEST_BYTES = 64 * 1024;
 
 const zlibEncoding = createElement("ContentEncodings", createElement("ContentEncoding"));
@@ -73,6 +74,14 @@ function createStrictReader(bytes: Uint8Array): RangeReader {
 			return reader.readRange(offsetBytes, lengthBytes);
 		},
 	};
+}
+
+function nestPayloads(wrapPayload: (child: Buffer) => Buffer): Buffer {
+	let payload: Buffer = Buffer.alloc(0);
+	for (let depth = 0; depth < NESTING_DEPTH; depth++) {
+		payload = wrapPayload(payload);
+	}
+	return payload;
 }
 
 async function readMetadataAndSubtitles(bytes: Uint8Array): Promise<void> {
@@ -131,6 +140,27 @@ describe("readContainer", () => {
 		);
 
 		await fc.assert(property, { seed: 1, numRuns: 500 });
+	});
+
+	it("does not descend into nested Matroska chapters", async () => {
+		const chapter = nestPayloads((child) => createChapterAtom(0, "One", child));
+		const bytes = createMatroska({
+			trackEntries: [createTrackEntry(1, "V_VP9")],
+			editions: [createElement("EditionEntry", chapter)],
+		});
+
+		const info = await readContainer(createMemoryReader(bytes));
+
+		expect(info?.chapters).toEqual([{ startMs: 0, title: "One" }]);
+	});
+
+	it("does not descend into nested MP4 boxes", async () => {
+		const trak = nestPayloads((child) => createBox("trak", child));
+		const bytes = createMp4Movie({ durationMs: 900, tracks: [createVideoTrack()], boxes: [trak] });
+
+		const info = await readContainer(createMemoryReader(bytes));
+
+		expect(info?.tracks).toHaveLength(1);
 	});
 
 	it("returns null for a preallocated file of null bytes", async () => {
