@@ -11,7 +11,12 @@ export async function seedImports(context: AppContext): Promise<void> {
 		{ title: "Road trip", path: getLongVideoPath("episode") },
 	];
 	await importFiles(context, {
-		files: videos.map(({ title, path }) => ({ uri: path, name: `${title}.mp4`, sizeBytes: null })),
+		files: videos.map(({ title, path }) => ({
+			uri: path,
+			name: `${title}.mp4`,
+			sizeBytes: null,
+			isTemporaryCopy: false,
+		})),
 		sourceName: t("imports.sourceName"),
 	});
 	await seedProgress(context, "Road trip", 0.4);

@@ -1,3 +1,4 @@
+import type { PickedFile } from "~/services/file-picker";
 import type { FileStorage, StoragePath, StoredFile } from "~/services/file-storage";
 import type { ObservableStore } from "~/services/observable-store";
 import type { RangeReader } from "~/services/range-reader";
@@ -76,8 +77,8 @@ export class BrowserFileStorage implements FileStorage {
 		await this.writeBlob(path, new Blob([file ?? "", bytes.slice()]));
 	}
 
-	async importFile(pickedUri: string, path: StoragePath): Promise<void> {
-		await this.writeBlob(path, await (await fetch(pickedUri)).blob());
+	async importFile({ uri }: PickedFile, path: StoragePath): Promise<void> {
+		await this.writeBlob(path, await (await fetch(uri)).blob());
 	}
 
 	async touchFile(path: StoragePath): Promise<void> {
@@ -88,6 +89,10 @@ export class BrowserFileStorage implements FileStorage {
 		await this.locateEntry(path)
 			.then(({ parent, name }) => parent.removeEntry(name, { recursive: true }))
 			.catch(ignoreNotFound);
+	}
+
+	async deleteTemporaryCopy(uri: string): Promise<void> {
+		URL.revokeObjectURL(uri);
 	}
 
 	async getFreeSpaceBytes(): Promise<number> {

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
+import { Platform } from "react-native";
 import type { FilePicker } from "~/services/file-picker";
 
 export const expoFilePicker: FilePicker = {
@@ -9,6 +10,11 @@ export const expoFilePicker: FilePicker = {
 			multiple: true,
 			copyToCacheDirectory: false,
 		});
-		return (assets ?? []).map(({ uri, name, size }) => ({ uri, name, sizeBytes: size ?? null }));
+		return (assets ?? []).map(({ uri, name, size }) => ({
+			uri,
+			name,
+			sizeBytes: size ?? null,
+			isTemporaryCopy: Platform.OS === "ios",
+		}));
 	},
 };

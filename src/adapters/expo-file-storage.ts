@@ -1,5 +1,4 @@
 import { File, Paths } from "expo-file-system";
-import { Platform } from "react-native";
 import type { FileStorage, StoragePath, StoredFile } from "~/services/file-storage";
 import { openExpoFileReader } from "./expo-file-reader";
 import { folderAccessModule } from "./folder-access-module";
@@ -27,6 +26,23 @@ async function listFiles(directoryPath: StoragePath): Promise<StoredFile[]> {
 	return fileGroups.flat();
 }
 
+/** Writes a temporary file beside `path`, because a rename is atomic only within a directory. */
+async function writeFile(path: StoragePath, bytes: Uint8Array): Promise<void> {
+	const temporaryPath: StoragePath = `${path}.tmp`;
+	const temporaryFile = prepareDestination(temporaryPath);
+	try {
+		await temporaryFile.write(bytes);
+	} catch (error) {
+		await deletePath(temporaryPath);
+		throw error;
+	}
+	await temporaryFile.move(new File(getUri(path)), { overwrite: true });
+}
+
+function deletePath(path: StoragePath): Promise<void> {
+	return folderAccessModule.deleteRecursively(getUri(path));
+}
+
 /** Lists and deletes through the local module, because expo-file-system does both on the JavaScript thread. */
 export const expoFileStorage: FileStorage = {
 	getUri,
@@ -38,18 +54,18 @@ export const expoFileStorage: FileStorage = {
 	},
 	listFiles,
 	openReader: async (path) => openExpoFileReader(getUri(path)),
-	writeFile: async (path, bytes) => prepareDestination(path).write(bytes),
+	writeFile,
 	appendFile: async (path, bytes) => prepareDestination(path).write(bytes, { append: true }),
-	async importFile(pickedUri, path) {
-		const pickedFile = new File(pickedUri);
-		// The iOS picker returns a temporary copy; the Android picker returns the original.
-		if (Platform.OS === "ios") {
+	async importFile({ uri, isTemporaryCopy }, path) {
+		const pickedFile = new File(uri);
+		if (isTemporaryCopy) {
 			await pickedFile.move(prepareDestination(path));
 		} else {
 			await pickedFile.copy(prepareDestination(path));
 		}
 	},
 	touchFile: (path) => folderAccessModule.touchFile(getUri(path)),
-	deletePath: (path) => folderAccessModule.deleteRecursively(getUri(path)),
+	deletePath,
+	deleteTemporaryCopy: (uri) => folderAccessModule.deleteRecursively(uri),
 	getFreeSpaceBytes: async () => Paths.availableDiskSpace,
 };

@@ -3,6 +3,8 @@ export interface PickedFile {
 	name: string;
 	/** Null when the document provider does not report a size. */
 	sizeBytes: number | null;
+	/** The iOS picker returns a copy that the app owns. The Android picker returns the original. */
+	isTemporaryCopy: boolean;
 }
 
 export interface FilePicker {

@@ -1,3 +1,4 @@
+import type { PickedFile } from "./file-picker";
 import type { RangeReader } from "./range-reader";
 
 /**
@@ -21,14 +22,17 @@ export interface FileStorage {
 	/** Lists the files below `directoryPath` at any depth. A missing directory has none. */
 	listFiles(directoryPath: StoragePath): Promise<StoredFile[]>;
 	openReader(path: StoragePath): Promise<RangeReader>;
+	/** Is atomic: neither a failure nor a termination leaves a part of `bytes` at `path`. */
 	writeFile(path: StoragePath, bytes: Uint8Array): Promise<void>;
 	/** Creates the file if it is missing. */
 	appendFile(path: StoragePath, bytes: Uint8Array): Promise<void>;
-	/** Stores the file that `FilePicker` returned as `pickedUri`; the user's original stays. */
-	importFile(pickedUri: string, path: StoragePath): Promise<void>;
+	/** Moves a temporary copy to `path`, and copies any other file. The user's original stays. */
+	importFile(file: PickedFile, path: StoragePath): Promise<void>;
 	/** Sets the file's modification time to now. */
 	touchFile(path: StoragePath): Promise<void>;
 	/** Deletes a file, or a directory with its contents. A missing `path` is not an error. */
 	deletePath(path: StoragePath): Promise<void>;
+	/** Deletes a picked file that has `isTemporaryCopy`, unless `importFile` has moved it. */
+	deleteTemporaryCopy(uri: string): Promise<void>;
 	getFreeSpaceBytes(): Promise<number>;
 }

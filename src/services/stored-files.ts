@@ -1,7 +1,7 @@
 import type { FileStorage, StoragePath } from "./file-storage";
 import { readWholeFile } from "./range-reader";
 
-/** Returns null for a missing file, and for the empty one that an interrupted write leaves. */
+/** Returns null for a missing file, and for the empty one that a power loss can leave. */
 export async function readOptionalFile(
 	fileStorage: FileStorage,
 	path: StoragePath,
@@ -19,7 +19,7 @@ export async function readJsonFile<Value>(
 	try {
 		return bytes && JSON.parse(new TextDecoder().decode(bytes));
 	} catch {
-		// A full disk truncated the file.
+		// Writes are not flushed to the disk, so a power loss can truncate the file.
 		return null;
 	}
 }

@@ -12,7 +12,6 @@ export async function fillDisk({ fileStorage, openSqlExecutor }: FakeServices): 
 	vi.spyOn(fileStorage, "getFreeSpaceBytes").mockResolvedValue(0);
 	vi.spyOn(fileStorage, "writeFile").mockImplementation(async (path, bytes) => {
 		if (isFull()) {
-			await writeFile(path, bytes.subarray(0, bytes.length / 2));
 			throw new Error("No space left on device");
 		}
 		await writeFile(path, bytes);

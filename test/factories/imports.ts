@@ -13,7 +13,7 @@ export function createPickedFile(
 ): PickedFile {
 	const uri = `picked://${services.createUuid()}`;
 	services.fileStorage.pickedFiles.set(uri, bytes);
-	return { uri, name, sizeBytes: bytes.length };
+	return { uri, name, sizeBytes: bytes.length, isTemporaryCopy: false };
 }
 
 /** Imports one video through the app's own workflow and returns its item. */

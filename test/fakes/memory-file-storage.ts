@@ -1,3 +1,4 @@
+import type { PickedFile } from "~/services/file-picker";
 import type { FileStorage, StoragePath, StoredFile } from "~/services/file-storage";
 import { createMemoryReader } from "~/services/memory-reader";
 import type { RangeReader } from "~/services/range-reader";
@@ -38,10 +39,10 @@ export class MemoryFileStorage implements FileStorage {
 		return this.writeFile(path, new Uint8Array(Buffer.concat([existingBytes, bytes])));
 	}
 
-	async importFile(pickedUri: string, path: StoragePath): Promise<void> {
-		const bytes = this.pickedFiles.get(pickedUri);
+	async importFile({ uri }: PickedFile, path: StoragePath): Promise<void> {
+		const bytes = this.pickedFiles.get(uri);
 		if (!bytes) {
-			throw new Error(`No file exists at pickedUri=${pickedUri}`);
+			throw new Error(`No picked file exists at uri=${uri}`);
 		}
 		await this.writeFile(path, bytes);
 	}
@@ -58,6 +59,10 @@ export class MemoryFileStorage implements FileStorage {
 		for (const file of await this.listFiles(path)) {
 			this.files.delete(file.path);
 		}
+	}
+
+	async deleteTemporaryCopy(uri: string): Promise<void> {
+		this.pickedFiles.delete(uri);
 	}
 
 	async getFreeSpaceBytes(): Promise<number> {

@@ -52,6 +52,16 @@ describe("frames of a local video", () => {
 		expect(listExtractedTimes()).toEqual([30]);
 	});
 
+	it("does not count the temporary file of an interrupted write as cached", async () => {
+		const { context, request, provider } = await openLocalFrames();
+		const temporaryPath = `${provider.source.cacheDirectory}/30.jpg.tmp` as const;
+		await context.fileStorage.writeFile(temporaryPath, new Uint8Array(8));
+
+		const reopenedProvider = await openFrameProvider(context, request);
+
+		expect(reopenedProvider.isCached(30)).toBe(false);
+	});
+
 	it("drops a queued request that was aborted", async () => {
 		const { provider, listExtractedTimes } = await openLocalFrames();
 		const controller = new AbortController();

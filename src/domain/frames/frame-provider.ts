@@ -46,8 +46,12 @@ export class FrameProvider {
 	async indexCache(): Promise<void> {
 		const { cacheDirectory } = this.source;
 		const files = await this.context.fileStorage.listFiles(cacheDirectory);
-		for (const { path } of files.filter((file) => file.sizeBytes > 0)) {
-			this.cachedSheetIndexes.add(Number.parseInt(path.slice(cacheDirectory.length + 1), 10));
+		for (const { path, sizeBytes } of files) {
+			const sheetIndex = Number.parseInt(path.slice(cacheDirectory.length + 1), 10);
+			// An interrupted write leaves a file with another name.
+			if (sizeBytes > 0 && path === this.getSheetPath(sheetIndex)) {
+				this.cachedSheetIndexes.add(sheetIndex);
+			}
 		}
 	}
 

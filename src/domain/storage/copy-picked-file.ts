@@ -11,9 +11,10 @@ export async function copyPickedFile(
 	file: PickedFile,
 	path: StoragePath,
 ): Promise<void> {
-	await assertFreeSpace(fileStorage, file.sizeBytes ?? 0);
+	// A temporary copy is moved, and already occupies its space.
+	await assertFreeSpace(fileStorage, file.isTemporaryCopy ? 0 : (file.sizeBytes ?? 0));
 	try {
-		await fileStorage.importFile(file.uri, path);
+		await fileStorage.importFile(file, path);
 	} catch (cause) {
 		// The native copy reports no error code.
 		await assertFreeSpace(fileStorage, 0);

@@ -65,20 +65,14 @@ async function ensureFileCached(
 ): Promise<void> {
 	const { cache, fileStorage } = context;
 	const file = await fileStorage.getFile(path);
-	// An interrupted write leaves an empty file.
+	// A power loss can leave an empty file.
 	if (file && file.sizeBytes > 0) {
 		if (Date.now() - file.modifiedAtMs >= TOUCH_INTERVAL_MS) {
 			await fileStorage.touchFile(path);
 		}
 		return;
 	}
-	try {
-		await writeFile();
-	} catch (error) {
-		// A full disk leaves a truncated file, which would count as a cache hit.
-		await fileStorage.deletePath(path);
-		throw error;
-	}
+	await writeFile();
 	const writtenFile = await fileStorage.getFile(path);
 	cache.writtenBytesSinceTrim += writtenFile?.sizeBytes ?? 0;
 	if (cache.writtenBytesSinceTrim >= TRIM_HEADROOM_BYTES) {

@@ -4,8 +4,10 @@ import { useTranslation } from "react-i18next";
 import { ImportFailuresSheet } from "~/components/import-failures-sheet";
 import type { AppContext } from "~/domain/app-context";
 import { type ImportResult, importFiles } from "~/domain/imports/import-files";
+import { processPickedFiles } from "~/domain/storage/process-picked-files";
 import { showToast } from "~/primitives/toast";
 import { useWorkflow } from "~/queries/use-workflow";
+import type { PickedFile } from "~/services/file-picker";
 import { useSheet } from "~/state/sheet";
 import { ImportProgressSheet, importProgressAtom } from "./import-progress-sheet";
 
@@ -27,8 +29,7 @@ export function useFileImport(): () => void {
 		}
 	}
 
-	async function pickAndImportFiles(context: AppContext): Promise<void> {
-		const files = await context.filePicker.pickFiles();
+	async function importPickedFiles(context: AppContext, files: PickedFile[]): Promise<void> {
 		if (files.length > 0) {
 			setProgress(null);
 			openSheet(<ImportProgressSheet fileCount={files.length} />, { isDismissible: false });
@@ -42,5 +43,8 @@ export function useFileImport(): () => void {
 		}
 	}
 
-	return useWorkflow(pickAndImportFiles, { onError: closeSheet }).mutate;
+	return useWorkflow(
+		(context) => processPickedFiles(context, (files) => importPickedFiles(context, files)),
+		{ onError: closeSheet },
+	).mutate;
 }

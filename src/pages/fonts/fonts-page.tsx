@@ -7,6 +7,7 @@ import { ImportFailuresSheet } from "~/components/import-failures-sheet";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScrollView, useScreenScrollProps } from "~/components/screen/screen-scroll";
 import type { ImportedFont } from "~/database/font-repository";
+import { processPickedFiles } from "~/domain/storage/process-picked-files";
 import { importFonts } from "~/domain/subtitles/imported-fonts";
 import { Button } from "~/primitives/button";
 import { AddIcon, FontIcon } from "~/primitives/icons";
@@ -20,7 +21,7 @@ export function FontsPage(): ReactNode {
 	const { openSheet } = useSheet();
 	const { data: fonts = [], isSuccess, error, refetch } = useImportedFonts();
 	const fontImport = useWorkflow(async (context) => {
-		const result = await importFonts(context, await context.filePicker.pickFiles());
+		const result = await processPickedFiles(context, (files) => importFonts(context, files));
 		if (result.failures.length > 0) {
 			openSheet(<ImportFailuresSheet {...result} />);
 		}

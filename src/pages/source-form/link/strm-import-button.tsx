@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ImportFailuresSheet } from "~/components/import-failures-sheet";
 import { importStrmFiles, type StrmImportResult } from "~/domain/links/import-strm-files";
+import { processPickedFiles } from "~/domain/storage/process-picked-files";
 import type { Source } from "~/models/source";
 import { Button } from "~/primitives/button";
 import { showToast } from "~/primitives/toast";
@@ -17,11 +18,10 @@ interface StrmImportButtonProps {
 export function StrmImportButton({ isDisabled, onImported }: StrmImportButtonProps): ReactNode {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
-	const importing = useWorkflow(async (context) =>
-		importStrmFiles(context, {
-			files: await context.filePicker.pickFiles(),
-			sourceName: t("links.sourceName"),
-		}),
+	const importing = useWorkflow((context) =>
+		processPickedFiles(context, (files) =>
+			importStrmFiles(context, { files, sourceName: t("links.sourceName") }),
+		),
 	);
 
 	function showResult({ source, ...outcome }: StrmImportResult): void {

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { PlaybackSession } from "~/domain/playback/playback-session";
+import { processPickedFiles } from "~/domain/storage/process-picked-files";
 import type { TrackRole } from "~/domain/subtitles/track-selection";
 import { Button } from "~/primitives/button";
 import { AddIcon } from "~/primitives/icons";
@@ -15,8 +16,11 @@ interface AddFileButtonProps {
 
 export function AddFileButton({ session, trackRole, onAdded }: AddFileButtonProps): ReactNode {
 	const { t } = useTranslation();
-	const addition = useWorkflow(async ({ filePicker }) => {
-		if (await session.subtitles.addFiles(trackRole, await filePicker.pickFiles())) {
+	const addition = useWorkflow(async (context) => {
+		const isAdded = await processPickedFiles(context, (files) =>
+			session.subtitles.addFiles(trackRole, files),
+		);
+		if (isAdded) {
 			onAdded?.();
 		}
 	});
