@@ -1,10 +1,12 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { TextSkeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { MIN_TOUCH_SIZE } from "~/theme/themes";
 
 interface SectionHeaderProps {
+	/** An empty string renders a skeleton. */
 	title: string;
 	action?: ReactNode;
 }
@@ -12,9 +14,13 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, action }: SectionHeaderProps): ReactNode {
 	return (
 		<View style={styles.header}>
-			<Text role="heading" variant="section" numberOfLines={1} style={styles.title}>
-				{title}
-			</Text>
+			{title === "" ? (
+				<TextSkeleton width="30%" />
+			) : (
+				<Text role="heading" variant="section" numberOfLines={1} style={styles.title}>
+					{title}
+				</Text>
+			)}
 			{action}
 		</View>
 	);

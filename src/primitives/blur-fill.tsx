@@ -18,7 +18,7 @@ export function BlurFill({ target }: { target: BlurTarget }): ReactNode {
 			<BlurView
 				blurTarget={attachedTarget}
 				blurMethod="dimezisBlurViewSdk31Plus"
-				intensity={80}
+				intensity={70}
 				tint={theme.isDark ? "dark" : "light"}
 				style={FILL_PARENT}
 			/>

@@ -32,7 +32,7 @@ describe.each([
 	["dark", "255, 255, 255"],
 	["light", "0, 0, 0"],
 ] as const)("the %s theme over artwork of rgb(%s)", (name, artworkChannels) => {
-	const { colors, backdropOpacity } = themes[name];
+	const { colors, backdropOpacity, heroOpacity } = themes[name];
 	const backdropColors = [
 		colors.background,
 		`rgba(${artworkChannels}, ${backdropOpacity})`,
@@ -43,11 +43,37 @@ describe.each([
 		expect(getContrastRatio(colors[color], backdropColors)).toBeGreaterThanOrEqual(4.5);
 	});
 
-	it("gives secondaryText on a surface a contrast of 4.5", () => {
-		const ratio = getContrastRatio(colors.secondaryText, [...backdropColors, colors.surface]);
+	it.each(["text", "secondaryText", "error"] as const)(
+		"gives %s on a sheet or bar a contrast of 4.5 without a blur",
+		(color) => {
+			const ratio = getContrastRatio(colors[color], [
+				`rgba(${artworkChannels}, 1)`,
+				colors.blurTint,
+			]);
 
-		expect(ratio).toBeGreaterThanOrEqual(4.5);
+			expect(ratio).toBeGreaterThanOrEqual(4.5);
+		},
+	);
+
+	it.each([
+		["title", "text"],
+		["caption", "secondaryText"],
+	] as const)("gives the %s of a hero a contrast of 4.5", (line, color) => {
+		const heroColor = `rgba(${artworkChannels}, ${heroOpacity[line]})`;
+
+		expect(getContrastRatio(colors[color], [...backdropColors, heroColor])).toBeGreaterThanOrEqual(
+			4.5,
+		);
 	});
+
+	it.each(["secondaryText", "error"] as const)(
+		"gives %s on a surface a contrast of 4.5",
+		(color) => {
+			const ratio = getContrastRatio(colors[color], [...backdropColors, colors.surface]);
+
+			expect(ratio).toBeGreaterThanOrEqual(4.5);
+		},
+	);
 });
 
 describe("themes", () => {

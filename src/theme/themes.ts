@@ -9,6 +9,8 @@ const sharedTokens = {
 	/** Keeps forms, sheets and messages readable on a tablet and in landscape. */
 	maxContentWidth: 560,
 	backdropOpacity: 0.28,
+	/** The opacities of a hero's artwork behind its text. */
+	heroOpacity: { title: 0.2, caption: 0.08 },
 	radius: { control: 8, card: 16, pill: 999 },
 	fonts: {
 		regular: "Rubik_400Regular",
@@ -41,10 +43,10 @@ const darkTheme = {
 		divider: "rgba(255, 255, 255, 0.13)",
 		track: "rgba(255, 255, 255, 0.24)",
 		/** Lies over a blur, and keeps text readable where Android draws none. */
-		blurTint: "rgba(36, 33, 32, 0.6)",
+		blurTint: "rgba(36, 33, 32, 0.8)",
 		/** Lies over the backdrop, and keeps text contrast at 4.5:1 for white or black artwork. */
-		backdropScrim: "rgba(0, 0, 0, 0.18)",
-		error: "#ffb4ab",
+		backdropScrim: "rgba(0, 0, 0, 0.22)",
+		error: "#ffc5bd",
 	},
 };
 
@@ -68,7 +70,7 @@ const lightTheme: Theme = {
 		surface: "rgba(255, 255, 255, 0.55)",
 		divider: "rgba(0, 0, 0, 0.13)",
 		track: "rgba(0, 0, 0, 0.2)",
-		blurTint: "rgba(239, 239, 239, 0.6)",
+		blurTint: "rgba(239, 239, 239, 0.8)",
 		backdropScrim: "rgba(255, 255, 255, 0.2)",
 		error: "#961710",
 	},

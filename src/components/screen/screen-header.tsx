@@ -1,15 +1,16 @@
-import type { ReactNode } from "react";
+import { createContext, type ReactNode, use } from "react";
 import { View } from "react-native";
-import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { BlurFill } from "~/primitives/blur-fill";
 import { Text } from "~/primitives/text";
 import type { BlurTarget } from "~/state/blur-target";
-import { FADE_DURATION_MS } from "~/theme/themes";
 import { BackButton } from "../navigation/back-button";
 
 export const HEADER_BAR_HEIGHT = 56;
+
+/** True while the header of a `Screen` with `hasHero` is transparent. */
+export const HeaderOverHeroContext = createContext(false);
 
 export interface HeaderContent {
 	title: string;
@@ -32,7 +33,6 @@ interface ScreenHeaderProps extends HeaderContent {
 export function ScreenHeader({
 	title,
 	isTabRoot = false,
-	hasHero = false,
 	actions,
 	toolbar,
 	blurTarget,
@@ -40,10 +40,7 @@ export function ScreenHeader({
 	onHeightChange,
 }: ScreenHeaderProps): ReactNode {
 	const insets = useSafeAreaInsets();
-	const isTitleHidden = hasHero && !isBlurred;
-	const blurStyle = useAnimatedStyle(() => ({
-		opacity: withTiming(isBlurred ? 1 : 0, { duration: FADE_DURATION_MS }),
-	}));
+	const isOverHero = use(HeaderOverHeroContext);
 
 	return (
 		<View
@@ -53,21 +50,20 @@ export function ScreenHeader({
 				{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
 			]}
 		>
-			<Animated.View style={[StyleSheet.absoluteFillObject, blurStyle]}>
-				<BlurFill target={blurTarget} />
-			</Animated.View>
+			{/* No fade: inside a translucent parent, a blur shows the content unblurred. */}
+			{isBlurred && <BlurFill target={blurTarget} />}
 			<View style={styles.bar}>
 				{!isTabRoot && (
-					<View style={hasHero ? styles.heroBackButton : styles.backButton}>
-						<BackButton variant={hasHero ? "overlay" : "plain"} />
+					<View style={!isOverHero && styles.backButton}>
+						<BackButton variant={isOverHero ? "overlay" : "plain"} />
 					</View>
 				)}
 				<Text
 					role="heading"
 					variant={isTabRoot ? "title" : "section"}
 					numberOfLines={1}
-					aria-hidden={isTitleHidden}
-					style={[styles.title, isTitleHidden && styles.hiddenTitle]}
+					aria-hidden={isOverHero}
+					style={[styles.title, isOverHero && styles.hiddenTitle]}
 				>
 					{title}
 				</Text>
@@ -87,7 +83,6 @@ const styles = StyleSheet.create((theme) => ({
 		paddingHorizontal: theme.screenMargin,
 	},
 	backButton: { marginLeft: -theme.space(1.5), marginRight: theme.space(0.5) },
-	heroBackButton: { marginRight: theme.space(1.5) },
 	title: { flex: 1, marginRight: theme.space(1) },
 	hiddenTitle: { opacity: 0 },
 }));

@@ -6,7 +6,12 @@ import { StyleSheet } from "react-native-unistyles";
 import type { MediaItem } from "~/models/media-item";
 import { TabBarHeightContext } from "../navigation/tab-bar-height";
 import { Backdrop } from "./backdrop";
-import { HEADER_BAR_HEIGHT, type HeaderContent, ScreenHeader } from "./screen-header";
+import {
+	HEADER_BAR_HEIGHT,
+	type HeaderContent,
+	HeaderOverHeroContext,
+	ScreenHeader,
+} from "./screen-header";
 import { ScreenScrollContext, type ScreenScrollProps } from "./screen-scroll";
 import { useScreenBlurTarget } from "./use-screen-blur-target";
 
@@ -46,16 +51,18 @@ export function Screen({ backdropItem, children, ...headerContent }: ScreenProps
 
 	return (
 		<View style={styles.screen}>
-			<ScreenHeader
-				{...headerContent}
-				blurTarget={blurTarget}
-				isBlurred={isScrolled}
-				onHeightChange={setHeaderHeight}
-			/>
-			<BlurTargetView ref={blurTarget} style={FILL_PARENT}>
-				<Backdrop item={backdropItem} />
-				<ScreenScrollContext value={scrollProps}>{children}</ScreenScrollContext>
-			</BlurTargetView>
+			<HeaderOverHeroContext value={headerContent.hasHero === true && !isScrolled}>
+				<ScreenHeader
+					{...headerContent}
+					blurTarget={blurTarget}
+					isBlurred={isScrolled}
+					onHeightChange={setHeaderHeight}
+				/>
+				<BlurTargetView ref={blurTarget} style={FILL_PARENT}>
+					<Backdrop item={backdropItem} />
+					<ScreenScrollContext value={scrollProps}>{children}</ScreenScrollContext>
+				</BlurTargetView>
+			</HeaderOverHeroContext>
 		</View>
 	);
 }

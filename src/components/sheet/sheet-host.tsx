@@ -133,6 +133,10 @@ const styles = StyleSheet.create((theme) => ({
 	background: {
 		...StyleSheet.absoluteFillObject,
 		overflow: "hidden",
+		// In the dark theme, only this border separates the sheet from the dimmed screen.
+		margin: -1,
+		borderWidth: 1,
+		borderColor: theme.colors.divider,
 		borderTopLeftRadius: theme.radius.card,
 		borderTopRightRadius: theme.radius.card,
 	},

@@ -1,14 +1,17 @@
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 import { ErrorState } from "~/components/error-state";
+import { MoreButton } from "~/components/more-button";
 import { Screen } from "~/components/screen/screen";
+import { HeaderOverHeroContext } from "~/components/screen/screen-header";
 import { ScreenScrollView } from "~/components/screen/screen-scroll";
 import type { MediaEntry } from "~/models/media-item";
 import { MoreIcon } from "~/primitives/custom-icons";
 import { IconButton } from "~/primitives/icon-button";
-import { TextSkeleton } from "~/primitives/skeleton";
+import { BlockSkeleton, TextSkeleton } from "~/primitives/skeleton";
 import { useSheet } from "~/state/sheet";
 import { MediaActionSheet } from "../media-action-sheet";
+import { DetailColumn } from "./detail-column";
 import { Hero } from "./hero";
 
 interface DetailScreenProps {
@@ -38,27 +41,41 @@ export function DetailScreen({ entry, error, children, onRetry }: DetailScreenPr
 			backdropItem={entry?.item}
 			actions={entry && <MenuButton entry={entry} />}
 		>
-			{entry ? (
-				children
-			) : (
-				<Hero item={undefined} heightFraction={0.4}>
-					<TextSkeleton width="60%" />
-					<TextSkeleton width="40%" />
-				</Hero>
-			)}
+			{entry ? children : <DetailSkeleton />}
 		</Screen>
+	);
+}
+
+function DetailSkeleton(): ReactNode {
+	return (
+		<>
+			<Hero item={undefined} heightFraction={0.4}>
+				<TextSkeleton width="60%" />
+				<TextSkeleton width="40%" />
+			</Hero>
+			<DetailColumn hasMargins>
+				<BlockSkeleton />
+				<TextSkeleton width="100%" />
+				<TextSkeleton width="100%" />
+				<TextSkeleton width="70%" />
+			</DetailColumn>
+		</>
 	);
 }
 
 function MenuButton({ entry }: { entry: MediaEntry }): ReactNode {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
+	const openActionSheet = (): void => openSheet(<MediaActionSheet entry={entry} />);
+	if (!use(HeaderOverHeroContext)) {
+		return <MoreButton name={entry.item.title} onPress={openActionSheet} />;
+	}
 	return (
 		<IconButton
 			variant="overlay"
 			icon={MoreIcon}
 			label={t("common.moreOptions", { name: entry.item.title })}
-			onPress={() => openSheet(<MediaActionSheet entry={entry} />)}
+			onPress={openActionSheet}
 		/>
 	);
 }

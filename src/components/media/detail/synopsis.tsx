@@ -48,7 +48,7 @@ export function Synopsis({ text, collapsedLineCount }: SynopsisProps): ReactNode
 	);
 }
 
-const styles = StyleSheet.create({
-	container: { overflow: "hidden" },
+const styles = StyleSheet.create((theme) => ({
+	container: { overflow: "hidden", marginVertical: theme.space(0.5) },
 	measuredCopy: { position: "absolute", left: 0, right: 0, opacity: 0, pointerEvents: "none" },
-});
+}));
