@@ -2,26 +2,38 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { deleteChannel } from "~/database/channel-repository";
 import { channelNameSchema, renameChannel } from "~/domain/channels/channels";
-import type { Channel } from "~/models/channel";
+import type { ChannelSummary } from "~/models/channel";
 import { ChannelIcon } from "~/primitives/icons";
+import { ListRow } from "../list-row";
 import { ActionRow } from "../sheet/action-row";
 import { DeleteRow } from "../sheet/delete-row";
 import { RenameRow } from "../sheet/rename-row";
 import { SheetBody } from "../sheet/sheet-body";
+import { ChannelCover } from "./channel-cover";
 import { openChannelEditor } from "./channel-navigation";
 
 interface ChannelActionSheetProps {
-	channel: Channel;
+	channel: ChannelSummary;
 	onDeleted?(): void;
 }
 
 export function ChannelActionSheet({
-	channel: { id, name },
+	channel: { id, name, videoCount, coverItems },
 	onDeleted,
 }: ChannelActionSheetProps): ReactNode {
 	const { t } = useTranslation();
 	return (
-		<SheetBody title={name}>
+		<SheetBody
+			title={name}
+			header={
+				<ListRow
+					title={name}
+					caption={t("sources.videoCount", { count: videoCount })}
+					leading={<ChannelCover items={coverItems} size={48} />}
+					hasDivider={false}
+				/>
+			}
+		>
 			<ActionRow
 				icon={ChannelIcon}
 				label={t("channels.edit")}

@@ -25,24 +25,34 @@ export function ArtworkBadges({ entry, showsEpisodeNumber }: ArtworkBadgesProps)
 	const { kind, durationSec } = entry.item;
 	const duration =
 		kind === "home_video" && durationSec !== null ? formatTimecode(durationSec) : null;
-	const badgeText = duration ?? (showsEpisodeNumber ? formatEpisodeNumber(entry.item) : null);
+	const episodeNumber = showsEpisodeNumber ? formatEpisodeNumber(entry.item) : null;
 	const playedFraction = getPlayedFraction(entry);
 	return (
 		<View style={styles.overlay}>
-			<View style={styles.iconBadges}>
+			<View style={styles.topBadges}>
+				{/* At the top, because a poster has its title along the bottom. */}
+				{episodeNumber !== null && (
+					<View style={styles.episodeNumber}>
+						<TextBadge text={episodeNumber} />
+					</View>
+				)}
 				{entry.downloadState && <IconBadge icon={DOWNLOAD_STATE_ICONS[entry.downloadState]} />}
 				{entry.isFavourite && <IconBadge icon={StarIcon} />}
 				{entry.isWatched && <IconBadge icon={CheckIcon} />}
 				{kind === "folder" && <IconBadge icon={FolderIcon} />}
 			</View>
-			{badgeText !== null && (
-				<View style={styles.textBadge}>
-					<Text variant="badge" color="onArtwork" isTabular>
-						{badgeText}
-					</Text>
-				</View>
-			)}
+			{duration !== null && <TextBadge text={duration} />}
 			{playedFraction > 0 && <ProgressBar variant="overlay" fraction={playedFraction} />}
+		</View>
+	);
+}
+
+function TextBadge({ text }: { text: string }): ReactNode {
+	return (
+		<View style={styles.textBadge}>
+			<Text variant="badge" color="onArtwork" isTabular>
+				{text}
+			</Text>
 		</View>
 	);
 }
@@ -57,9 +67,11 @@ function IconBadge({ icon }: { icon: IconComponent }): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
 	overlay: { ...StyleSheet.absoluteFillObject, gap: theme.space(0.5), padding: theme.space(0.75) },
-	iconBadges: {
+	episodeNumber: { marginRight: "auto" },
+	topBadges: {
 		flex: 1,
 		flexDirection: "row",
+		flexWrap: "wrap",
 		alignItems: "flex-start",
 		justifyContent: "flex-end",
 		gap: theme.space(0.5),

@@ -1,6 +1,7 @@
 import { t } from "i18next";
 import { isAvailable } from "~/domain/library/availability";
 import { getRemainingSec, isResumable } from "~/domain/playback/progress-rules";
+import type { ArtworkShape } from "~/domain/thumbnails/artwork";
 import { isVideo, type MediaEntry } from "~/models/media-item";
 import { formatEpisodeNumber } from "~/translations/format-media";
 import { formatDuration, formatShortDate, joinCaptionParts } from "~/translations/format-text";
@@ -41,6 +42,27 @@ export function getMediaCaption(entry: MediaEntry, { showsTimeLeft = true } = {}
 		case "home_video":
 			return timeLeft ?? formatShortDate(item.addedAt);
 	}
+}
+
+/** Returns a tile's two lines, which are too short for all that describes an episode. */
+export function getTileLines(
+	entry: MediaEntry,
+	shape: ArtworkShape,
+): { title: string; caption: string } {
+	const { item, seriesTitle } = entry;
+	if (item.kind !== "episode" || seriesTitle === null) {
+		// A poster is too narrow for the time left, and its progress bar tells the same.
+		const caption = getMediaCaption(entry, { showsTimeLeft: shape === "landscape" });
+		return { title: item.title, caption };
+	}
+	if (shape === "portrait") {
+		return { title: item.title, caption: seriesTitle };
+	}
+	const length = getTimeLeftText(entry) ?? getRunningTimeText(entry);
+	return {
+		title: seriesTitle,
+		caption: joinCaptionParts(formatEpisodeNumber(item) ?? item.title, length),
+	};
 }
 
 /** Returns `lines` followed by the states that only badges and dimming show, for screen readers. */

@@ -6,7 +6,7 @@ import { Tile, TileSkeleton } from "../tile";
 import { Artwork } from "./artwork";
 import { ArtworkBadges } from "./artwork-badges";
 import { MediaActionSheet } from "./media-action-sheet";
-import { getAccessibleLabel, getMediaCaption } from "./media-caption";
+import { getAccessibleLabel, getMediaCaption, getTileLines } from "./media-caption";
 
 interface MediaTileProps {
 	/** Null renders a skeleton. */
@@ -26,15 +26,13 @@ export function MediaTile({ entry, shape, onPress }: MediaTileProps): ReactNode 
 	}
 
 	const { item } = entry;
-	// A poster is too narrow for the time left, and its progress bar tells the same.
-	const caption = getMediaCaption(entry, { showsTimeLeft: shape === "landscape" });
+	const fullCaption = getMediaCaption(entry, { showsTimeLeft: shape === "landscape" });
 	const isDimmed = !isAvailable(entry);
 	return (
 		<Tile
 			testID="media-tile"
-			title={item.title}
-			caption={caption}
-			label={getAccessibleLabel(entry, [item.title, caption])}
+			{...getTileLines(entry, shape)}
+			label={getAccessibleLabel(entry, [item.title, fullCaption])}
 			actionSheet={<MediaActionSheet entry={entry} />}
 			isDimmed={isDimmed}
 			onPress={() => onPress(entry)}

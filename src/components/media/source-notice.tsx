@@ -13,8 +13,14 @@ import { useSource, useSyncState } from "~/queries/sources";
 import { useWorkflow } from "~/queries/use-workflow";
 import { getSourceProblemText, SourceRecoveryButton } from "../source-status";
 
+interface SourceNoticeProps {
+	sourceId: string;
+	/** Adds the screen margins and a space below. */
+	hasMargins?: boolean;
+}
+
 /** Says why the source's entries are greyed out or its last sync failed, and offers the remedy. */
-export function SourceNotice({ sourceId }: { sourceId: string }): ReactNode {
+export function SourceNotice({ sourceId, hasMargins }: SourceNoticeProps): ReactNode {
 	const { t } = useTranslation();
 	const { data: source } = useSource(sourceId);
 	const sync = useWorkflow(syncSource);
@@ -25,7 +31,7 @@ export function SourceNotice({ sourceId }: { sourceId: string }): ReactNode {
 		return null;
 	}
 	return (
-		<View role="status" style={styles.notice}>
+		<View role="status" style={[styles.notice, hasMargins && styles.margins]}>
 			<Icon icon={ErrorIcon} size={20} />
 			<Text variant="label" style={styles.message}>
 				{getSourceProblemText(source, errorCode)}
@@ -55,5 +61,6 @@ const styles = StyleSheet.create((theme) => ({
 		borderRadius: theme.radius.control,
 		backgroundColor: theme.colors.surface,
 	},
+	margins: { marginHorizontal: theme.screenMargin, marginBottom: theme.space(1.5) },
 	message: { flex: 1 },
 }));

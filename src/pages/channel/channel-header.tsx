@@ -11,7 +11,7 @@ import type { MediaItem } from "~/models/media-item";
 import { Button } from "~/primitives/button";
 import { PlayIcon } from "~/primitives/custom-icons";
 import { EditIcon } from "~/primitives/icons";
-import { TextSkeleton } from "~/primitives/skeleton";
+import { BlockSkeleton, TextSkeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { formatDuration } from "~/translations/format-text";
 import { getExclusionText } from "./exclusion-text";
@@ -64,6 +64,7 @@ export function ChannelHeaderSkeleton(): ReactNode {
 				<TextSkeleton width="70%" />
 				<TextSkeleton width="50%" />
 			</Summary>
+			<BlockSkeleton />
 		</DetailColumn>
 	);
 }

@@ -1,6 +1,6 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { BrowseSourcesButton } from "~/components/browse-sources-button";
 import { EmptyState } from "~/components/empty-state";
 import { ErrorState } from "~/components/error-state";
 import { Screen } from "~/components/screen/screen";
@@ -39,10 +39,7 @@ export function DownloadsPage(): ReactNode {
 							title={t("downloads.empty.title")}
 							message={t("downloads.empty.message")}
 						>
-							<Button
-								label={t("downloads.empty.action")}
-								onPress={() => router.navigate("/sources")}
-							/>
+							<BrowseSourcesButton />
 						</EmptyState>
 					)}
 				</ScreenScrollView>

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { BrowseSourcesButton } from "~/components/browse-sources-button";
 import { EmptyState } from "~/components/empty-state";
 import { MediaGrid } from "~/components/media/media-grid";
 import { useMediaNavigation } from "~/components/media/use-media-navigation";
@@ -16,10 +17,12 @@ export function FavouritesPage(): ReactNode {
 			icon={StarIcon}
 			title={t("home.noFavourites.title")}
 			message={t("home.noFavourites.message")}
-		/>
+		>
+			<BrowseSourcesButton />
+		</EmptyState>
 	);
 	return (
-		<Screen title={t("home.favourites")}>
+		<Screen title={t("home.favourites")} backdropItem={entries.rows?.[0]?.item}>
 			<MediaGrid
 				entries={entries}
 				emptyState={emptyState}

@@ -45,7 +45,9 @@ function HomeContent(): ReactNode {
 		return <ErrorState error={failedQuery.error} onRetry={failedQuery.refetch} />;
 	}
 	if (!rows.data || !channels.data) {
-		return <MediaRow title="" entries={undefined} shape="landscape" onEntryPress={playEntry} />;
+		return (["landscape", "portrait"] as const).map((shape) => (
+			<MediaRow key={shape} title="" entries={undefined} shape={shape} onEntryPress={playEntry} />
+		));
 	}
 	if (!rows.data.hasSources) {
 		return (

@@ -4,9 +4,8 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { usePinAction } from "~/components/media/actions/pin-action";
 import type { BrowseOptions, BrowseScope } from "~/models/browse-scope";
-import { SearchIcon, StarIcon } from "~/primitives/custom-icons";
+import { CloseIcon, SearchIcon, StarIcon } from "~/primitives/custom-icons";
 import { IconButton } from "~/primitives/icon-button";
-import { ClearIcon } from "~/primitives/icons";
 
 interface LibraryHeaderActionsProps {
 	scope: BrowseScope;
@@ -26,7 +25,7 @@ export function LibraryHeaderActions({
 	return (
 		<View style={styles.actions}>
 			<IconButton
-				icon={isSearchOpen ? ClearIcon : SearchIcon}
+				icon={isSearchOpen ? CloseIcon : SearchIcon}
 				label={t(isSearchOpen ? "library.search.close" : "library.search.folder")}
 				onPress={onSearchToggle}
 			/>

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { playScope } from "~/components/media/media-navigation";
 import { BROWSE_VIEWS, type BrowseOptions, type BrowseScope } from "~/models/browse-scope";
@@ -15,6 +15,8 @@ import { SortSheet } from "./sort-sheet";
 
 /** The two rows share one line in a window that is at least twice as wide. */
 const ROW_BASE_WIDTH = 320;
+/** In a narrower window, the icon would truncate the longest sort label. */
+const MIN_SORT_ICON_WINDOW_WIDTH = 350;
 
 interface LibraryToolbarProps {
 	scope: BrowseScope;
@@ -32,6 +34,7 @@ export function LibraryToolbar({
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const playback = useWorkflow(playScope);
+	const { width, fontScale } = useWindowDimensions();
 	const isShuffled = scope.playOrder === "shuffle";
 	return (
 		<View style={styles.toolbar}>
@@ -59,7 +62,7 @@ export function LibraryToolbar({
 				<View style={styles.sortButton}>
 					<Button
 						size="small"
-						icon={SortIcon}
+						icon={width / fontScale < MIN_SORT_ICON_WINDOW_WIDTH ? undefined : SortIcon}
 						label={t(`library.sort.${scope.sort}.label`)}
 						onPress={() => openSheet(<SortSheet options={scope} onChange={onChange} />)}
 					/>

@@ -20,11 +20,7 @@ export function SyncStatus({ source, folder }: SyncStatusProps): ReactNode {
 	const { t } = useTranslation();
 	const { isScanning, foundCount, errorCode, skippedEntries } = useSyncState(source.id);
 	if (source.status !== "ok" || errorCode !== null) {
-		return (
-			<View style={styles.margins}>
-				<SourceNotice sourceId={source.id} />
-			</View>
-		);
+		return <SourceNotice sourceId={source.id} hasMargins />;
 	}
 	const folderKey = folder === null ? "" : (folder?.item.path ?? folder?.item.remoteId);
 	const skippedEntry = skippedEntries.find((entry) => entry.folderKey === folderKey);

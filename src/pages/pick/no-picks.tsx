@@ -1,7 +1,7 @@
-import { router } from "expo-router";
 import { useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { BrowseSourcesButton } from "~/components/browse-sources-button";
 import { EmptyState } from "~/components/empty-state";
 import type { PickPage } from "~/domain/recommendations/picks";
 import { Button } from "~/primitives/button";
@@ -20,10 +20,7 @@ export function NoPicks({ page }: { page: PickPage }): ReactNode {
 				title={t("home.pick.noCandidates.title")}
 				message={t("home.pick.noCandidates.message")}
 			>
-				<Button
-					label={t("home.pick.noCandidates.action")}
-					onPress={() => router.navigate("/sources")}
-				/>
+				<BrowseSourcesButton />
 			</EmptyState>
 		);
 	}

@@ -42,7 +42,9 @@ export function PickForMePage(): ReactNode {
 			}
 			toolbar={
 				<DetailColumn hasMargins>
-					<BudgetChips selectedMinutes={budgetMinutes} onSelect={selectBudget} />
+					<View style={styles.chips}>
+						<BudgetChips selectedMinutes={budgetMinutes} onSelect={selectBudget} />
+					</View>
 				</DetailColumn>
 			}
 		>
@@ -91,5 +93,6 @@ function PickList({ page, onReroll }: PickListProps): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-	list: { gap: theme.space(1.5), paddingTop: theme.space(1.5) },
+	chips: { paddingBottom: theme.space(1) },
+	list: { gap: theme.space(1.5), paddingTop: theme.space(1) },
 }));

@@ -5,7 +5,7 @@ import type { MediaFormat } from "~/models/media-item";
 import type { ContentFit } from "~/services/playback-engine";
 
 /** The heights of the controls along the bottom edge, above the safe area's inset. */
-export const CONTROLS_HEIGHTS = { portrait: 280, compact: 184, landscape: 92 };
+export const CONTROLS_HEIGHTS = { portrait: 280, compact: 184, landscape: 84 };
 /** The row of the Skip button and the next episode's countdown. */
 const PROMPT_ROW_HEIGHT = 64;
 export const TOP_BAR_HEIGHT = 60;

@@ -16,15 +16,20 @@ export function formatClockTime(timeMs: number): string {
 	return new Date(timeMs).toLocaleTimeString(undefined, { hour: "numeric", minute: "2-digit" });
 }
 
+/** Returns null for a missing or unnamed chapter. */
+export function getChapterTitle(chapter: Chapter | undefined): string | null {
+	return chapter?.title && !GENERATED_CHAPTER_TITLE.test(chapter.title) ? chapter.title : null;
+}
+
 /** Formats a chapter as `Chapter 4 • The pier`; null if `chapters` has no `chapterIndex`. */
 export function formatChapterName(chapters: Chapter[], chapterIndex: number): string | null {
-	const title = chapters[chapterIndex]?.title;
-	if (title === undefined) {
+	const chapter = chapters[chapterIndex];
+	if (!chapter) {
 		return null;
 	}
 	return joinCaptionParts(
 		t("player.chapters.numbered", { number: chapterIndex + 1 }),
-		!GENERATED_CHAPTER_TITLE.test(title) && title,
+		getChapterTitle(chapter),
 	);
 }
 

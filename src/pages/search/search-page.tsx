@@ -22,6 +22,7 @@ export function SearchPage(): ReactNode {
 		<Screen
 			title={t("library.search.title")}
 			isTabRoot
+			backdropItem={results.rows?.[0]?.item}
 			toolbar={
 				<SearchField
 					label={t("library.search.allSources")}

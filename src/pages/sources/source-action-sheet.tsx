@@ -1,14 +1,17 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ListRow } from "~/components/list-row";
 import { ActionRow } from "~/components/sheet/action-row";
 import { DeleteRow } from "~/components/sheet/delete-row";
 import { RenameRow } from "~/components/sheet/rename-row";
 import { SheetBody } from "~/components/sheet/sheet-body";
+import { SOURCE_ICONS } from "~/components/source-icons";
 import { openSourceForm } from "~/components/source-navigation";
 import { removeSource } from "~/domain/sources/remove-source";
 import { renameSource, sourceNameSchema } from "~/domain/sources/rename-source";
 import { cancelSync, syncSource } from "~/domain/sync/sync-source";
 import { hasSourceLogin, type Source, type SourceType } from "~/models/source";
+import { IconTile } from "~/primitives/icon-tile";
 import { ClearIcon, SettingsIcon, SyncIcon } from "~/primitives/icons";
 import { useSyncState } from "~/queries/sources";
 import { useWorkflow } from "~/queries/use-workflow";
@@ -27,7 +30,17 @@ const REMOVAL_MESSAGE_KEYS = {
 export function SourceActionSheet({ source }: { source: Source }): ReactNode {
 	const { t } = useTranslation();
 	return (
-		<SheetBody title={source.name}>
+		<SheetBody
+			title={source.name}
+			header={
+				<ListRow
+					title={source.name}
+					caption={t(`sources.types.${source.type}`)}
+					leading={<IconTile icon={SOURCE_ICONS[source.type]} />}
+					hasDivider={false}
+				/>
+			}
+		>
 			<SyncAction sourceId={source.id} />
 			<RenameRow
 				label={t("common.rename")}

@@ -9,7 +9,7 @@ import { FillScreenIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
 import { joinCaptionParts } from "~/translations/format-text";
 import type { ContentFitProps } from "../player-props";
-import { formatChapterName, formatEntryTitle } from "../player-text";
+import { formatChapterName, formatEntryTitle, getChapterTitle } from "../player-text";
 import { useChapterIndex, useTimeline } from "../use-timeline";
 import { CastButton, PictureInPictureButton } from "./output-buttons";
 
@@ -22,10 +22,11 @@ export function TopBar({
 	const { entry } = video;
 	const { chapters } = useTimeline(video);
 	const chapterIndex = useChapterIndex(video);
-	const caption = joinCaptionParts(
-		entry.seriesTitle,
-		formatChapterName(chapters, chapterIndex) ?? entry.item.year,
-	);
+	// After a series' title, the line has no room for the chapter's number.
+	const chapterText = entry.seriesTitle
+		? getChapterTitle(chapters[chapterIndex])
+		: formatChapterName(chapters, chapterIndex);
+	const caption = joinCaptionParts(entry.seriesTitle, chapterText ?? entry.item.year);
 	const otherFit = contentFit === "contain" ? "cover" : "contain";
 
 	return (

@@ -6,6 +6,7 @@ import { getIntervalOptions } from "~/components/playback/interval-options";
 import { Section } from "~/components/section";
 import { SwitchRow } from "~/components/switch-row";
 import { useSettings, useSettingsUpdate } from "~/queries/settings";
+import { LanguageRow } from "./language-row";
 import { SkipLengthRow } from "./skip-length-row";
 
 const PREVIEW_INTERVALS_SEC = [2, 5, 10, 30, 60];
@@ -21,6 +22,12 @@ export function PlaybackSection(): ReactNode {
 				options={getEngineOptions()}
 				value={settings.defaultPlayer}
 				onChange={(defaultPlayer) => updateSettings({ defaultPlayer })}
+			/>
+			<LanguageRow
+				title={t("player.settings.audioLanguage")}
+				noPreferenceLabel={t("player.settings.defaultLanguage")}
+				value={settings.preferredAudioLanguage}
+				onChange={(preferredAudioLanguage) => updateSettings({ preferredAudioLanguage })}
 			/>
 			<SkipLengthRow kind="intro" lengthSec={settings.introSec} />
 			<SkipLengthRow kind="outro" lengthSec={settings.outroSec} />

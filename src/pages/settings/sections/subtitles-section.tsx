@@ -31,12 +31,6 @@ export function SubtitlesSection(): ReactNode {
 				value={settings.preferredSubtitleLanguage}
 				onChange={(preferredSubtitleLanguage) => updateSettings({ preferredSubtitleLanguage })}
 			/>
-			<LanguageRow
-				title={t("player.settings.audioLanguage")}
-				noPreferenceLabel={t("player.settings.defaultLanguage")}
-				value={settings.preferredAudioLanguage}
-				onChange={(preferredAudioLanguage) => updateSettings({ preferredAudioLanguage })}
-			/>
 			<ValueRow
 				title={t("subtitles.fonts.title")}
 				value={fontCount === 0 ? t("subtitles.fonts.none") : fontCount?.toString()}

@@ -46,9 +46,7 @@ export function OffsetRow({ session }: { session: PlaybackSession }): ReactNode 
 			/>
 		</>
 	);
-	return (
-		<ListRow title={t("subtitles.offset.title")} actions={stepper} hasDivider={false} isCompact />
-	);
+	return <ListRow title={t("subtitles.offset.title")} actions={stepper} hasDivider={false} />;
 }
 
 interface StepButtonProps {
