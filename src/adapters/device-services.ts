@@ -16,7 +16,7 @@ import { createExpoNetworkMonitor } from "./expo-network-monitor";
 import { expoSecureStore } from "./expo-secure-store";
 import { openExpoSqlExecutor } from "./expo-sql-executor";
 import { expoThumbnailGenerator } from "./expo-thumbnail-generator";
-import { ExpoVideoEngine } from "./playback/expo-video-engine";
+import { FrameExtractingEngine } from "./playback/frame-extracting-engine";
 import { systemCastPicker } from "./playback/system-cast-picker";
 import { VlcEngine } from "./playback/vlc-engine";
 import { initializeNativeSkia } from "./skia-system-fonts";
@@ -26,7 +26,7 @@ export function createDeviceServices(): Omit<AppServices, "openSmbShare"> {
 	return {
 		castPicker: systemCastPicker,
 		createCompatEngine: () => new VlcEngine(),
-		createSystemEngine: (options) => new ExpoVideoEngine(options),
+		createSystemEngine: (options) => new FrameExtractingEngine(options),
 		createUuid: randomUUID,
 		deviceInfo: expoDeviceInfo,
 		display: createExpoDisplay(),

@@ -1,6 +1,7 @@
 import type { ComponentType } from "react";
 import type { MediaStream } from "./media-stream";
 import type { ObservableStore } from "./observable-store";
+import type { ThumbnailGenerator } from "./thumbnail-generator";
 
 export type PlaybackStatus =
 	/** The video has not yet reached its start position. */
@@ -97,5 +98,7 @@ export interface PlaybackEngine extends ObservableStore<PlaybackSnapshot> {
 	selectSubtitleTrack(trackId: string | null): void;
 	/** Rejects if the engine lacks the capability or the system refuses. */
 	startPictureInPicture(): Promise<void>;
+	/** Returns a generator of exact frames for immediate use, or null unless `stream` is loaded. */
+	findThumbnailGenerator?(stream: MediaStream): ThumbnailGenerator | null;
 	release(): void;
 }

@@ -1,6 +1,6 @@
 import type { VideoPlayer, VideoPlayerStatus, VideoView } from "expo-video";
 import { createRef, type ReactNode } from "react";
-import { createEngineStore, isNearPosition } from "~/services/engine-store";
+import { createEngineStore, isNearPosition, isVideoLoaded } from "~/services/engine-store";
 import type {
 	EngineCapabilities,
 	EngineOptions,
@@ -9,9 +9,14 @@ import type {
 	PlaybackSnapshot,
 	VideoSurfaceProps,
 } from "~/services/playback-engine";
+import type { StreamLocation } from "~/services/stream-location";
 import { createConfiguredPlayer, createVideoSource } from "./expo-video-setup";
 import { ExpoVideoSurface } from "./expo-video-surface";
 import { convertSourceLoad, convertTracks, findNativeTrack, getTrackId } from "./expo-video-tracks";
+
+function getDurationSec(player: VideoPlayer): number | null {
+	return player.duration > 0 && !player.isLive ? player.duration : null;
+}
 
 /** The system player: AVPlayer on iOS and Media3 on Android. */
 export class ExpoVideoEngine implements PlaybackEngine {
@@ -125,6 +130,12 @@ export class ExpoVideoEngine implements PlaybackEngine {
 		this.player.release();
 	}
 
+	/** Returns null unless `stream` is the loaded video. */
+	protected findPlayerOfStream({ url }: StreamLocation): VideoPlayer | null {
+		const isLoaded = this.latestRequest?.stream.url === url && isVideoLoaded(this.getSnapshot());
+		return isLoaded ? this.player : null;
+	}
+
 	/** Stores `changes` and brings the native player to the stored state. */
 	private applyState(changes: Partial<PlaybackSnapshot>): void {
 		this.store.update(changes);
@@ -145,7 +156,7 @@ export class ExpoVideoEngine implements PlaybackEngine {
 	/** Leaves `loading` once the player is at the start position; until then repeats the seek. */
 	private completeLoading(): void {
 		const { player } = this;
-		const durationSec = player.duration > 0 && !player.isLive ? player.duration : null;
+		const durationSec = getDurationSec(player);
 		const targetSec = Math.min(this.getSnapshot().positionSec, durationSec ?? 0);
 		if (durationSec === null || isNearPosition(player.currentTime, targetSec)) {
 			this.applyState({ status: "ready", durationSec });
@@ -195,6 +206,10 @@ export class ExpoVideoEngine implements PlaybackEngine {
 				}
 			}),
 			player.addListener("playToEnd", () => {
+				// Media3 is never ready if the start position is at or past the end.
+				if (this.hasCurrentSource && this.getSnapshot().status === "loading") {
+					store.update({ durationSec: getDurationSec(player) });
+				}
 				store.reportEnd();
 				// Media3 would otherwise start playing again after the next seek.
 				this.applyState({});

@@ -18,7 +18,7 @@ export function useFrameProvider({
 		queryFn:
 			durationSec === null
 				? skipToken
-				: () => openFrameProvider(context, { entry, stream, durationSec }),
+				: () => openFrameProvider(context, { entry, stream, engine, durationSec }),
 		// The provider's index of the cache is wrong after the user clears the cache.
 		gcTime: 0,
 	});

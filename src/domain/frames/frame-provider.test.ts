@@ -3,12 +3,18 @@ import { getMediaEntry } from "~/database/media-entry-repository";
 import { createTestContext } from "~test/factories/context";
 import { importVideo } from "~test/factories/imports";
 import { addFakeSource, createSourceItem } from "~test/factories/sources";
+import { createFakeEngine } from "~test/fakes/fake-engine";
 import { openFrameProvider } from "./open-frame-provider";
 
 async function openLocalFrames() {
 	const context = await createTestContext();
 	const entry = await getMediaEntry(context.database, (await importVideo(context)).id);
-	const request = { entry, stream: { url: "file:///Beach.mp4" }, durationSec: 600 };
+	const request = {
+		entry,
+		stream: { url: "file:///Beach.mp4" },
+		engine: createFakeEngine(),
+		durationSec: 600,
+	};
 	const listExtractedTimes = () =>
 		context.thumbnailGenerator.requests
 			.filter(({ stream }) => stream === request.stream)
@@ -29,6 +35,7 @@ async function openServerFrames(thumbs) {
 	return openFrameProvider(context, {
 		entry,
 		stream: { url: "fake://", session: {} },
+		engine: createFakeEngine(),
 		durationSec: 600,
 	});
 }
@@ -50,6 +57,16 @@ describe("frames of a local video", () => {
 		await Promise.all([provider.loadFrame(30), provider.loadFrame(30)]);
 
 		expect(listExtractedTimes()).toEqual([30]);
+	});
+
+	it("extracts a frame through the engine that has the stream loaded", async () => {
+		const { provider, request } = await openLocalFrames();
+		const generateThumbnail = vi.fn(async () => undefined);
+		request.engine.findThumbnailGenerator = () => ({ generateThumbnail });
+
+		await provider.loadFrame(30);
+
+		expect(generateThumbnail).toHaveBeenCalledWith(expect.objectContaining({ timeSec: 30 }));
 	});
 
 	it("does not count the temporary file of an interrupted write as cached", async () => {

@@ -8,7 +8,7 @@ import { FrameProvider, type FrameSource } from "./frame-provider";
 const FRAME_SIZE_PX = 480;
 const DEFAULT_ASPECT_RATIO = 16 / 9;
 
-export interface FrameRequest extends Pick<LoadedVideo, "entry" | "stream"> {
+export interface FrameRequest extends Pick<LoadedVideo, "entry" | "stream" | "engine"> {
 	durationSec: number;
 }
 
@@ -51,7 +51,7 @@ async function findServerFrames(
 /** Extracted frames are indexed by second, so every preview and map interval shares one cache. */
 function findExtractedFrames(
 	context: AppContext,
-	{ entry, stream, durationSec }: FrameRequest,
+	{ entry, stream, engine, durationSec }: FrameRequest,
 ): FrameSource | null {
 	if (stream.session || stream.contentType === "hls") {
 		return null;
@@ -65,13 +65,10 @@ function findExtractedFrames(
 		},
 		aspectRatio: getAspectRatio(entry.item),
 		cacheDirectory: `${getItemCacheDirectory(entry.item)}/frames`,
-		writeSheet: (timeSec, outputPath) =>
-			context.thumbnailGenerator.generateThumbnail({
-				stream,
-				timeSec,
-				maxSizePx: FRAME_SIZE_PX,
-				outputPath,
-			}),
+		writeSheet(timeSec, outputPath) {
+			const generator = engine.findThumbnailGenerator?.(stream) ?? context.thumbnailGenerator;
+			return generator.generateThumbnail({ stream, timeSec, maxSizePx: FRAME_SIZE_PX, outputPath });
+		},
 	};
 }
 

@@ -4,6 +4,7 @@ import { ExpoVideoEngine } from "~/adapters/playback/expo-video-engine";
 import type { EngineOptions } from "~/services/playback-engine";
 import { describeEngineContract, mountEngine } from "./engine-contract";
 import { videoPlayers } from "./fake-expo-video";
+import { SAMPLE_VIDEO } from "./native-player";
 
 jest.mock("expo-video", () => require("./fake-expo-video").expoVideoModule);
 jest.mock("expo", () => ({
@@ -29,6 +30,15 @@ describe("ExpoVideoEngine", () => {
 		await advanceTime(1);
 
 		expect([engine.getSnapshot().status, getNativePlayer().playing]).toEqual(["failed", false]);
+	});
+
+	it("ends if startPositionSec is the duration", async () => {
+		const request = { startPositionSec: SAMPLE_VIDEO.durationSec };
+		const { engine, advanceTime } = await mountEngine(createAdapter(), request);
+
+		await advanceTime(1);
+
+		expect(engine.getSnapshot().status).toBe("ended");
 	});
 
 	it("fails only on Android if the player lists no video track", async () => {

@@ -87,6 +87,11 @@ class FakeVideoPlayer implements NativePlayer {
 		this.setStatus(source === null ? "idle" : "loading");
 	}
 
+	async generateThumbnailsAsync(timesSec: number[]) {
+		this.assertNotReleased();
+		return timesSec.map((requestedTime) => ({ requestedTime, release: jest.fn() }));
+	}
+
 	play(): void {
 		this.assertNotReleased();
 		this.playWhenReady = true;
@@ -140,7 +145,12 @@ class FakeVideoPlayer implements NativePlayer {
 				availableSubtitleTracks: this.availableSubtitleTracks,
 			});
 		}
-		this.setStatus("readyToPlay");
+		if (isAndroid && this.currentTime >= this.duration) {
+			// Media3 can go from buffering to the end without being ready in between.
+			this.advancePosition();
+		} else {
+			this.setStatus("readyToPlay");
+		}
 	}
 
 	private advancePosition(): void {
