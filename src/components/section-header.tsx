@@ -34,5 +34,5 @@ const styles = StyleSheet.create((theme) => ({
 		gap: theme.space(1),
 		paddingHorizontal: theme.screenMargin,
 	},
-	title: { flex: 1 },
+	title: { flex: 1, paddingVertical: theme.space(1) },
 }));

@@ -4,6 +4,7 @@ import { downloadMovie } from "../e2e/support/download-actions";
 import { expect, test } from "../e2e/support/fixtures";
 import { getTile } from "../e2e/support/library-actions";
 import { signInToServer } from "../e2e/support/media-server-actions";
+import { dismissSheet } from "../e2e/support/player-actions";
 import { captureScreen } from "./capture-screen";
 
 const STALL_OFFSET = 500_000;
@@ -40,7 +41,9 @@ test("download queue", async ({ page, host }) => {
 	await page.getByRole("dialog").waitFor();
 	await captureScreen(page, "downloads-options");
 	await tapButton(page, /Compatible copy/);
-	await page.getByText("Download failed").waitFor();
+	await tapButton(page, /^Download failed/);
+	await captureScreen(page, "downloads-failed-actions");
+	await dismissSheet(page);
 	await tapButton(page, "Back");
 
 	host.updateDevice({ isLowOnSpace: false });

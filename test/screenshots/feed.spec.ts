@@ -4,7 +4,7 @@ import { createUpload, importThroughPicker, openApp, tapButton } from "../e2e/su
 import { swipeToNextPage, waitUntilClipPlays } from "../e2e/support/feed-actions";
 import { test } from "../e2e/support/fixtures";
 import { getTile, openSampleFolder } from "../e2e/support/library-actions";
-import { dragSeekBarTo } from "../e2e/support/player-actions";
+import { dismissSheet, dragSeekBarTo } from "../e2e/support/player-actions";
 import { captureScreen } from "./capture-screen";
 
 async function pauseClip(page: Page): Promise<void> {
@@ -20,6 +20,9 @@ test("swipe feed", async ({ page, touch }) => {
 	await tapButton(page, "Add to favourites");
 	await dragSeekBarTo(page, touch, 0.35);
 	await captureScreen(page, "feed");
+	await tapButton(page, "Bookmark");
+	await captureScreen(page, "feed-bookmarks");
+	await dismissSheet(page);
 
 	await swipeToNextPage(page, touch);
 	await pauseClip(page);

@@ -7,18 +7,18 @@ import {
 	tapTab,
 } from "../e2e/support/app-actions";
 import { test } from "../e2e/support/fixtures";
-import { captureScreen } from "./capture-screen";
+import { captureInEachViewport, captureScreen } from "./capture-screen";
 
 test.beforeEach(({ page }) => openApp(page, "empty"));
 
 test("empty tabs", async ({ page }) => {
 	await captureScreen(page, "home-first-launch");
-	await tapTab(page, "Settings");
-	await captureScreen(page, "settings");
 	await tapTab(page, "Sources");
 	await captureScreen(page, "sources-empty");
 	await tapButton(page, "Add");
 	await captureScreen(page, "add-source");
+	await tapTab(page, "Settings");
+	await captureInEachViewport(page, "settings");
 });
 
 test("import failures", async ({ page }) => {

@@ -26,6 +26,10 @@ test("Home with one source and nothing watched", async ({ page }) => {
 	await page.getByRole("textbox", { name: "Name" }).fill("Film club");
 	await tapButton(page, "Save");
 	await captureScreen(page, "channel-editor-empty");
+	await tapButton(page, "Add");
+	await tapOption(page, "Series");
+	await captureScreen(page, "channel-picker-empty");
+	await tapButton(page, "Done");
 	await tapButton(page, "Save");
 	await getTile(page, "Film club").tap();
 	await captureScreen(page, "channel-empty");
@@ -47,6 +51,14 @@ test.describe("with every demo source", () => {
 		await captureScreen(page, "continue-action-sheet");
 		await tapButton(page, "Add to channel");
 		await captureScreen(page, "add-to-channel");
+	});
+
+	test("Favourites", async ({ page }) => {
+		await page
+			.getByRole("region", { name: "Favourites" })
+			.getByRole("button", { name: "See all" })
+			.tap();
+		await captureScreen(page, "favourites");
 	});
 
 	test("Pick for me", async ({ page }) => {

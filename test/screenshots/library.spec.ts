@@ -54,6 +54,10 @@ test("Movie Detail", async ({ page }) => {
 	await searchAllSources(page, "narrows");
 	await getTile(page, "The Narrows").tap();
 	await captureInEachViewport(page, "movie");
+	await page.setViewportSize(OTHER_VIEWPORTS.narrow);
+	await tapButton(page, /More$/);
+	await page.getByText("Formats").scrollIntoViewIfNeeded();
+	await captureScreen(page, "movie-synopsis-expanded");
 });
 
 test("Series", async ({ page }) => {

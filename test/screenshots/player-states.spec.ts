@@ -13,6 +13,27 @@ test("Player, loading", async ({ page, host }) => {
 	await captureScreen(page, "player-loading");
 });
 
+test("Player, server unreachable", async ({ page, host }) => {
+	await signInToServer(page, host, "jellyfin");
+	await getTile(page, "Re-entry").tap();
+	host.setFaultMode("jellyfin", "unreachable");
+	await tapButton(page, "Play");
+	await page.getByText("Can't reach the server").waitFor();
+	await captureScreen(page, "player-unreachable");
+});
+
+test("Player, a server's versions and a disabled tool", async ({ page, host }) => {
+	await signInToServer(page, host, "jellyfin");
+	await getTile(page, "Low Tide").tap();
+	await tapButton(page, "Play");
+	await tapButton(page, "Pause");
+	await tapButton(page, "Player");
+	await captureScreen(page, "player-toast");
+	await tapButton(page, "More");
+	await tapButton(page, /^Version/);
+	await captureScreen(page, "player-sheet-version");
+});
+
 test("Player, ended", async ({ page, touch }) => {
 	await openPausedFilm(page, touch);
 	await setVideoPosition(page, 5996);

@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 import { getClipPath, getLongVideoPath } from "~dev/sample-library/sample-paths";
 import {
 	createUpload,
@@ -26,6 +26,17 @@ const VIEWPORTS = {
 	narrow: { width: 320, height: 568 },
 };
 
+/** Does nothing in landscape, where the picture fills the height. */
+async function expectBelowPicture(page: Page, prompt: Locator): Promise<void> {
+	const { y, width, height } = await page
+		.locator("video")
+		.evaluate((video) => video.getBoundingClientRect());
+	if (width < height) {
+		const pictureBottom = y + (height + (width * 9) / 16) / 2;
+		expect((await prompt.boundingBox())?.y).toBeGreaterThanOrEqual(pictureBottom);
+	}
+}
+
 async function openContentMap(page: Page): Promise<void> {
 	const tiles = page.getByRole("button", { name: /^Play from/ });
 	await tapButton(page, "Map");
@@ -39,6 +50,7 @@ for (const [layout, viewport] of Object.entries(VIEWPORTS)) {
 		await page.setViewportSize(viewport);
 		await setVideoPosition(page, 48);
 		await captureScreen(page, `player-${layout}`);
+		await expectBelowPicture(page, page.getByRole("button", { name: "Skip intro" }));
 
 		await touch.dragAndHold(
 			await getPointIn(getSeekBar(page), 0.1),
@@ -76,6 +88,10 @@ test("Player sheets and lock", async ({ page, touch }) => {
 		await captureScreen(page, `player-sheet-${buttonName.toLowerCase()}`);
 		await dismissSheet(page);
 	}
+	await tapButton(page, "More");
+	await tapButton(page, /^Sleep timer/);
+	await captureScreen(page, "player-sheet-sleep-timer");
+	await dismissSheet(page);
 	await tapButton(page, "Lock");
 	await captureScreen(page, "player-locked");
 });
@@ -94,6 +110,7 @@ test("Player, next episode", async ({ page }) => {
 	for (const [layout, viewport] of Object.entries(VIEWPORTS)) {
 		await page.setViewportSize(viewport);
 		await captureScreen(page, `player-${layout}-countdown`);
+		await expectBelowPicture(page, page.getByTestId("up-next-card"));
 	}
 });
 
@@ -109,6 +126,7 @@ test("Player, server video", async ({ page, touch, host: _host }) => {
 		await getPointIn(getSeekBar(page), 0.1),
 		await getPointIn(getSeekBar(page), 0.6),
 	);
+	await page.getByTestId("scrub-preview").locator("img").first().waitFor();
 	await captureScreen(page, "player-server-scrubbing");
 	await touch.releaseAll();
 	await tapButton(page, "Audio");
@@ -116,6 +134,8 @@ test("Player, server video", async ({ page, touch, host: _host }) => {
 	await dismissSheet(page);
 	await openContentMap(page);
 	await captureScreen(page, "player-server-map");
+	await tapButton(page, /^Every/);
+	await captureScreen(page, "player-map-interval");
 });
 
 test("Player, unsupported format", async ({ page, touch }) => {
@@ -136,7 +156,6 @@ test("Player, unsupported format", async ({ page, touch }) => {
 test("Playback settings", async ({ page }) => {
 	await openApp(page, "empty");
 	await tapTab(page, "Settings");
-	await captureScreen(page, "settings-playback");
 	await tapButton(page, /^Skip intro/);
 	await captureScreen(page, "settings-skip-intro");
 });

@@ -12,6 +12,12 @@ test("every source status", async ({ page, host }) => {
 	await tapTab(page, "Sources");
 	await page.getByText("Sign-in expired").waitFor();
 	await captureScreen(page, "sources-statuses");
+	await tapButton(page, "Sign in");
+	await captureScreen(page, "server-form-sign-in-again");
+	await tapButton(page, "Back");
+	await tapButton(page, /^Family cloud/);
+	await captureScreen(page, "library-unreachable");
+	await tapButton(page, "Back");
 	await page.setViewportSize({ width: 320, height: 640 });
 	await captureScreen(page, "sources-statuses-narrow");
 	await page.setViewportSize({ width: 820, height: 1180 });

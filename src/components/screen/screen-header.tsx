@@ -83,6 +83,6 @@ const styles = StyleSheet.create((theme) => ({
 		paddingHorizontal: theme.screenMargin,
 	},
 	backButton: { marginLeft: -theme.space(1.5), marginRight: theme.space(0.5) },
-	title: { flex: 1, marginRight: theme.space(1) },
+	title: { flex: 1, marginRight: theme.space(1), paddingVertical: theme.space(1) },
 	hiddenTitle: { opacity: 0 },
 }));

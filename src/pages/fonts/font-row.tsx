@@ -1,6 +1,7 @@
 import { useFonts } from "expo-font";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { ListRow } from "~/components/list-row";
 import { ConfirmationSheet } from "~/components/sheet/confirmation-sheet";
@@ -32,7 +33,11 @@ export function FontRow({ font }: { font: ImportedFont }): ReactNode {
 		/>
 	);
 	return (
-		<ListRow title={name} caption={font.fileName} actions={deleteButton}>
+		<ListRow
+			title={name}
+			caption={font.fileName}
+			actions={<View style={styles.edgeAligned}>{deleteButton}</View>}
+		>
 			{/* `useFonts` loads once per mount, and the list recycles rows. */}
 			<FontPreview key={font.id} font={font} />
 		</ListRow>
@@ -61,4 +66,5 @@ function FontPreview({ font }: { font: ImportedFont }): ReactNode {
 const styles = StyleSheet.create((theme) => ({
 	preview: { marginTop: theme.space(0.75), fontSize: 22, lineHeight: 30 },
 	hidden: { opacity: 0 },
+	edgeAligned: { marginRight: -theme.space(1.5) },
 }));
