@@ -20,7 +20,7 @@ export interface MapViewport {
 	visibleRange: TimeRange;
 	setVisibleRange(range: TimeRange): void;
 	scrollToTime(timeSec: number): void;
-	/** Keeps the time at `viewFraction` in place. */
+	/** Keeps the time at `viewFraction` in place: by default a visible `positionSec`, else the centre. */
 	selectInterval(intervalSec: number, viewFraction?: number): void;
 	canZoom(direction: ZoomDirection): boolean;
 	zoomByStep(direction: ZoomDirection, viewFraction?: number): void;
@@ -39,7 +39,16 @@ export function useMapViewport(
 	const [anchor, setAnchor] = useState({ timeSec: positionSec, viewFraction: CENTER_FRACTION });
 	const [visibleRange, setVisibleRange] = useState({ startSec: positionSec, endSec: positionSec });
 
-	function selectInterval(selectedIntervalSec: number, viewFraction = CENTER_FRACTION): void {
+	function getDefaultViewFraction(): number {
+		const { startSec, endSec } = visibleRange;
+		const isPositionVisible = positionSec >= startSec && positionSec < endSec;
+		return isPositionVisible ? (positionSec - startSec) / (endSec - startSec) : CENTER_FRACTION;
+	}
+
+	function selectInterval(
+		selectedIntervalSec: number,
+		viewFraction = getDefaultViewFraction(),
+	): void {
 		const { startSec, endSec } = visibleRange;
 		const timeSec = startSec + (endSec - startSec) * viewFraction;
 		setAnchor({ timeSec, viewFraction });
