@@ -8,7 +8,16 @@ import { Text } from "~/primitives/text";
 import { useSheet } from "~/state/sheet";
 import { getErrorText } from "~/translations/error-text";
 
-export function ImportFailuresSheet({ failures, importedCount }: ImportOutcome): ReactNode {
+interface ImportFailuresSheetProps extends ImportOutcome {
+	/** The text for `importedCount`. */
+	summaryKey: "imports.imported" | "links.added" | "subtitles.fonts.imported";
+}
+
+export function ImportFailuresSheet({
+	failures,
+	importedCount,
+	summaryKey,
+}: ImportFailuresSheetProps): ReactNode {
 	const { t } = useTranslation();
 	const { closeSheet } = useSheet();
 	return (
@@ -28,7 +37,7 @@ export function ImportFailuresSheet({ failures, importedCount }: ImportOutcome):
 			})}
 			<SheetSection>
 				{importedCount > 0 && (
-					<Text color="secondaryText">{t("imports.imported", { count: importedCount })}</Text>
+					<Text color="secondaryText">{t(summaryKey, { count: importedCount })}</Text>
 				)}
 				<Button label={t("common.done")} onPress={closeSheet} />
 			</SheetSection>

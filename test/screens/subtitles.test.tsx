@@ -148,16 +148,18 @@ describe("the subtitle settings", () => {
 });
 
 describe("Imported fonts", () => {
-	async function importFont(name: string, bytes: Uint8Array): Promise<void> {
+	async function importFonts(bytesByName: Record<string, Uint8Array>): Promise<void> {
 		const context = await createTestContext();
-		context.filePicker.selectedFiles.push(createPickedFile(context, name, bytes));
+		for (const [name, bytes] of Object.entries(bytesByName)) {
+			context.filePicker.selectedFiles.push(createPickedFile(context, name, bytes));
+		}
 		await renderApp(context, "/settings");
 		await pressByRole("button", /^Imported fonts/);
 		await pressByRole("button", "Import fonts");
 	}
 
 	it("deletes an imported font after a confirmation", async () => {
-		await importFont("font.ttf", readRubikFont());
+		await importFonts({ "font.ttf": readRubikFont() });
 
 		await pressByRole("button", "Delete Rubik");
 		await pressByRole("button", "Delete");
@@ -165,8 +167,14 @@ describe("Imported fonts", () => {
 		expect(await screen.findByText("No imported fonts")).toBeOnTheScreen();
 	});
 
+	it("counts the fonts of a partly failed import", async () => {
+		await importFonts({ "font.ttf": readRubikFont(), "notes.ttf": new Uint8Array(64) });
+
+		expect(await screen.findByText("1 font imported")).toBeOnTheScreen();
+	});
+
 	it("names a file that is not a font", async () => {
-		await importFont("notes.ttf", new Uint8Array(64));
+		await importFonts({ "notes.ttf": new Uint8Array(64) });
 
 		expect(await screen.findByText("notes.ttf")).toBeOnTheScreen();
 		expect(screen.getByText("This isn't a font file")).toBeOnTheScreen();

@@ -19,7 +19,13 @@ export function useFileImport(): () => void {
 
 	function showResult({ sourceId, importedCount, failures }: ImportResult): void {
 		if (failures.length > 0) {
-			openSheet(<ImportFailuresSheet failures={failures} importedCount={importedCount} />);
+			openSheet(
+				<ImportFailuresSheet
+					failures={failures}
+					importedCount={importedCount}
+					summaryKey="imports.imported"
+				/>,
+			);
 		} else {
 			closeSheet();
 			showToast(t("imports.imported", { count: importedCount }));

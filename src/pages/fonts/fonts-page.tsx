@@ -23,7 +23,7 @@ export function FontsPage(): ReactNode {
 	const fontImport = useWorkflow(async (context) => {
 		const result = await processPickedFiles(context, (files) => importFonts(context, files));
 		if (result.failures.length > 0) {
-			openSheet(<ImportFailuresSheet {...result} />);
+			openSheet(<ImportFailuresSheet {...result} summaryKey="subtitles.fonts.imported" />);
 		}
 	});
 	const buttonProps = { icon: AddIcon, isBusy: fontImport.isPending, onPress: fontImport.mutate };

@@ -29,7 +29,7 @@ export function StrmImportButton({ isDisabled, onImported }: StrmImportButtonPro
 			onImported(source);
 		}
 		if (outcome.failures.length > 0) {
-			openSheet(<ImportFailuresSheet {...outcome} />);
+			openSheet(<ImportFailuresSheet {...outcome} summaryKey="links.added" />);
 		} else if (source) {
 			showToast(t("links.added", { count: outcome.importedCount }));
 		}
