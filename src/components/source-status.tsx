@@ -22,20 +22,28 @@ export function getSourceProblemText(
 	}
 }
 
+interface SourceRecoveryButtonProps {
+	source: Source;
+	size?: "small" | "large";
+}
+
 /** Offers Sign in or Re-add to a source whose status is `auth_failed`. */
-export function SourceRecoveryButton({ source }: { source: Source }): ReactNode {
+export function SourceRecoveryButton({
+	source,
+	size = "small",
+}: SourceRecoveryButtonProps): ReactNode {
 	const regrant = useWorkflow(regrantLocalFolder);
 	if (source.status !== "auth_failed") {
 		return null;
 	}
 	if (isRemoteSource(source)) {
 		return (
-			<Button size="small" label={t("sources.signIn")} onPress={() => openSourceForm(source)} />
+			<Button size={size} label={t("sources.signIn")} onPress={() => openSourceForm(source)} />
 		);
 	}
 	return (
 		<Button
-			size="small"
+			size={size}
 			label={t("sources.reAdd")}
 			isBusy={regrant.isPending}
 			onPress={() => regrant.mutate(source)}

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { EmptyState } from "~/components/empty-state";
+import { RetryButton } from "~/components/playback/retry-button";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScrollView } from "~/components/screen/screen-scroll";
 import { isOnDevice } from "~/domain/library/availability";
@@ -63,7 +64,7 @@ function RecoveryAction({ session, unsupportedVideo: video }: RecoveryActionProp
 		const versionId = video?.stream.session?.versionId ?? null;
 		return <DownloadToPlay session={session} entry={requestedEntry} versionId={versionId} />;
 	}
-	return <Button label={t("common.retry")} onPress={() => session.retry()} />;
+	return <RetryButton sourceId={requestedEntry?.item.sourceId} onRetry={() => session.retry()} />;
 }
 
 function OtherEngineButton({ session, video }: PlayerProps): ReactNode {

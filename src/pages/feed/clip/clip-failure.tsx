@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { EmptyState } from "~/components/empty-state";
 import { useMediaNavigation } from "~/components/media/use-media-navigation";
+import { RetryButton } from "~/components/playback/retry-button";
 import { getErrorCode } from "~/models/app-error";
 import { Button } from "~/primitives/button";
 import { ErrorIcon, UnplayableIcon } from "~/primitives/icons";
@@ -11,13 +12,20 @@ import { getErrorText } from "~/translations/error-text";
 
 interface ClipFailureProps {
 	mediaId: string;
+	sourceId: string | undefined;
 	error: unknown;
 	onRetry(): void;
 	onNext(): void;
 }
 
 /** For an unsupported format it leads to the Player, which offers the compatibility engine or a download. */
-export function ClipFailure({ mediaId, error, onRetry, onNext }: ClipFailureProps): ReactNode {
+export function ClipFailure({
+	mediaId,
+	sourceId,
+	error,
+	onRetry,
+	onNext,
+}: ClipFailureProps): ReactNode {
 	const { t } = useTranslation();
 	const { openPlayer } = useMediaNavigation();
 	const { title, hint } = getErrorText(error);
@@ -32,7 +40,7 @@ export function ClipFailure({ mediaId, error, onRetry, onNext }: ClipFailureProp
 				{isUnsupported ? (
 					<Button label={t("feed.openPlayer")} onPress={() => openPlayer({ mediaId })} />
 				) : (
-					<Button label={t("common.retry")} onPress={onRetry} />
+					<RetryButton sourceId={sourceId} onRetry={onRetry} />
 				)}
 				<Button variant="tonal" label={t("player.next")} onPress={onNext} />
 			</EmptyState>

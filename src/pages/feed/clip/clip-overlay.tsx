@@ -50,6 +50,7 @@ export function ClipOverlay({
 			{error ? (
 				<ClipFailure
 					mediaId={mediaId}
+					sourceId={previewProps.item?.sourceId}
 					error={error}
 					onRetry={() => player.retry()}
 					onNext={() => onSwipe(1)}
