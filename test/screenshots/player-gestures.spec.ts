@@ -1,11 +1,12 @@
 import { tapButton } from "../e2e/support/app-actions";
-import { test } from "../e2e/support/fixtures";
+import { expect, test } from "../e2e/support/fixtures";
 import { getSeekBar, openPausedFilm, setVideoPosition } from "../e2e/support/player-actions";
 import { captureScreen } from "./capture-screen";
 
 test.beforeEach(async ({ page, touch }) => {
 	await openPausedFilm(page, touch);
 	await setVideoPosition(page, 3130);
+	await expect(page.getByText("1 video imported")).not.toBeInViewport();
 });
 
 test("Player with hidden controls", async ({ page }) => {

@@ -49,6 +49,7 @@ for (const [layout, viewport] of Object.entries(VIEWPORTS)) {
 		await openPausedFilm(page, touch);
 		await page.setViewportSize(viewport);
 		await setVideoPosition(page, 48);
+		await expect(page.getByText("1 video imported")).not.toBeInViewport();
 		await captureScreen(page, `player-${layout}`);
 		await expectBelowPicture(page, page.getByRole("button", { name: "Skip intro" }));
 

@@ -2,6 +2,8 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { ChannelActionSheet } from "~/components/channels/channel-action-sheet";
 import { ErrorState } from "~/components/error-state";
+import { DetailColumn } from "~/components/media/detail/detail-column";
+import { MediaListRowSkeleton } from "~/components/media/media-list-row-skeleton";
 import { MoreButton } from "~/components/more-button";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScrollView } from "~/components/screen/screen-scroll";
@@ -10,6 +12,8 @@ import { useSheet } from "~/state/sheet";
 import { ChannelHeaderSkeleton } from "./channel-header";
 import { EmptyChannel } from "./empty-channel";
 import { VideoList } from "./video-list";
+
+const SKELETON_KEYS = [0, 1, 2, 3];
 
 export function ChannelPage({ channelId }: { channelId: string }): ReactNode {
 	const { openSheet } = useSheet();
@@ -29,11 +33,22 @@ export function ChannelPage({ channelId }: { channelId: string }): ReactNode {
 				<VideoList playlist={playlist} />
 			) : (
 				<ScreenScrollView>
-					{isPending && <ChannelHeaderSkeleton />}
+					{isPending && <ChannelSkeleton />}
 					{error && <ErrorState error={error} onRetry={refetch} />}
 					{isSuccess && <EmptyChannel playlist={playlist} />}
 				</ScreenScrollView>
 			)}
 		</Screen>
+	);
+}
+
+function ChannelSkeleton(): ReactNode {
+	return (
+		<DetailColumn>
+			<ChannelHeaderSkeleton />
+			{SKELETON_KEYS.map((key) => (
+				<MediaListRowSkeleton key={key} shape="landscape" artworkWidth={104} />
+			))}
+		</DetailColumn>
 	);
 }

@@ -2,8 +2,10 @@ import { Redirect } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ErrorState } from "~/components/error-state";
+import { DetailColumn } from "~/components/media/detail/detail-column";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScrollView } from "~/components/screen/screen-scroll";
+import { BlockSkeleton } from "~/primitives/skeleton";
 import { useSource } from "~/queries/sources";
 import { LinkForm } from "./link/link-form";
 import { MediaServerForm } from "./media-server/media-server-form";
@@ -24,7 +26,17 @@ function StoredSourceForm({ sourceId }: { sourceId: string }): ReactNode {
 	}
 	return (
 		<Screen title={t("common.edit")}>
-			<ScreenScrollView>{error && <ErrorState error={error} onRetry={refetch} />}</ScreenScrollView>
+			<ScreenScrollView>
+				{error ? (
+					<ErrorState error={error} onRetry={refetch} />
+				) : (
+					<DetailColumn hasMargins>
+						<BlockSkeleton />
+						<BlockSkeleton />
+						<BlockSkeleton />
+					</DetailColumn>
+				)}
+			</ScreenScrollView>
 		</Screen>
 	);
 }

@@ -1,46 +1,39 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { FadingView } from "~/components/playback/overlay-layer";
 import { CONTROLS_HEIGHTS, TOP_BAR_HEIGHT, useControlsVariant } from "../player-layout";
 
-/** The second and the last but one keep text contrast at 4.5:1 over a white picture. */
+/** From the window's edge inwards. The steps are eased, because a linear fade shows a band. */
 const SCRIM_COLORS = [
 	"#000000c0",
-	"#000000a0",
-	"#00000030",
+	"#000000bc",
+	"#000000b4",
+	"#000000a8",
+	"#00000090",
+	"#0000005c",
+	"#0000002c",
+	"#0000000c",
 	"#00000000",
-	"#00000000",
-	"#00000030",
-	"#000000a0",
-	"#000000d8",
 ] as const;
-const MAX_FADE_HEIGHT = 96;
+/** How far each scrim extends beyond its controls. */
+const FADE_HEIGHTS = { top: 96, bottom: 144 };
+const EDGE_STYLE = { position: "absolute", left: 0, right: 0 } as const;
 
 /** Darkens the video behind the controls. It lies below the subtitles, which stay readable in a pause. */
 export function ControlsScrim(): ReactNode {
-	const { height } = useWindowDimensions();
 	const insets = useSafeAreaInsets();
-	const topBarEnd = (insets.top + TOP_BAR_HEIGHT) / height;
-	const controlsStart = 1 - (insets.bottom + CONTROLS_HEIGHTS[useControlsVariant()]) / height;
-	const fadeLength = Math.min(MAX_FADE_HEIGHT / height, (controlsStart - topBarEnd) / 2);
+	const topHeight = insets.top + TOP_BAR_HEIGHT + FADE_HEIGHTS.top;
+	const bottomHeight = insets.bottom + CONTROLS_HEIGHTS[useControlsVariant()] + FADE_HEIGHTS.bottom;
 	return (
 		<FadingView pointerEvents="none" style={StyleSheet.absoluteFillObject}>
+			<LinearGradient colors={SCRIM_COLORS} style={{ ...EDGE_STYLE, top: 0, height: topHeight }} />
 			<LinearGradient
 				colors={SCRIM_COLORS}
-				locations={[
-					0,
-					topBarEnd,
-					topBarEnd + fadeLength / 2,
-					topBarEnd + fadeLength,
-					controlsStart - fadeLength,
-					controlsStart - fadeLength / 2,
-					controlsStart,
-					1,
-				]}
-				style={StyleSheet.absoluteFillObject}
+				start={{ x: 0, y: 1 }}
+				end={{ x: 0, y: 0 }}
+				style={{ ...EDGE_STYLE, bottom: 0, height: bottomHeight }}
 			/>
 		</FadingView>
 	);
