@@ -32,12 +32,19 @@ module.exports = {
 		moduleNameMapper: {
 			"^~/(.*)$": "<rootDir>/src/$1",
 			"^~(dev|test)/(.*)$": "<rootDir>/$1/$2",
+			// Its mock loads `src`, so resolving `main` would transform a second copy of 290 files.
+			"^react-native-reanimated$": "react-native-reanimated/src",
 		},
 		transformIgnorePatterns: [
 			`/node_modules/(?!(${ES_MODULE_PACKAGES.join("|")}))`,
 			"/node_modules/@react-native/babel-preset/",
 		],
+		// A global lookup is slow inside Jest's sandbox, and React and drizzle make millions.
+		sandboxInjectedGlobals: ["Array", "Error", "Math", "Object", "Reflect", "Symbol"],
 		setupFiles: ["<rootDir>/test/screens/setup/native-mocks.js"],
-		setupFilesAfterEnv: ["<rootDir>/test/screens/setup/router.js"],
+		setupFilesAfterEnv: [
+			"<rootDir>/test/screens/setup/router.js",
+			"<rootDir>/test/screens/setup/timers.js",
+		],
 	})),
 };

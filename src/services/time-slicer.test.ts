@@ -1,7 +1,5 @@
-import { afterEach, describe, expect, it, vi } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { createTimeSlicer } from "./time-slicer";
-
-afterEach(() => vi.useRealTimers());
 
 describe("createTimeSlicer", () => {
 	it("yields to a queued task and resumes while timers are stopped", async () => {

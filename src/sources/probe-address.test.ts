@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
+import { beforeEach, describe, expect, it, vi } from "vitest";
 import { AppError, type ErrorCode } from "~/models/app-error";
 import { probeAddress } from "./probe-address";
 
@@ -17,7 +17,6 @@ function createProbe(code: ErrorCode, delayMs = 0) {
 
 describe("probeAddress", () => {
 	beforeEach(() => void vi.useFakeTimers());
-	afterEach(() => void vi.useRealTimers());
 
 	it("probes only HTTPS when that answers", async () => {
 		const probe = vi.fn(async (url: string) => url);

@@ -1,4 +1,4 @@
-import { expect, onTestFinished, vi } from "vitest";
+import { expect, onTestFinished } from "vitest";
 import { getMediaEntry } from "~/database/media-entry-repository";
 import { type FeedRequest, FeedSession } from "~/domain/feed/feed-session";
 import type { FeedSlot } from "~/domain/feed/player-pool";
@@ -38,9 +38,9 @@ export async function startFeed(
 
 	async function finishLoading(): Promise<void> {
 		const clipSlots = session.getSnapshot().slots.filter(({ page }) => page?.type === "clip");
-		await vi.waitUntil(() => clipSlots.every(({ player }) => !player.getSnapshot().isResolving), {
-			interval: 1,
-		});
+		await expect
+			.poll(() => clipSlots.some(({ player }) => player.getSnapshot().isResolving))
+			.toBe(false);
 		for (const engine of context.engines) {
 			if (engine.getSnapshot().status === "loading") {
 				engine.update({ status: "ready", durationSec: 600 });

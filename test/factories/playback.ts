@@ -1,4 +1,4 @@
-import { expect, onTestFinished, vi } from "vitest";
+import { expect, onTestFinished } from "vitest";
 import { PlaybackSession } from "~/domain/playback/playback-session";
 import type { PlaybackRequest } from "~/domain/playback/resolve-playback";
 import type { SubtitleNotice } from "~/domain/subtitles/subtitle-state";
@@ -26,5 +26,5 @@ export function playToEnd(engine: FakeEngine): void {
 }
 
 export function waitForLoadCount(engine: FakeEngine, loadCount: number): Promise<void> {
-	return vi.waitFor(() => expect(engine.loadRequests).toHaveLength(loadCount), { interval: 1 });
+	return expect.poll(() => engine.loadRequests).toHaveLength(loadCount);
 }

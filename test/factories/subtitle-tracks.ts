@@ -1,4 +1,4 @@
-import { expect, vi } from "vitest";
+import { assert, expect } from "vitest";
 import type { PlaybackSession } from "~/domain/playback/playback-session";
 import type { TrackRole } from "~/domain/subtitles/track-selection";
 import type { SubtitleTrack } from "~/services/subtitle-provider";
@@ -11,7 +11,7 @@ import { listStoredVideos } from "./stored-items";
 export async function startSubtitledSession(context: TestContext, mediaId: string) {
 	const playback = await startSession(context, { mediaId });
 	const { subtitles } = playback.session;
-	await vi.waitFor(() => expect(subtitles.getSnapshot().isListing).toBe(false), { interval: 1 });
+	await expect.poll(() => subtitles.getSnapshot().isListing).toBe(false);
 	return { ...playback, subtitles, tracks: subtitles.getSnapshot().tracks };
 }
 
@@ -24,18 +24,14 @@ export async function playFromFolder(files: Record<string, string | Uint8Array>)
 }
 
 /** Waits until the track of `role` has loaded in full, and returns the text of its cues. */
-export function waitForCueTexts(
+export async function waitForCueTexts(
 	{ subtitles }: PlaybackSession,
 	role: TrackRole = "primary",
 ): Promise<string[]> {
-	return vi.waitFor(
-		() => {
-			const { content, isComplete } = subtitles.getSnapshot()[role] ?? {};
-			expect(isComplete).toBe(true);
-			return content && content.format !== "pgs" ? content.cues.map(({ text }) => text) : [];
-		},
-		{ interval: 1, timeout: 10_000 },
-	);
+	await expect.poll(() => subtitles.getSnapshot()[role]?.isComplete).toBe(true);
+	const content = subtitles.getSnapshot()[role]?.content;
+	assert(content && content.format !== "pgs");
+	return content.cues.map(({ text }) => text);
 }
 
 export function createSubtitleTrack(id: string, overrides: Partial<SubtitleTrack>): SubtitleTrack {

@@ -4,11 +4,10 @@ import type { SourceClient, SourceItem, SourcePage } from "~/services/source-cli
 import type { StreamLocation } from "~/services/stream-location";
 
 const PAGE_SIZE = 200;
-const SLOW_DELAY_MS = 10_000;
 
-/** Lists canned items. `mode` makes it answer slowly or fail. */
+/** Lists canned items. `mode` makes it hang or fail. */
 export class FakeSourceClient implements SourceClient {
-	mode: "normal" | "slow" | "unreachable" | "refusing" = "normal";
+	mode: "normal" | "hanging" | "unreachable" | "refusing" = "normal";
 	items: SourceItem[];
 
 	constructor(items: SourceItem[]) {
@@ -16,8 +15,8 @@ export class FakeSourceClient implements SourceClient {
 	}
 
 	async testConnection(): Promise<void> {
-		if (this.mode === "slow") {
-			await new Promise((resolve) => setTimeout(resolve, SLOW_DELAY_MS));
+		if (this.mode === "hanging") {
+			await new Promise(() => undefined);
 		} else if (this.mode !== "normal") {
 			throw new AppError(
 				this.mode === "refusing" ? "auth_failed" : "unreachable",

@@ -12,9 +12,6 @@ import { renderPlayer } from "./render-player";
 import { expectTileTitles, pressByRole } from "./screen-actions";
 
 /** Each chunk of a response takes one step of the fake timers that rendering installs. */
-const TRANSFER_WAIT = { timeout: 10_000 };
-
-beforeEach(() => jest.useRealTimers());
 
 async function createFixture() {
 	const context = await createTestContext();
@@ -48,7 +45,7 @@ describe("Downloads", () => {
 
 		await pressByRole("button", "Retry download, Harbour");
 
-		expect(await screen.findByText("On this phone", {}, TRANSFER_WAIT)).toBeOnTheScreen();
+		expect(await screen.findByText("On this phone")).toBeOnTheScreen();
 	});
 
 	it("starts a waiting download when Wi-Fi returns", async () => {
@@ -60,7 +57,7 @@ describe("Downloads", () => {
 
 		await act(() => context.networkMonitor.update({ isWifi: true }));
 
-		expect(await screen.findByText("On this phone", {}, TRANSFER_WAIT)).toBeOnTheScreen();
+		expect(await screen.findByText("On this phone")).toBeOnTheScreen();
 	});
 
 	it("deletes a download after confirmation", async () => {
@@ -105,9 +102,7 @@ describe("Player", () => {
 		await act(() => engine.update({ status: "failed" }));
 
 		await pressByRole("button", "Download to play");
-		await fireEvent.press(
-			await screen.findByText("Play in compatibility player", {}, TRANSFER_WAIT),
-		);
+		await fireEvent.press(await screen.findByText("Play in compatibility player"));
 
 		await waitFor(() =>
 			expect(context.engines[1]?.loadRequests[0]?.stream.url).toMatch(/^file:.*video\.mkv$/),

@@ -12,7 +12,7 @@ import {
 import { renderApp } from "./render-app";
 import { pressByRole } from "./screen-actions";
 
-const POLL_TIMEOUT_MS = 5000;
+const SEVERAL_POLLS_MS = 5000;
 
 async function enterText(label: string, text: string): Promise<void> {
 	await fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -71,9 +71,7 @@ describe("Media server form", () => {
 
 		approveQuickConnect(state, await requestQuickConnectCode());
 
-		expect(
-			await screen.findByText("The Keeper", {}, { timeout: POLL_TIMEOUT_MS }),
-		).toBeOnTheScreen();
+		expect(await screen.findByText("The Keeper")).toBeOnTheScreen();
 	});
 
 	it("ignores an approval after Quick Connect was cancelled", async () => {
@@ -83,7 +81,7 @@ describe("Media server form", () => {
 		await waitFor(() => expect(screen.queryByText(code)).toBeNull());
 
 		approveQuickConnect(state, code);
-		await act(() => jest.advanceTimersByTimeAsync(POLL_TIMEOUT_MS));
+		await act(() => jest.advanceTimersByTimeAsync(SEVERAL_POLLS_MS));
 
 		expect(await listSources(context.database)).toEqual([]);
 	});
@@ -97,7 +95,6 @@ describe("Media server form", () => {
 	});
 
 	it("asks below the password field for the password of a new address", async () => {
-		jest.useRealTimers();
 		const { context, source } = await addMediaServer("jellyfin");
 		await updateSource(context.database, source.id, { baseUrl: "http://old.local:8096" });
 		await renderApp(context, `/source-form/server_a?sourceId=${source.id}`);
@@ -110,7 +107,6 @@ describe("Media server form", () => {
 	});
 
 	it("signs in again from the prompt of a refusing server", async () => {
-		jest.useRealTimers();
 		const { context, state, values, source } = await addMediaServer("jellyfin");
 		state.deviceIdByToken.clear();
 		await syncAllSources(context);

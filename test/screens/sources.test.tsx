@@ -69,7 +69,7 @@ describe("Sources", () => {
 
 	it("stops a scan", async () => {
 		const { context, client } = await createRemoteContext();
-		client.mode = "slow";
+		client.mode = "hanging";
 		await renderApp(context, "/sources");
 
 		await pressByRole("button", "Stop scanning NAS");

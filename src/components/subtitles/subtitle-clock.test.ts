@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
+import { beforeEach, describe, expect, it, vi } from "vitest";
 import { createFakeSubtitleClock } from "~test/fakes/fake-subtitle-clock";
 import { scheduleFrames } from "./subtitle-clock";
 
@@ -22,8 +22,6 @@ beforeEach(() => {
 	);
 	vi.stubGlobal("cancelAnimationFrame", clearTimeout);
 });
-
-afterEach(() => vi.useRealTimers());
 
 describe("scheduleFrames", () => {
 	it.each([0.5, 1, 2])("draws static frames at their change times at rate %d", (rate) => {

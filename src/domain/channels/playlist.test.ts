@@ -49,7 +49,7 @@ describe("expansion", () => {
 		expect(await listTitles()).toEqual(expectedTitles);
 	});
 
-	it("never reorders the episodes of a series", { timeout: 60_000 }, async () => {
+	it("never reorders the episodes of a series", async () => {
 		const itemIndexes = fc.array(fc.nat(), { minLength: 1, maxLength: 12 });
 		const exclusions = fc.record({
 			excludeFinished: fc.boolean(),

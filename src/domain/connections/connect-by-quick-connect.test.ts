@@ -1,4 +1,4 @@
-import { describe, expect, it, onTestFinished, vi } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { approveQuickConnect } from "~dev/servers/media-server/routes/quick-connect-routes";
 import { type MountedServer, mountMediaServer, SERVER_URL } from "~test/factories/media-servers";
 import { connectByQuickConnect } from "./connect-by-quick-connect";
@@ -24,7 +24,6 @@ describe("connectByQuickConnect", () => {
 		const server = await mountMediaServer("jellyfin");
 		const { networkMonitor } = server.context;
 		vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] });
-		onTestFinished(() => void vi.useRealTimers());
 		const pendingSource = startConnection(server, (code) => {
 			networkMonitor.update({ isConnected: false });
 			approveQuickConnect(server.state, code);

@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from "vitest";
+import { describe, expect, it } from "vitest";
 import { upsertPlaybackState } from "~/database/playback-repository";
 import { createClips, startFeed } from "~test/factories/feed";
 import { addMediaServer } from "~test/factories/media-servers";
@@ -100,7 +100,7 @@ describe("a preloaded clip", () => {
 
 		session.stop();
 
-		await vi.waitUntil(() => getSavedState(clipIds[0]));
+		await expect.poll(() => getSavedState(clipIds[0])).not.toBeNull();
 		expect(await getSavedState(clipIds[1])).toBeNull();
 	});
 
@@ -116,7 +116,8 @@ describe("a preloaded clip", () => {
 
 		session.stop();
 
-		await vi.waitUntil(() => reportPaths.includes("/Sessions/Playing/Stopped"));
-		expect(reportPaths).toEqual(["/Sessions/Playing", "/Sessions/Playing/Stopped"]);
+		await expect
+			.poll(() => reportPaths)
+			.toEqual(["/Sessions/Playing", "/Sessions/Playing/Stopped"]);
 	});
 });

@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, it, vi } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { listSourceSummaries } from "~/database/source-repository";
 import { createTestContext } from "~test/factories/context";
 import { createPickedFile, importVideo } from "~test/factories/imports";
@@ -7,8 +7,6 @@ import { listStoredTitles } from "~test/factories/stored-items";
 import { importFiles } from "./import-files";
 
 const sourceName = "Imported";
-
-afterEach(() => vi.useRealTimers());
 
 describe("importFiles", () => {
 	it("stores the duration that the container states", async () => {

@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, it, vi } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { listFavouriteEntries } from "~/database/favourite-repository";
 import { createTestContext } from "~test/factories/context";
 import { addFakeSource, createSourceItem } from "~test/factories/sources";
@@ -17,8 +17,6 @@ async function listFavouritesAfter(changes: [key: string, isFavourite: boolean][
 	}
 	return (await listFavouriteEntries(context.database, 10)).map(({ item }) => item.title);
 }
-
-afterEach(() => vi.useRealTimers());
 
 describe("setFavourite", () => {
 	it("puts the latest favourite first", async () => {

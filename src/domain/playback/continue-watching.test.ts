@@ -1,10 +1,8 @@
-import { afterEach, describe, expect, it, vi } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { createTestContext } from "~test/factories/context";
 import { importVideo } from "~test/factories/imports";
 import { listContinueEntries } from "./continue-watching";
 import { saveProgress } from "./save-progress";
-
-afterEach(() => vi.useRealTimers());
 
 describe("listContinueEntries", () => {
 	it.each([

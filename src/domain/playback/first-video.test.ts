@@ -9,7 +9,7 @@ async function prefetchFilm() {
 	const getStreamUrl = vi.spyOn(client, "getStreamUrl");
 	const request = { mediaId: itemsByKey.Film.id };
 	prefetchFirstVideo(context, request);
-	await vi.waitFor(() => expect(getStreamUrl).toHaveBeenCalled(), { interval: 1 });
+	await expect.poll(() => getStreamUrl).toHaveBeenCalled();
 	return { context, film: itemsByKey.Film, request, getStreamUrl };
 }
 

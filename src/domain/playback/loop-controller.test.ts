@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, it, vi } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { getMediaEntry } from "~/database/media-entry-repository";
 import { createTestContext } from "~test/factories/context";
 import { playToEnd, startSession } from "~test/factories/playback";
@@ -17,8 +17,6 @@ async function playLoop(startSec = 10, endSec = 15) {
 	engine.play();
 	return { context, mediaId, session, engine, isAccepted };
 }
-
-afterEach(() => vi.useRealTimers());
 
 describe("an A–B loop", () => {
 	it.each([

@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, it, vi } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { getMediaEntry } from "~/database/media-entry-repository";
 import { type Settings, updateSettings } from "~/database/settings-repository";
 import { createTestContext } from "~test/factories/context";
@@ -17,8 +17,6 @@ async function playFirstEpisode(settings: Partial<Settings> = { autoplayNextEpis
 function createTracks(...languages: string[]) {
 	return languages.map((language, index) => ({ id: String(index), language, title: null }));
 }
-
-afterEach(() => vi.useRealTimers());
 
 describe("PlaybackSession at the end of an episode", () => {
 	it("loads the file and title of the next episode", async () => {

@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from "vitest";
+import { describe, expect, it } from "vitest";
 import { getSource } from "~/database/source-repository";
 import type { Product } from "~dev/servers/media-server/catalog";
 import { addMediaServer, PRODUCTS, signIn } from "~test/factories/media-servers";
@@ -12,10 +12,10 @@ async function playUntilExpiry(product: Product) {
 	const { item } = await server.getEntry(TITLE);
 	const { session, engine } = await startSession(server.context, { mediaId: item.id });
 	engine.update({ positionSec: 1500, durationSec: 6000, hasFirstFrame: true });
-	await vi.waitFor(() => expect(server.state.activePlaybacks.size).toBe(1), { interval: 1 });
+	await expect.poll(() => server.state.activePlaybacks.size).toBe(1);
 	server.state.deviceIdByToken.clear();
 	engine.update({ status: "failed" });
-	await vi.waitFor(() => expect(session.getSnapshot().error).not.toBeNull(), { interval: 1 });
+	await expect.poll(() => session.getSnapshot().error).not.toBeNull();
 
 	async function signInAgain(): Promise<void> {
 		const source = await getSource(server.context.database, server.source.id);

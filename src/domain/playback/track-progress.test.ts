@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
+import { beforeEach, describe, expect, it, vi } from "vitest";
 import { createFakeEngine } from "~test/fakes/fake-engine";
 import { trackProgress } from "./track-progress";
 
@@ -12,7 +12,6 @@ function startTracking() {
 const PLAYING = { status: "ready", isPaused: false, durationSec: 3600 };
 
 beforeEach(() => vi.useFakeTimers());
-afterEach(() => vi.useRealTimers());
 
 describe("trackProgress", () => {
 	it("saves every 10 s during playback", () => {

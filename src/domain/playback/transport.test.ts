@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, it, vi } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { createFakeEngine } from "~test/fakes/fake-engine";
 import { estimatePositionSec, getCountdownSec, seekByOffset, togglePlayback } from "./transport";
 
@@ -32,8 +32,6 @@ describe("togglePlayback", () => {
 });
 
 describe("estimatePositionSec", () => {
-	afterEach(() => vi.useRealTimers());
-
 	it.each([
 		{ isPaused: false, elapsedMs: 250, expectedSec: 50.5 },
 		{ isPaused: false, elapsedMs: 9000, expectedSec: 52 },

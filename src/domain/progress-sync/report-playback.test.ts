@@ -1,4 +1,4 @@
-import { describe, expect, it, onTestFinished, vi } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import type { Product } from "~dev/servers/media-server/catalog";
 import { addMediaServer, PRODUCTS } from "~test/factories/media-servers";
 import { createFakeEngine } from "~test/fakes/fake-engine";
@@ -38,7 +38,6 @@ describe.each(PRODUCTS)("reportPlayback to %s", (product) => {
 		[10_000, 200],
 	])("after %i ms has reported position %i", async (elapsedMs, expectedSec) => {
 		vi.useFakeTimers({ toFake: ["Date"] });
-		onTestFinished(() => void vi.useRealTimers());
 		const { engine, waitForReports, getServerData } = await startPlayback(product);
 
 		vi.setSystemTime(Date.now() + elapsedMs);

@@ -41,7 +41,7 @@ async function hasCandidateKind({ database }: AppContext, { item }: MediaEntry):
 	return item.kind === "movie" || (item.kind === "home_video" && item.durationSec >= 300);
 }
 
-describe("picks from any library", { timeout: 60_000 }, () => {
+describe("picks from any library", () => {
 	it("never exceed the budget", () =>
 		assertForAllPicks(({ picks, budgetSec }) => {
 			expect(picks.filter((pick) => getRemainingSec(pick) > budgetSec)).toEqual([]);

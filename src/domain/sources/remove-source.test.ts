@@ -1,4 +1,4 @@
-import { describe, expect, it, onTestFinished, vi } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { getMediaEntry } from "~/database/media-entry-repository";
 import { createTestContext } from "~test/factories/context";
 import { importVideo } from "~test/factories/imports";
@@ -33,7 +33,6 @@ describe("removeSource", () => {
 		await context.secureStore.setSecret("key", "token");
 		client.revokeAccess = () => Promise.withResolvers().promise;
 		vi.useFakeTimers();
-		onTestFinished(() => vi.useRealTimers());
 
 		await Promise.all([removeSource(context, source.id), vi.runAllTimersAsync()]);
 

@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
+import { beforeEach, describe, expect, it, vi } from "vitest";
 import { createTestContext } from "~test/factories/context";
 import { addFakeSource, createSourceItem } from "~test/factories/sources";
 import { listStoredTitles } from "~test/factories/stored-items";
@@ -28,7 +28,6 @@ async function createBusyBuffer() {
 
 describe("ItemWriteBuffer", () => {
 	beforeEach(() => void vi.useFakeTimers({ toFake: ["setTimeout"] }));
-	afterEach(() => void vi.useRealTimers());
 
 	it("stores the first rows at once", async () => {
 		const { context, buffer } = await createBuffer();

@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
+import { beforeEach, describe, expect, it, vi } from "vitest";
 import { createHttpClient, type Fetch } from "./http-client";
 import type { HttpRequest } from "./http-request";
 
@@ -79,7 +79,6 @@ describe("failures", () => {
 
 describe("timeout", () => {
 	beforeEach(() => void vi.useFakeTimers());
-	afterEach(() => void vi.useRealTimers());
 
 	it.each([
 		[14_999, undefined],

@@ -1,4 +1,4 @@
-import { describe, expect, it, onTestFinished, vi } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { getSource } from "~/database/source-repository";
 import { syncSource } from "~/domain/sync/sync-source";
 import { getErrorCode } from "~/models/app-error";
@@ -80,7 +80,6 @@ describe.each(PRODUCTS)("the status of %s", (product) => {
 	it("stays ok after 15 s without an answer", async () => {
 		const { context, source, interceptRequests } = await addMediaServer(product);
 		vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"], shouldAdvanceTime: true });
-		onTestFinished(() => void vi.useRealTimers());
 		interceptRequests(async ({ signal }) => {
 			vi.advanceTimersByTime(15_000);
 			throw signal.reason;

@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
+import { beforeEach, describe, expect, it, vi } from "vitest";
 import { getErrorCode } from "~/models/app-error";
 import { readAndClose } from "~/services/range-reader";
 import type { SmbShare } from "~/services/smb-share";
@@ -65,10 +65,6 @@ function filterFirstRead(filterResponse: ResponseFilter): ResponseFilter {
 
 beforeEach(() => {
 	vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] });
-});
-
-afterEach(() => {
-	vi.useRealTimers();
 });
 
 describe("createSmbFileTree", () => {

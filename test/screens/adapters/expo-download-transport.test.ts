@@ -58,7 +58,6 @@ async function readOutput(): Promise<number[]> {
 }
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] }));
-afterEach(() => jest.useRealTimers());
 
 describe("ExpoDownloadTransport", () => {
 	it("writes the response to outputPath", async () => {

@@ -1,9 +1,8 @@
-import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
+import { beforeEach, describe, expect, it, vi } from "vitest";
 import { createFakeEngine } from "~test/fakes/fake-engine";
 import { createEngineClock } from "./engine-clock";
 
 beforeEach(() => void vi.useFakeTimers());
-afterEach(() => vi.useRealTimers());
 
 describe("createEngineClock at 10.25 s", () => {
 	it.each([
