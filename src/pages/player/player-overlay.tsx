@@ -1,8 +1,7 @@
 import { NavigationBar } from "expo-navigation-bar";
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { useFrameProvider } from "~/components/playback/use-frame-provider";
-import { useAppContext } from "~/state/app-context";
 import { useSheet } from "~/state/sheet";
 import { ContentMap } from "./content-map/content-map";
 import { ControlsScrim } from "./controls/controls-scrim";
@@ -16,6 +15,7 @@ import type { PlayerLayout } from "./player-layout";
 import type { ContentFitProps, PlayerProps } from "./player-props";
 import { SubtitleOverlay } from "./subtitles/overlay/subtitle-overlay";
 import { SubtitlePanel } from "./subtitles/panel/subtitle-panel";
+import { useOverlayMode } from "./use-overlay-mode";
 
 interface PlayerOverlayProps extends PlayerProps, ContentFitProps {
 	layout: PlayerLayout;
@@ -30,21 +30,13 @@ export function PlayerOverlay({
 	onPanelOpenChange,
 	...contentFitProps
 }: PlayerOverlayProps): ReactNode {
-	const { haptics } = useAppContext();
-	const [mode, setMode] = useState<"controls" | "locked" | "contentMap">("controls");
 	const visibility = useControlsVisibility(video.engine);
+	const { mode, setMode, setLocked } = useOverlayMode(visibility);
 	const brightness = useBrightness();
 	const frameProviderQuery = useFrameProvider(video);
 	const hasControls = mode === "controls" && !panelArea;
 	const areControlsVisible = hasControls && visibility.isVisible;
-	const areSystemBarsHidden = !visibility.isVisible && !panelArea;
 	useSheetDismissal(video.entry.item.id);
-
-	function setLocked(isLocked: boolean): void {
-		void haptics.playImpact();
-		visibility.setIsShown(!isLocked);
-		setMode(isLocked ? "locked" : "controls");
-	}
 
 	function closePanel(): void {
 		visibility.setIsShown(true);
@@ -52,18 +44,12 @@ export function PlayerOverlay({
 	}
 
 	if (mode === "contentMap") {
-		return (
-			<ContentMap
-				video={video}
-				providerQuery={frameProviderQuery}
-				onClose={() => setMode("controls")}
-			/>
-		);
+		const closeMap = (): void => setMode("controls");
+		return <ContentMap video={video} providerQuery={frameProviderQuery} onClose={closeMap} />;
 	}
 	return (
 		<>
-			<StatusBar hidden={areSystemBarsHidden} style="light" />
-			<NavigationBar hidden={areSystemBarsHidden} />
+			<SystemBars isHidden={!visibility.isVisible && !panelArea} />
 			{areControlsVisible && <ControlsScrim />}
 			<SubtitleOverlay
 				session={session}
@@ -97,6 +83,15 @@ export function PlayerOverlay({
 					/>
 				</>
 			)}
+		</>
+	);
+}
+
+function SystemBars({ isHidden }: { isHidden: boolean }): ReactNode {
+	return (
+		<>
+			<StatusBar hidden={isHidden} style="light" />
+			<NavigationBar hidden={isHidden} />
 		</>
 	);
 }

@@ -1,12 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import {
-	GestureDetector,
-	useCompetingGestures,
-	useExclusiveGestures,
-	useTapGesture,
-} from "react-native-gesture-handler";
+import { GestureDetector } from "react-native-gesture-handler";
 import { StyleSheet } from "react-native-unistyles";
 import { clamp } from "~/formats/clamp";
 import type { PlaybackEngine } from "~/services/playback-engine";
@@ -14,15 +9,11 @@ import type { ControlsVisibility } from "../controls/use-controls-visibility";
 import type { ContentFitProps } from "../player-props";
 import { type Feedback, GestureFeedback, type LevelKind } from "./gesture-feedback";
 import type { LevelControl } from "./use-brightness";
-import { useDoubleTapSeek } from "./use-double-tap-seek";
-import { useHoldRate } from "./use-hold-rate";
-import { useLevelSwipe } from "./use-level-swipe";
-import { usePinchSteps } from "./use-pinch-steps";
+import { usePictureGestures } from "./use-picture-gestures";
 import { useTransientValue } from "./use-transient-value";
 
 const FEEDBACK_DURATION_MS = 900;
-const PINCH_STEP_SCALE = 1.15;
-const MAX_TAP_DISTANCE = 16;
+
 /** The screen reader's equivalents of the swipes. */
 const LEVEL_ACTIONS = [
 	{ name: "brightness.increase", kind: "brightness", offset: 0.1 },
@@ -37,7 +28,7 @@ interface GestureLayerProps extends Pick<ContentFitProps, "onContentFitChange"> 
 	brightness: LevelControl;
 }
 
-/** The gestures on the picture. Their callbacks run in JavaScript, where the engine is. */
+/** Receives the gestures on the picture and their accessibility actions, and shows their feedback. */
 export function GestureLayer({
 	engine,
 	visibility,
@@ -71,33 +62,15 @@ export function GestureLayer({
 		}
 	}
 
-	const tap = useTapGesture({
-		disableReanimated: true,
-		maxDistance: MAX_TAP_DISTANCE,
-		onActivate: () => toggleControls(),
+	const { gesture, holdFeedback } = usePictureGestures({
+		engine,
+		feedback,
+		showFeedback,
+		onTap: toggleControls,
+		onLevelChange: changeLevel,
+		onContentFitChange,
 	});
-	const doubleTap = useDoubleTapSeek(engine, (offsetSec) => {
-		const isRepeated =
-			feedback?.kind === "seek" && Math.sign(feedback.offsetSec) === Math.sign(offsetSec);
-		showFeedback({
-			kind: "seek",
-			offsetSec: isRepeated ? feedback.offsetSec + offsetSec : offsetSec,
-		});
-	});
-	const hold = useHoldRate(engine);
-	const swipe = useLevelSwipe(changeLevel);
-	const pinch = usePinchSteps(PINCH_STEP_SCALE, (direction) => {
-		const contentFit = direction === "in" ? "cover" : "contain";
-		onContentFitChange(contentFit);
-		showFeedback({ kind: "fit", contentFit });
-	});
-	const gesture = useCompetingGestures(
-		pinch,
-		swipe,
-		hold.gesture,
-		useExclusiveGestures(doubleTap, tap),
-	);
-	const shownFeedback = hold.feedback ?? feedback;
+	const shownFeedback = holdFeedback ?? feedback;
 
 	return (
 		<>
