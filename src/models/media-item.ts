@@ -8,6 +8,8 @@ export type MediaKind = (typeof VIDEO_KINDS)[number] | "series" | "folder";
 
 export const SPECIALS_SEASON = 0;
 
+export const DEFAULT_ASPECT_RATIO = 16 / 9;
+
 /** One version of a video. Codec names are ffmpeg's, such as `h264` and `aac`. */
 export interface MediaFormat {
 	/** Selects this version through `StreamOptions`. Only media servers have one. */
@@ -33,6 +35,11 @@ export function getDisplaySize(
 	return Math.abs(rotationDegrees) % 180 === 90
 		? { width: height, height: width }
 		: { width, height };
+}
+
+/** Returns the width divided by the height, or 16:9 if the size is unknown. */
+export function getAspectRatio(format: MediaFormat | undefined): number {
+	return format?.width && format.height ? format.width / format.height : DEFAULT_ASPECT_RATIO;
 }
 
 export interface AudioFormat {

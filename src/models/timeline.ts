@@ -16,3 +16,5 @@ export interface Timeline {
 	/** Only the ranges that a server has marked. */
 	skipRanges: SkipRange[];
 }
+
+export const EMPTY_TIMELINE: Timeline = { chapters: [], skipRanges: [] };

@@ -3,7 +3,7 @@ import type { MediaItem } from "~/models/media-item";
 import type { StoragePath } from "~/services/file-storage";
 import { type RangeReader, readAndClose } from "~/services/range-reader";
 import type { SourceClient } from "~/services/source-client";
-import { readChapters } from "~/sources/file-based/probe-file";
+import { readFileTimeline } from "~/sources/file-based/probe-file";
 import { createEmbeddedSubtitleProvider } from "~/sources/file-based/subtitles/embedded-subtitle-provider";
 import type { AppContext } from "../app-context";
 import { assertSourceAvailable, requestFromSource } from "../sources/source-requests";
@@ -59,10 +59,7 @@ function createDownloadClient(
 		getStreamUrl: async () => ({ url: fileStorage.getUri(videoPath) }),
 		getTimeThumbs: () => extras.readTimeThumbs(),
 		getTimeline: async () =>
-			(await extras.readTimeline()) ?? {
-				chapters: await readAndClose(openVideo(), readChapters),
-				skipRanges: [],
-			},
+			(await extras.readTimeline()) ?? readAndClose(openVideo(), readFileTimeline),
 		async readArtwork(artworkPath, signal) {
 			const storedImage = await extras.readArtwork(artworkPath);
 			if (storedImage) {

@@ -1,4 +1,4 @@
-import type { MediaItem } from "~/models/media-item";
+import { getAspectRatio } from "~/models/media-item";
 import type { AppContext } from "../app-context";
 import { requestFromItem } from "../downloads/item-requests";
 import type { LoadedVideo } from "../playback/session-state";
@@ -6,7 +6,6 @@ import { getItemCacheDirectory } from "../sources/source-directories";
 import { FrameProvider, type FrameSource } from "./frame-provider";
 
 const FRAME_SIZE_PX = 480;
-const DEFAULT_ASPECT_RATIO = 16 / 9;
 
 export interface FrameRequest extends Pick<LoadedVideo, "entry" | "stream" | "engine"> {
 	durationSec: number;
@@ -41,7 +40,7 @@ async function findServerFrames(
 	const layoutName = `${thumbs.intervalSec}s-${thumbs.columnCount}x${thumbs.rowCount}`;
 	return {
 		layout: thumbs,
-		aspectRatio: getAspectRatio(item),
+		aspectRatio: getAspectRatio(item.formats[0]),
 		cacheDirectory: `${getItemCacheDirectory(item)}/sheets-${layoutName}`,
 		writeSheet: async (sheetIndex, outputPath) =>
 			context.fileStorage.writeFile(outputPath, await thumbs.readSheet(sheetIndex)),
@@ -63,15 +62,11 @@ function findExtractedFrames(
 			columnCount: 1,
 			rowCount: 1,
 		},
-		aspectRatio: getAspectRatio(entry.item),
+		aspectRatio: getAspectRatio(entry.item.formats[0]),
 		cacheDirectory: `${getItemCacheDirectory(entry.item)}/frames`,
 		writeSheet(timeSec, outputPath) {
 			const generator = engine.findThumbnailGenerator?.(stream) ?? context.thumbnailGenerator;
 			return generator.generateThumbnail({ stream, timeSec, maxSizePx: FRAME_SIZE_PX, outputPath });
 		},
 	};
-}
-
-function getAspectRatio({ formats: [format] }: MediaItem): number {
-	return format?.width && format.height ? format.width / format.height : DEFAULT_ASPECT_RATIO;
 }

@@ -1,10 +1,9 @@
 import type { Settings } from "~/database/settings-repository";
 import type { MediaItem } from "~/models/media-item";
 import type { Chapter, SkipRange, Timeline } from "~/models/timeline";
+import { EMPTY_TIMELINE } from "~/models/timeline";
 import type { AppContext } from "../app-context";
 import { requestFromItem } from "../downloads/item-requests";
-
-export const EMPTY_TIMELINE: Timeline = { chapters: [], skipRanges: [] };
 
 const SKIP_KINDS = ["intro", "outro"] as const;
 /** Each matches a whole title, so that "Opening the vault" is not an intro. */

@@ -2,6 +2,7 @@ import { useWindowDimensions, type ViewStyle } from "react-native";
 import { type EdgeInsets, useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Rect, Size } from "~/formats/geometry";
 import type { MediaFormat } from "~/models/media-item";
+import { DEFAULT_ASPECT_RATIO, getAspectRatio } from "~/models/media-item";
 import type { ContentFit } from "~/services/playback-engine";
 
 /** The heights of the controls along the bottom edge, above the safe area's inset. */
@@ -11,7 +12,6 @@ const PROMPT_ROW_HEIGHT = 64;
 export const TOP_BAR_HEIGHT = 60;
 const PANEL_GAP = 10;
 const SIDE_PANEL_WIDTH = 380;
-const VIDEO_ASPECT_RATIO = 16 / 9;
 
 export interface PlayerLayout {
 	/** The part of the window that the video surface fills. */
@@ -34,7 +34,7 @@ export function useControlsVariant(): keyof typeof CONTROLS_HEIGHTS {
 	if (width > height) {
 		return "landscape";
 	}
-	const pictureBottom = insets.top + TOP_BAR_HEIGHT + width / VIDEO_ASPECT_RATIO;
+	const pictureBottom = insets.top + TOP_BAR_HEIGHT + width / DEFAULT_ASPECT_RATIO;
 	const freeHeight = height - insets.bottom - pictureBottom - PROMPT_ROW_HEIGHT;
 	return freeHeight < CONTROLS_HEIGHTS.portrait ? "compact" : "portrait";
 }
@@ -62,7 +62,7 @@ export function usePlayerLayout({ isPanelOpen, contentFit, format }: LayoutOptio
 			panelArea: { x, y, width: width - x, height: height - y },
 		};
 	}
-	const videoHeight = Math.round(width / VIDEO_ASPECT_RATIO);
+	const videoHeight = Math.round(width / DEFAULT_ASPECT_RATIO);
 	const y = insets.top + videoHeight + PANEL_GAP;
 	return {
 		videoArea: { x: 0, y: insets.top, width, height: videoHeight },
@@ -76,8 +76,7 @@ function getPictureOffset(
 	controlInsets: EdgeInsets,
 	format?: MediaFormat,
 ): number {
-	const aspectRatio =
-		format?.width && format.height ? format.width / format.height : VIDEO_ASPECT_RATIO;
+	const aspectRatio = getAspectRatio(format);
 	const letterboxHeight = (windowSize.height - windowSize.width / aspectRatio) / 2;
 	const overlap = controlInsets.bottom - letterboxHeight;
 	const maxOffset = letterboxHeight - controlInsets.top;

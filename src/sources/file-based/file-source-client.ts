@@ -1,8 +1,9 @@
 import { readStrm } from "~/formats/strm/read-strm";
+import { EMPTY_TIMELINE } from "~/models/timeline";
 import type { FileTree } from "~/services/file-tree";
 import { readAndClose, readWholeFile } from "~/services/range-reader";
 import type { SourceClient } from "~/services/source-client";
-import { probeFile, readChapters } from "./probe-file";
+import { probeFile, readFileTimeline } from "./probe-file";
 import { scanFileTree } from "./scan-file-tree";
 import { getReferencedPath } from "./sidecars";
 import { createFileSubtitleProvider } from "./subtitles/file-subtitle-provider";
@@ -31,10 +32,9 @@ export function createFileSourceClient(fileTree: FileTree): SourceClient {
 		},
 		async getTimeline(item, signal) {
 			const path = getFilePath(item);
-			const chapters = isStrmPath(path)
-				? []
-				: await readAndClose(fileTree.openReader(path, signal), readChapters);
-			return { chapters, skipRanges: [] };
+			return isStrmPath(path)
+				? EMPTY_TIMELINE
+				: readAndClose(fileTree.openReader(path, signal), readFileTimeline);
 		},
 		probeItem(item, signal) {
 			const path = getFilePath(item);

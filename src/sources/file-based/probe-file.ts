@@ -1,13 +1,17 @@
 import { readContainer } from "~/formats/containers/read-container";
 import { splitFileName } from "~/formats/file-names/file-name";
 import { getDisplaySize } from "~/models/media-item";
-import type { Chapter } from "~/models/timeline";
+import type { Timeline } from "~/models/timeline";
 import type { RangeReader } from "~/services/range-reader";
 import type { MediaMetadata } from "~/services/source-client";
 
-export async function readChapters(reader: RangeReader): Promise<Chapter[]> {
+/** A container has chapters but no skip ranges. */
+export async function readFileTimeline(reader: RangeReader): Promise<Timeline> {
 	const chapters = (await readContainer(reader))?.chapters ?? [];
-	return chapters.map(({ startMs, title }) => ({ startSec: startMs / 1000, title }));
+	return {
+		chapters: chapters.map(({ startMs, title }) => ({ startSec: startMs / 1000, title })),
+		skipRanges: [],
+	};
 }
 
 /** Reads a video file's metadata. The fields of an unknown or corrupt container are null. */

@@ -3,11 +3,12 @@ import { type Link, listLinks } from "~/database/link-repository";
 import { getVideoFileName } from "~/formats/addresses/http-address";
 import { AppError } from "~/models/app-error";
 import type { MediaItem } from "~/models/media-item";
+import { EMPTY_TIMELINE } from "~/models/timeline";
 import type { AppServices } from "~/services/app-services";
 import { openHttpReader } from "~/services/http/http-reader";
 import { readAndClose } from "~/services/range-reader";
 import type { SourceClient, SourceItem } from "~/services/source-client";
-import { probeFile, readChapters } from "../file-based/probe-file";
+import { probeFile, readFileTimeline } from "../file-based/probe-file";
 import { createEmbeddedSubtitleProvider } from "../file-based/subtitles/embedded-subtitle-provider";
 import { deleteLinkStream, loadLinkStream } from "./link-secrets";
 
@@ -25,11 +26,9 @@ export function createLinkSourceClient(
 		getStreamUrl: (item) => loadLinkStream(secureStore, getLinkId(item)),
 		async getTimeline(item, signal) {
 			const stream = await loadLinkStream(secureStore, getLinkId(item));
-			const chapters =
-				stream.contentType === "hls"
-					? []
-					: await readAndClose(openHttpReader(httpClient, stream, signal), readChapters);
-			return { chapters, skipRanges: [] };
+			return stream.contentType === "hls"
+				? EMPTY_TIMELINE
+				: readAndClose(openHttpReader(httpClient, stream, signal), readFileTimeline);
 		},
 		async probeItem(item, signal) {
 			const stream = await loadLinkStream(secureStore, getLinkId(item));
