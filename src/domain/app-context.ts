@@ -1,6 +1,7 @@
 import { type Database, openDatabase } from "~/database/database";
 import type { AppServices } from "~/services/app-services";
 import type { SourceClient } from "~/services/source-client";
+import { type CacheState, createCacheState } from "./cache/cache-state";
 import { createDownloadQueueState, type DownloadQueueState } from "./downloads/queue-state";
 import type { FirstVideo } from "./playback/first-video";
 import {
@@ -8,7 +9,6 @@ import {
 	type ProgressSyncState,
 } from "./progress-sync/progress-sync-state";
 import { createSyncRegistry, type SyncRegistry } from "./sync/sync-state";
-import { type CacheState, createCacheState } from "./thumbnails/cache-state";
 import { WorkQueues } from "./work-queues";
 
 /** The first argument of every workflow: the services and the state that lasts until the app exits. */

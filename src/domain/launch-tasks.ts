@@ -1,11 +1,11 @@
 import type { AppContext } from "./app-context";
+import { trimCache } from "./cache/cache";
 import { restoreDownloadQueue } from "./downloads/restore-queue";
 import { finishLinkRemovals } from "./links/edit-link";
 import { scheduleStalePlaybackChecks } from "./progress-sync/push-progress";
 import { finishSourceRemovals } from "./sources/remove-source";
 import { deleteOrphanedCopies } from "./storage/orphaned-files";
 import { syncAllSources } from "./sync/automatic-sync";
-import { trimCache } from "./thumbnails/cache";
 
 /** Finishes the work that a terminated process left behind. No screen waits for it. */
 export async function runLaunchTasks(context: AppContext): Promise<void> {

@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import type { Size } from "~/formats/geometry";
 import type { MediaStream } from "./media-stream";
 import type { ObservableStore } from "./observable-store";
 import type { ThumbnailGenerator } from "./thumbnail-generator";
@@ -13,11 +14,6 @@ export interface MediaTrack {
 	/** A language code or name, as the engine or server states it. */
 	language: string | null;
 	title: string | null;
-}
-
-export interface VideoSize {
-	width: number;
-	height: number;
 }
 
 export interface PlaybackSnapshot {
@@ -35,7 +31,7 @@ export interface PlaybackSnapshot {
 	/** True once the surface shows a frame of the loaded video. */
 	hasFirstFrame: boolean;
 	/** In pixels, before rotation metadata is applied. Null if unknown. */
-	videoSize: VideoSize | null;
+	videoSize: Size | null;
 	audioTracks: MediaTrack[];
 	/** Null until the engine reports which track it plays. */
 	audioTrackId: string | null;

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { updateSource } from "~/database/source-repository";
-import { clearCache } from "~/domain/thumbnails/cache";
+import { clearCache } from "~/domain/cache/cache";
 import { AppError } from "~/models/app-error";
 import type { Source } from "~/models/source";
 import type { TestContext } from "../factories/context";

@@ -3,9 +3,10 @@ import { type ReactNode, useState, useSyncExternalStore } from "react";
 import { Platform, View } from "react-native";
 import type { VLCPlayerCallbackProps, VLCPlayerProps } from "react-native-vlc-media-player";
 import VLCPlayer from "react-native-vlc-media-player/VLCPlayer";
+import type { Size } from "~/formats/geometry";
 import { isPlaying } from "~/services/engine-store";
 import type { ObservableStore } from "~/services/observable-store";
-import type { PlaybackSnapshot, VideoSize, VideoSurfaceProps } from "~/services/playback-engine";
+import type { PlaybackSnapshot, VideoSurfaceProps } from "~/services/playback-engine";
 import { DISABLED_TRACK_ID } from "./vlc-video-info";
 
 const MAX_VOLUME = 100;
@@ -42,7 +43,7 @@ function getPlayerProps(snapshot: PlaybackSnapshot): Partial<VLCPlayerProps> {
 }
 
 /** Returns the factor that enlarges a letterboxed video until it covers `viewSize`. */
-function getCoverScale(videoSize: VideoSize | null, viewSize: VideoSize | null): number {
+function getCoverScale(videoSize: Size | null, viewSize: Size | null): number {
 	if (!videoSize || !viewSize) {
 		return 1;
 	}
@@ -65,7 +66,7 @@ export function VlcSurface({
 	"use no memo";
 	const snapshot = useSyncExternalStore(playbackStore.subscribe, playbackStore.getSnapshot);
 	const view = useSyncExternalStore(viewStore.subscribe, viewStore.getSnapshot);
-	const [viewSize, setViewSize] = useState<VideoSize | null>(null);
+	const [viewSize, setViewSize] = useState<Size | null>(null);
 	// The library declares `resizeMode`, but neither platform implements it.
 	const scale = contentFit === "cover" ? getCoverScale(snapshot.videoSize, viewSize) : 1;
 

@@ -7,13 +7,13 @@ import { PUBLIC_DIRECTORY } from "~dev/servers/serve-sample";
 import { downloadVideo, readDownloadedBytes } from "~test/factories/downloads";
 import { addMediaServer, type MountedServer, PRODUCTS } from "~test/factories/media-servers";
 import { startSession } from "~test/factories/playback";
+import { clearCache } from "../cache/cache";
 import { isAvailable } from "../library/availability";
 import { resolvePlayback } from "../playback/resolve-playback";
 import { loadTimeline } from "../playback/timeline";
 import { syncRemoteSources } from "../sync/automatic-sync";
 import { syncSource } from "../sync/sync-source";
 import { getArtworkUri } from "../thumbnails/artwork";
-import { clearCache } from "../thumbnails/cache";
 import { requestFromItem } from "./item-requests";
 import { planDownload } from "./plan-download";
 

@@ -4,7 +4,7 @@ import type { StoragePath } from "~/services/file-storage";
 import { createObservableStore } from "~/services/observable-store";
 import type { TimeThumbsLayout } from "~/services/time-thumbs";
 import type { AppContext } from "../app-context";
-import { getCachedFileUri } from "../thumbnails/cache";
+import { getCachedFileUri } from "../cache/cache";
 
 /** Phones have few hardware decoders, and playback needs one of them. */
 const SHEET_CONCURRENCY = 2;

@@ -4,9 +4,9 @@ import { createMemoryReader } from "~/services/memory-reader";
 import type { RangeReader } from "~/services/range-reader";
 import type { SubtitleResource } from "~/services/subtitle-provider";
 import type { AppContext } from "../app-context";
+import { getCachedFileUri } from "../cache/cache";
+import { createCacheKey } from "../cache/cache-key";
 import { getItemCacheDirectory } from "../sources/source-directories";
-import { getCachedFileUri } from "../thumbnails/cache";
-import { createCacheKey } from "../thumbnails/cache-key";
 
 export function getSubtitleCachePath(
 	item: MediaItem,

@@ -1,4 +1,4 @@
-import { createCacheKey } from "./cache-key";
+import { createCacheKey } from "../cache/cache-key";
 
 /** `artworkPath` includes the image's version, so a changed image gets a new file. */
 export function getArtworkFileName(artworkPath: string): string {

@@ -4,10 +4,10 @@ import { AppError, isSourceFailure } from "~/models/app-error";
 import { isVideo, type MediaItem } from "~/models/media-item";
 import type { StoragePath } from "~/services/file-storage";
 import type { AppContext } from "../app-context";
+import { getCachedFileUri } from "../cache/cache";
 import { requestFromItem } from "../downloads/item-requests";
 import { getItemCacheDirectory } from "../sources/source-directories";
 import { getArtworkFileName } from "./artwork-file-name";
-import { getCachedFileUri } from "./cache";
 import { getPreviewUri } from "./preview";
 
 export type ArtworkShape = "portrait" | "landscape";

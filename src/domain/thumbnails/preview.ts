@@ -2,10 +2,10 @@ import { AppError } from "~/models/app-error";
 import type { MediaItem } from "~/models/media-item";
 import type { StoragePath } from "~/services/file-storage";
 import type { AppContext } from "../app-context";
+import { getCachedFileUri } from "../cache/cache";
 import { requestFromItem } from "../downloads/item-requests";
 import { getItemCacheDirectory } from "../sources/source-directories";
 import { ensureItemProbed } from "../sync/probe-items";
-import { getCachedFileUri } from "./cache";
 
 const PREVIEW_SIZE_PX = 720;
 /** Far enough into a video to be past a fade-in or a studio logo. */

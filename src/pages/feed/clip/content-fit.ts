@@ -1,5 +1,6 @@
+import type { Size } from "~/formats/geometry";
 import type { MediaFormat } from "~/models/media-item";
-import type { ContentFit, VideoSize } from "~/services/playback-engine";
+import type { ContentFit } from "~/services/playback-engine";
 
 /** A 9:16 clip that fills a 9:21 screen keeps 76% of its picture. */
 const MIN_VISIBLE_FRACTION = 0.76;
@@ -7,7 +8,7 @@ const MIN_VISIBLE_FRACTION = 0.76;
 /** A clip fills the window if little of it is cropped. Any other clip is letterboxed. */
 export function getContentFit(
 	format: Pick<MediaFormat, "width" | "height"> | undefined,
-	windowSize: VideoSize,
+	windowSize: Size,
 ): ContentFit {
 	if (!format?.width || !format.height) {
 		return "contain";
