@@ -67,7 +67,7 @@ const styles = StyleSheet.create((theme) => ({
 			variant: {
 				filled: { backgroundColor: theme.colors.fill },
 				tonal: { backgroundColor: theme.colors.surface },
-				destructive: { backgroundColor: theme.colors.error },
+				destructive: { backgroundColor: theme.colors.destructiveFill },
 			},
 			size: {
 				large: { minHeight: 48, gap: theme.space(1), paddingHorizontal: theme.space(2) },

@@ -47,6 +47,7 @@ const darkTheme = {
 		/** Lies over the backdrop, and keeps text contrast at 4.5:1 for white or black artwork. */
 		backdropScrim: "rgba(0, 0, 0, 0.22)",
 		error: "#ffc5bd",
+		destructiveFill: "#ff8f87",
 	},
 };
 
@@ -73,6 +74,7 @@ const lightTheme: Theme = {
 		blurTint: "rgba(239, 239, 239, 0.8)",
 		backdropScrim: "rgba(255, 255, 255, 0.2)",
 		error: "#961710",
+		destructiveFill: "#b3261e",
 	},
 };
 

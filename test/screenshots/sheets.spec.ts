@@ -1,6 +1,6 @@
 import { openApp, tapButton, tapTab } from "../e2e/support/app-actions";
 import { test } from "../e2e/support/fixtures";
-import { searchAllSources } from "../e2e/support/library-actions";
+import { getTile, searchAllSources } from "../e2e/support/library-actions";
 import { dismissSheet, openActionSheet } from "../e2e/support/player-actions";
 import { captureScreen } from "./capture-screen";
 
@@ -63,6 +63,8 @@ test("Link actions", async ({ page, touch }) => {
 });
 
 test("Settings sheets", async ({ page }) => {
+	// Clear is disabled until the cache holds an image.
+	await getTile(page, "Signal Failure").locator("img[src^=http]").first().waitFor();
 	await tapTab(page, "Settings");
 	await tapButton(page, /^Subtitle language/);
 	await captureScreen(page, "settings-language");

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { playFrom } from "~/domain/playback/transport";
 import { Button } from "~/primitives/button";
+import { BookmarkIcon } from "~/primitives/custom-icons";
 import { AddBookmarkIcon } from "~/primitives/icons";
 import { TextSkeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
@@ -9,6 +10,7 @@ import { useBookmarks } from "~/queries/bookmarks";
 import type { PlaybackEngine } from "~/services/playback-engine";
 import { useSheet } from "~/state/sheet";
 import { formatTimecode } from "~/translations/format-text";
+import { EmptyState } from "../empty-state";
 import { ErrorState } from "../error-state";
 import { useMediaNavigation } from "../media/use-media-navigation";
 import { SheetBody, SheetSection } from "../sheet/sheet-body";
@@ -45,12 +47,19 @@ export function BookmarksSheet({ mediaId, engine }: BookmarksSheetProps): ReactN
 					<TextSkeleton width="60%" />
 				</SheetSection>
 			)}
-			{bookmarks?.length === 0 && (
+			{bookmarks?.length === 0 && engine && (
 				<SheetSection>
-					<Text color="secondaryText">
-						{t(engine ? "bookmarks.empty" : "bookmarks.emptyOutsidePlayer")}
-					</Text>
+					<Text color="secondaryText">{t("bookmarks.empty")}</Text>
 				</SheetSection>
+			)}
+			{bookmarks?.length === 0 && !engine && (
+				<EmptyState
+					icon={BookmarkIcon}
+					title={t("bookmarks.emptyOutsidePlayer.title")}
+					message={t("bookmarks.emptyOutsidePlayer.message")}
+				>
+					<Button variant="tonal" label={t("common.done")} onPress={closeSheet} />
+				</EmptyState>
 			)}
 			{bookmarks?.map((bookmark) => (
 				<BookmarkRow

@@ -89,7 +89,7 @@ function OpenSheet({ id, content, isDismissible, isClosing }: SheetState): React
 				keyboardBlurBehavior="restore"
 				backdropComponent={SheetBackdrop}
 				backgroundComponent={SheetBackground}
-				handleComponent={SheetHandle}
+				handleComponent={isDismissible ? SheetHandle : HandleSpacer}
 				style={{ marginHorizontal: Math.max(0, (width - theme.maxContentWidth) / 2) }}
 				onClose={handleClose}
 			>
@@ -126,6 +126,10 @@ export function SheetHandle(): ReactNode {
 	return <View style={styles.handle} />;
 }
 
+function HandleSpacer(): ReactNode {
+	return <View style={styles.handleSpacer} />;
+}
+
 const styles = StyleSheet.create((theme) => ({
 	screens: { flex: 1 },
 	layer: { ...StyleSheet.absoluteFillObject },
@@ -140,6 +144,7 @@ const styles = StyleSheet.create((theme) => ({
 		borderTopLeftRadius: theme.radius.card,
 		borderTopRightRadius: theme.radius.card,
 	},
+	handleSpacer: { height: theme.space(3) },
 	handle: {
 		alignSelf: "center",
 		width: 32,

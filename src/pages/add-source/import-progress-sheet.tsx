@@ -15,6 +15,7 @@ export function ImportProgressSheet({ fileCount }: { fileCount: number }): React
 		fileIndex = 0,
 		copiedFraction = 0,
 	} = useAtomValue(importProgressAtom) ?? {};
+	const importedFraction = (fileIndex + copiedFraction) / fileCount;
 	const title = t("imports.progress", { fileNumber: fileIndex + 1, fileCount });
 	return (
 		<SheetBody title={title}>
@@ -22,7 +23,7 @@ export function ImportProgressSheet({ fileCount }: { fileCount: number }): React
 				<Text color="secondaryText" numberOfLines={1}>
 					{fileName}
 				</Text>
-				<ProgressBar label={title} fraction={(fileIndex + copiedFraction) / fileCount} />
+				<ProgressBar label={title} fraction={importedFraction > 0 ? importedFraction : null} />
 			</SheetSection>
 		</SheetBody>
 	);
