@@ -1,6 +1,6 @@
 import type { DownloadChoice, DownloadOption } from "~/models/download";
 import type { FolderContentType } from "~/models/folder-content-type";
-import type { MediaItem } from "~/models/media-item";
+import type { MediaFormat, MediaItem } from "~/models/media-item";
 import type { PlaybackProgress } from "~/models/playback-state";
 import type { SkippedEntry } from "~/models/skipped-entry";
 import type { Timeline } from "~/models/timeline";
@@ -57,6 +57,8 @@ export interface SourceClient {
 	/** Makes `listItems` list this folder and its descendants before the rest. */
 	prioritizeFolder?(folderPath: string): void;
 	getStreamUrl(item: MediaItem, options?: StreamOptions): Promise<MediaStream>;
+	/** Lists the choices for `StreamOptions.versionId`, which the listing of an episode omits. */
+	listVersions?(item: MediaItem, signal?: AbortSignal): Promise<MediaFormat[]>;
 	getProgress?(item: MediaItem): Promise<PlaybackProgress | null>;
 	pushProgress?(item: MediaItem, progress: PlaybackProgress): Promise<void>;
 	/** Ends the playback that the source still shows for this device after a lost stop report. */

@@ -14,6 +14,7 @@ import { createServerSubtitleProvider } from "./subtitles/server-subtitle-provid
 import { getBifThumbs } from "./time-thumbs/bif";
 import { getTrickplayThumbs } from "./time-thumbs/trickplay";
 import { getTimeline } from "./timeline";
+import { listVersions } from "./versions";
 
 /** Creates the client for a Jellyfin or Emby source. The source's id is its `DeviceId`. */
 export function createMediaServerClient(
@@ -34,6 +35,7 @@ export function createMediaServerClient(
 			yield* listItems(await getApi(), request);
 		},
 		getStreamUrl: async (item, options) => openStream(await getApi(), item, options),
+		listVersions: async (item, signal) => listVersions(await getApi(), item, signal),
 		listDownloadOptions: async (item, signal) => listDownloadOptions(await getApi(), item, signal),
 		getDownloadTarget: async (item, choice, signal) =>
 			getDownloadTarget(await getApi(), item, choice, signal),

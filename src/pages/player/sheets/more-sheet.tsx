@@ -13,6 +13,7 @@ import { joinCaptionParts } from "~/translations/format-text";
 import type { PlayerProps } from "../player-props";
 import { formatClockTime } from "../player-text";
 import { useSessionState } from "../use-playback-session";
+import { useVersions } from "../use-versions";
 
 const SLEEP_MINUTES = [15, 30, 45, 60, 90];
 
@@ -21,8 +22,9 @@ export function MoreSheet({ session, video }: PlayerProps): ReactNode {
 
 	return (
 		<SheetBody title={t("player.more")}>
-			<SleepTimerRow session={session} />
+			{/* First, so that no other row moves when it has loaded. */}
 			<VersionRow session={session} video={video} />
+			<SleepTimerRow session={session} />
 			<ActionRow
 				icon={RestartIcon}
 				label={t("media.playFromStart")}
@@ -59,9 +61,10 @@ function SleepTimerRow({ session }: { session: PlaybackSession }): ReactNode {
 }
 
 /** Renders nothing unless a server holds several versions of the video. */
-function VersionRow({ session, video: { entry, stream } }: PlayerProps): ReactNode {
+function VersionRow({ session, video }: PlayerProps): ReactNode {
 	const { t } = useTranslation();
-	const options = entry.item.formats.flatMap((format) => {
+	const { stream } = video;
+	const options = useVersions(video).flatMap((format) => {
 		const summary = joinCaptionParts(formatResolution(format), format.container.toUpperCase());
 		return format.versionId
 			? {

@@ -41,7 +41,6 @@ export function mapFolder(folder: ItemDto, parentKey?: string): SourceItem {
 /** Maps a video or a series. */
 export function mapItem(item: ItemDto, position: ItemPosition): SourceItem {
 	const kind = KINDS_BY_TYPE[item.Type ?? ""] ?? "home_video";
-	const mediaSources = item.MediaSources ?? [];
 	// The run time of a series is that of a typical episode.
 	const runTimeTicks = kind === "series" ? undefined : item.RunTimeTicks;
 	const fields = {
@@ -58,7 +57,7 @@ export function mapItem(item: ItemDto, position: ItemPosition): SourceItem {
 		overview: item.Overview ?? null,
 		year: item.ProductionYear ?? null,
 		durationSec: runTimeTicks ? Math.ceil(convertToSeconds(runTimeTicks)) : null,
-		formats: mediaSources.map((source) => mapFormat(source, mediaSources.length > 1)),
+		formats: mapFormats(item.MediaSources ?? []),
 		addedAt: item.DateCreated ?? new Date(0),
 	};
 	return { ...fields, revision: getRevision(item, position) ?? JSON.stringify(fields) };
@@ -98,6 +97,10 @@ function getImagePath(
 	}
 	const path = `/Items/${encodeURIComponent(itemId)}/Images/${imageType}`;
 	return appendQuery(path, { Tag: tag, MaxWidth: maxWidth, Quality: IMAGE_QUALITY });
+}
+
+export function mapFormats(mediaSources: MediaSourceDto[]): MediaFormat[] {
+	return mediaSources.map((source) => mapFormat(source, mediaSources.length > 1));
 }
 
 function mapFormat(mediaSource: MediaSourceDto, hasAlternatives: boolean): MediaFormat {
