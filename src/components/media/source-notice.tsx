@@ -21,6 +21,8 @@ interface SourceNoticeProps {
 
 /** Says why the source's entries are greyed out or its last sync failed, and offers the remedy. */
 export function SourceNotice({ sourceId, hasMargins }: SourceNoticeProps): ReactNode {
+	// Unistyles updates only mounted views, so a memoised style would remount in an earlier theme.
+	"use no memo";
 	const { t } = useTranslation();
 	const { data: source } = useSource(sourceId);
 	const sync = useWorkflow(syncSource);
