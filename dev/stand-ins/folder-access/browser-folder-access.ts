@@ -68,7 +68,12 @@ export function createBrowserFolderAccess(hasFolderGrant: () => boolean): Folder
 		},
 		resolveBookmark,
 		releaseBookmark: () => Promise.resolve(),
-		listChildren: async (directoryUri) => childrenByUri.get(directoryUri) ?? [],
+		async listChildren(directoryUri) {
+			if (!hasFolderGrant()) {
+				throw new Error(`No grant covers directoryUri=${directoryUri}`);
+			}
+			return childrenByUri.get(directoryUri) ?? [];
+		},
 		async openReader(fileUri) {
 			// A file of the tester's computer can be too large for memory.
 			if (fileUri.startsWith("blob:")) {
