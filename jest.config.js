@@ -32,7 +32,7 @@ module.exports = {
 		moduleNameMapper: {
 			"^~/(.*)$": "<rootDir>/src/$1",
 			"^~(dev|test)/(.*)$": "<rootDir>/$1/$2",
-			// Its mock loads `src`, so resolving `main` would transform a second copy of 290 files.
+			// Its `react-native` entry, which Metro and its own mock load. `main` is a second copy.
 			"^react-native-reanimated$": "react-native-reanimated/src",
 		},
 		transformIgnorePatterns: [

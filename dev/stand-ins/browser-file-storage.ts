@@ -27,15 +27,12 @@ function ignoreNotFound(error: unknown): null {
 
 /** Keeps files in the browser's origin private file system, below `rootName`. */
 export class BrowserFileStorage implements FileStorage {
-	private readonly rootName: string;
 	/** A browser cannot set a file's modification time. */
 	private readonly touchTimesMs = new Map<StoragePath, number>();
-	private readonly device: ObservableStore<DeviceState>;
-
-	constructor(rootName: string, device: ObservableStore<DeviceState>) {
-		this.rootName = rootName;
-		this.device = device;
-	}
+	constructor(
+		private readonly rootName: string,
+		private readonly device: ObservableStore<DeviceState>,
+	) {}
 
 	getUri(path: StoragePath): string {
 		return `${window.location.origin}/storage/${this.rootName}/${path}`;

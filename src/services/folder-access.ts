@@ -18,7 +18,7 @@ export interface FolderChild extends FileTreeEntry {
 export interface FolderAccess {
 	/** Returns null if the user cancels. */
 	pickFolder(): Promise<GrantedFolder | null>;
-	/** Rejects if the grant was revoked or the folder is gone. The returned bookmark may be renewed. */
+	/** Rejects if the grant was revoked or the folder was deleted. The returned bookmark may be renewed. */
 	resolveBookmark(bookmark: string): Promise<GrantedFolder>;
 	/** Gives up the grant. A grant that is already lost is not an error. */
 	releaseBookmark(bookmark: string): Promise<void>;

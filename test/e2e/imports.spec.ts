@@ -1,6 +1,7 @@
 import { getClipPath } from "~dev/sample-library/sample-paths";
 import { createUpload, importThroughPicker, openApp, tapButton } from "./support/app-actions";
 import { expect, test } from "./support/fixtures";
+import { openActionSheet } from "./support/player-actions";
 
 const CLIPS = ["lake", "camp", "palms"].map((scene) =>
 	createUpload(`${scene}.mp4`, getClipPath(scene)),
@@ -47,10 +48,7 @@ test("an imported video is deleted from its action sheet", async ({ page, touch 
 	await importThroughPicker(page, [CLIPS[0]]);
 	await expect(page.getByRole("dialog")).toBeHidden();
 
-	await touch.holdUntilVisible(
-		page.getByRole("button", { name: /^lake/ }),
-		page.getByRole("dialog", { name: "lake" }),
-	);
+	await openActionSheet(page, touch, "lake");
 	await tapButton(page, "Delete from Spoolight");
 	await tapButton(page, "Delete");
 

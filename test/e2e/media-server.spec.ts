@@ -96,7 +96,7 @@ test("a version chosen from Formats plays as a remux when its container is unsup
 	await expect.poll(() => getVideoPositionSec(page)).toBeGreaterThan(0);
 });
 
-test("playback steps down to a remux when the original fails", async ({ page, host }) => {
+test("playback falls back to a remux when the original fails", async ({ page, host }) => {
 	await signInToServer(page, host, "jellyfin");
 	for (const version of host.servers.jellyfin.state.catalog.getItemByName("Low Tide").versions) {
 		version.samplePath = "/index.html";

@@ -8,7 +8,12 @@ import {
 	tapTab,
 } from "./support/app-actions";
 import { expect, test } from "./support/fixtures";
-import { dragSeekBarTo, getVideoPositionSec, waitUntilLoaded } from "./support/player-actions";
+import {
+	dragSeekBarTo,
+	getVideoPositionSec,
+	openActionSheet,
+	waitUntilLoaded,
+} from "./support/player-actions";
 
 function getContinueTile(page) {
 	return page.getByRole("region", { name: "Continue" }).getByRole("button", { name: /^Holiday/ });
@@ -17,10 +22,7 @@ function getContinueTile(page) {
 test.beforeEach("plays a 30-minute video to 40%", async ({ page, touch }) => {
 	await openApp(page, "empty");
 	await importThroughPicker(page, [createUpload("Holiday.mp4", getLongVideoPath("short-film"))]);
-	await touch.holdUntilVisible(
-		page.getByRole("button", { name: /^Holiday/ }),
-		page.getByRole("dialog", { name: "Holiday" }),
-	);
+	await openActionSheet(page, touch, "Holiday");
 	await tapButton(page, "Play");
 	await tapButton(page, "Pause");
 	await waitUntilLoaded(page);

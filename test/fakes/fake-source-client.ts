@@ -8,11 +8,7 @@ const PAGE_SIZE = 200;
 /** Lists canned items. `mode` makes it hang or fail. */
 export class FakeSourceClient implements SourceClient {
 	mode: "normal" | "hanging" | "unreachable" | "refusing" = "normal";
-	items: SourceItem[];
-
-	constructor(items: SourceItem[]) {
-		this.items = items;
-	}
+	constructor(public items: SourceItem[]) {}
 
 	async testConnection(): Promise<void> {
 		if (this.mode === "hanging") {

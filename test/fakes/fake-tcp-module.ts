@@ -7,14 +7,11 @@ type EventSender = (eventName: string, event: object) => void;
 
 /** The native module of react-native-tcp-socket on Node sockets: data crosses it as base64. */
 export class FakeTcpModule {
-	private readonly sendEvent: EventSender;
 	private readonly sockets = new Map<number, Socket>();
 	private readonly servers = new Map<number, Server>();
 	private acceptedCount = 0;
 
-	constructor(sendEvent: EventSender) {
-		this.sendEvent = sendEvent;
-	}
+	constructor(private readonly sendEvent: EventSender) {}
 
 	connect(id: number, host: string, port: number): void {
 		this.addSocket(

@@ -1,11 +1,11 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { listBookmarks } from "~/database/bookmark-repository";
 import { addBookmark } from "~/domain/bookmarks/bookmarks";
 import { createTestContext } from "../factories/context";
 import { importVideo } from "../factories/imports";
 import { renderApp } from "./render-app";
 import { renderPlayer } from "./render-player";
-import { pressByRole } from "./screen-actions";
+import { enterText, pressByRole } from "./screen-actions";
 
 /** Opens the Player's bookmark sheet for a video with the bookmark "Sunrise" at 0:12. */
 async function openBookmarks() {
@@ -18,7 +18,7 @@ async function openBookmarks() {
 }
 
 async function submitName(name: string) {
-	await fireEvent.changeText(await screen.findByLabelText("Name"), name);
+	await enterText("Name", name);
 	await pressByRole("button", "Save");
 }
 

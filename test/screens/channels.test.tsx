@@ -9,7 +9,7 @@ import { storeProgress } from "../factories/progress";
 import { addFakeSeries } from "../factories/series";
 import { addFakeSource, createSourceItem } from "../factories/sources";
 import { renderApp } from "./render-app";
-import { pressByRole } from "./screen-actions";
+import { enterText, pressByRole } from "./screen-actions";
 
 /** `Harbour` and `Show` are in different sources. */
 async function createChannelOf(keys: string[], overrides?: Partial<Channel>) {
@@ -42,19 +42,18 @@ async function listEntryTitles(context: AppContext, channelId: string): Promise<
 }
 
 describe("channel screen", () => {
-	it.each(["2 videos", "20 min in total", "1 excluded: 1 finished"])(
-		"shows %j",
-		async (expectedText) => {
-			const { context, itemsByKey, channelId } = await createChannelOf(["Harbour", "Show"], {
-				excludeFinished: true,
-			});
-			await storeProgress(context, itemsByKey.Harbour, { completed: true });
+	it("summarizes its playlist", async () => {
+		const { context, itemsByKey, channelId } = await createChannelOf(["Harbour", "Show"], {
+			excludeFinished: true,
+		});
+		await storeProgress(context, itemsByKey.Harbour, { completed: true });
 
-			await renderApp(context, `/channel/${channelId}`);
+		await renderApp(context, `/channel/${channelId}`);
 
-			expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-		},
-	);
+		expect(await screen.findByText("2 videos")).toBeOnTheScreen();
+		expect(screen.getByText("20 min in total")).toBeOnTheScreen();
+		expect(screen.getByText("1 excluded: 1 finished")).toBeOnTheScreen();
+	});
 
 	it("says why everything is excluded", async () => {
 		const { context, itemsByKey, channelId } = await createChannelOf(["Show"], {
@@ -134,7 +133,7 @@ describe("Channel Editor", () => {
 	])("refuses the name %j", async (name, expectedError) => {
 		await openEditor((await createChannelOf([])).context);
 
-		await fireEvent.changeText(screen.getByLabelText("Channel name"), name);
+		await enterText("Channel name", name);
 		await pressByRole("button", "Save");
 
 		expect(await screen.findByText(expectedError)).toBeOnTheScreen();
@@ -171,7 +170,7 @@ describe("Add to channel", () => {
 		await pressByRole("button", "Add to channel");
 
 		await pressByRole("button", "New channel");
-		await fireEvent.changeText(await screen.findByLabelText("Name"), "Classics");
+		await enterText("Name", "Classics");
 		await pressByRole("button", "Save");
 		await screen.findByText("Added to “Classics”");
 

@@ -1,9 +1,8 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { AppState } from "react-native";
 import { insertFavourite, listFavouriteClipIds } from "~/database/favourite-repository";
 import { createSourceContext, createSourceItem } from "../factories/sources";
 import { renderApp } from "./render-app";
-import { pressByRole } from "./screen-actions";
+import { createAppStateEmitter, pressByRole } from "./screen-actions";
 
 const ITEMS = [
 	createSourceItem("Day 10"),
@@ -59,12 +58,10 @@ describe("Swipe Feed", () => {
 	});
 
 	it("pauses in the background", async () => {
-		const addListener = jest.mocked(AppState.addEventListener).mockClear();
+		const emitAppState = createAppStateEmitter();
 		const { engine } = await renderFeed();
 
-		for (const [, listener] of [...addListener.mock.calls]) {
-			await act(() => listener("background"));
-		}
+		await emitAppState("background");
 
 		expect(engine.getSnapshot().isPaused).toBe(true);
 	});
@@ -104,7 +101,7 @@ describe("Swipe Feed", () => {
 		expect(await screen.findByRole("button", { name: "Shuffle" })).toBeOnTheScreen();
 	});
 
-	it("leaves only the Player's engine alive, at the same position", async () => {
+	it("keeps only the Player's engine, at the same position", async () => {
 		const { context } = await renderFeed();
 		await performAction("activate");
 

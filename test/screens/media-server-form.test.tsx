@@ -10,13 +10,9 @@ import {
 	SERVER_URL,
 } from "~test/factories/media-servers";
 import { renderApp } from "./render-app";
-import { pressByRole } from "./screen-actions";
+import { enterText, pressByRole } from "./screen-actions";
 
 const SEVERAL_POLLS_MS = 5000;
-
-async function enterText(label: string, text: string): Promise<void> {
-	await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 /** Opens the form with Jellyfin selected, and fills it with the login of `product`. */
 async function openFilledForm(product: Product): Promise<MountedServer> {

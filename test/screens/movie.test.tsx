@@ -30,18 +30,16 @@ async function createMovie() {
 }
 
 describe("Movie Detail", () => {
-	it.each([
-		"2021 • 1h 22m • NAS",
-		"Two surveyors follow a dry river.",
-		"4K • HEVC",
-		"MKV • 14.2 GB • English 5.1",
-	])("opens from a poster and shows %j", async (expectedText) => {
+	it("opens from a poster with the movie's metadata", async () => {
 		const { context, source } = await createMovie();
 		await renderApp(context, `/(sources)/library/${source.id}`);
 
 		await pressByRole("button", /^The Narrows,/);
 
-		expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+		expect(await screen.findByText("2021 • 1h 22m • NAS")).toBeOnTheScreen();
+		expect(screen.getByText("Two surveyors follow a dry river.")).toBeOnTheScreen();
+		expect(screen.getByText("4K • HEVC")).toBeOnTheScreen();
+		expect(screen.getByText("MKV • 14.2 GB • English 5.1")).toBeOnTheScreen();
 	});
 
 	it("offers to resume a started movie", async () => {

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { storeProgress } from "../factories/progress";
 import { createSourceContext, createSourceItem } from "../factories/sources";
 import { renderApp } from "./render-app";
-import { pressByRole } from "./screen-actions";
+import { enterText, pressByRole } from "./screen-actions";
 
 function createMovies(...lengthsMinutes: number[]) {
 	const movies = lengthsMinutes.map((minutes) =>
@@ -13,7 +13,7 @@ function createMovies(...lengthsMinutes: number[]) {
 
 async function submitCustomBudget(text: string): Promise<void> {
 	await pressByRole("radio", "Custom");
-	await fireEvent.changeText(await screen.findByLabelText("Minutes"), text);
+	await enterText("Minutes", text);
 	await pressByRole("button", "Show picks");
 }
 

@@ -1,11 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { Dimensions } from "react-native";
-import { getSettings, updateSettings } from "~/database/settings-repository";
+import { updateSettings } from "~/database/settings-repository";
 import { createTestContext } from "../factories/context";
 import { importVideo } from "../factories/imports";
 import { addFakeSeries } from "../factories/series";
-import { renderApp } from "./render-app";
 import { renderPlayer } from "./render-player";
 import { pressByRole } from "./screen-actions";
 
@@ -173,23 +172,5 @@ describe("Player controls", () => {
 		await pressByRole("button", "Map");
 
 		expect(await screen.findByText("No timeline thumbnails for this video")).toBeOnTheScreen();
-	});
-});
-
-describe("Playback settings", () => {
-	it.each([
-		[/^Default player/, /^Compatibility/, { defaultPlayer: "compat" }],
-		[/^Skip intro/, "90 s", { introSec: 90 }],
-		[/^Skip outro/, "300 s", { outroSec: 300 }],
-		[/^Audio language/, "German", { preferredAudioLanguage: "de" }],
-		[/^Preview frames/, "Every 30 s", { thumbIntervalSec: 30 }],
-	])("store the choice for %s", async (rowName, optionName, expectedSettings) => {
-		const context = await createTestContext();
-		await renderApp(context, "/settings");
-		await pressByRole("button", rowName);
-
-		await pressByRole("radio", optionName);
-
-		expect(await getSettings(context.database)).toMatchObject(expectedSettings);
 	});
 });

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { AppState } from "react-native";
 import { getMediaEntry } from "~/database/media-entry-repository";
 import { saveProgress } from "~/domain/playback/save-progress";
 import { createTestContext } from "../factories/context";
 import { importVideo } from "../factories/imports";
 import { renderApp } from "./render-app";
+import { createAppStateEmitter } from "./screen-actions";
 
 const durationSec = 3600;
 
@@ -48,13 +48,11 @@ describe("Player", () => {
 	});
 
 	it("saves the position when the app goes to the background", async () => {
-		const addListener = jest.mocked(AppState.addEventListener).mockClear();
+		const emitAppState = createAppStateEmitter();
 		const { context, item, engine } = await openPlayerAt(1200);
 		await act(() => engine.update({ status: "ready", positionSec: 1205, durationSec }));
 
-		for (const [, listener] of [...addListener.mock.calls]) {
-			await act(() => listener("background"));
-		}
+		await emitAppState("background");
 
 		const { playbackState } = await getMediaEntry(context.database, item.id);
 		expect(playbackState.positionSec).toBe(1205);

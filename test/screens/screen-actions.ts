@@ -1,8 +1,32 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import type { Role } from "react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AppState, type AppStateStatus, type Role } from "react-native";
 
 export async function pressByRole(role: Role, name: string | RegExp): Promise<void> {
 	await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function enterText(label: string, text: string): Promise<void> {
+	await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function submitForm(
+	textByLabel: Record<string, string>,
+	buttonName: string,
+): Promise<void> {
+	for (const [label, text] of Object.entries(textByLabel)) {
+		await enterText(label, text);
+	}
+	await pressByRole("button", buttonName);
+}
+
+/** Returns a function that sends a state to every `AppState` listener added after this call. */
+export function createAppStateEmitter(): (state: AppStateStatus) => Promise<void> {
+	const addListener = jest.mocked(AppState.addEventListener).mockClear();
+	return async (state) => {
+		for (const [, listener] of [...addListener.mock.calls]) {
+			await act(() => listener(state));
+		}
+	};
 }
 
 /** FlashList moves its cells without reordering them, so only their `index` gives the order. */

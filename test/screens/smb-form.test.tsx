@@ -3,6 +3,7 @@ import { connectSmb } from "~/domain/connections/connect-smb";
 import { createTestContext, type TestContext } from "~test/factories/context";
 import { createSmbRequest } from "~test/factories/smb";
 import { renderApp } from "./render-app";
+import { submitForm } from "./screen-actions";
 
 async function openForm(): Promise<TestContext> {
 	const context = await createTestContext();
@@ -12,24 +13,20 @@ async function openForm(): Promise<TestContext> {
 	return context;
 }
 
-async function submitForm(textByLabel: Record<string, string>): Promise<void> {
-	for (const [label, text] of Object.entries(textByLabel)) {
-		await fireEvent.changeText(screen.getByLabelText(label), text);
-	}
-	await fireEvent.press(screen.getByRole("button", { name: "Connect" }));
-}
-
 describe("Network share form", () => {
 	it("connects with the typed server, share and account", async () => {
 		const { smbServer } = await openForm();
 
-		await submitForm({
-			"Server address": "nas.test:1445",
-			"Share name": "Media/Films",
-			Username: "sam",
-			Password: " pässword",
-			Domain: "HOME",
-		});
+		await submitForm(
+			{
+				"Server address": "nas.test:1445",
+				"Share name": "Media/Films",
+				Username: "sam",
+				Password: " pässword",
+				Domain: "HOME",
+			},
+			"Connect",
+		);
 
 		await waitFor(() => expect(screen.queryByLabelText("Server address")).toBeNull());
 		expect(smbServer.shares[0]).toMatchObject({
@@ -67,7 +64,7 @@ describe("Network share form", () => {
 	])("answers the address %j alone with %j", async (address, message) => {
 		await openForm();
 
-		await submitForm({ "Server address": address });
+		await submitForm({ "Server address": address }, "Connect");
 
 		expect(await screen.findByText(message)).toBeOnTheScreen();
 	});
@@ -82,7 +79,7 @@ describe("Network share form", () => {
 		const { smbServer } = await openForm();
 		smbServer.files.errorCodesByPath.set("", code);
 
-		await submitForm({ "Server address": "nas.test/Media", Username: "sam" });
+		await submitForm({ "Server address": "nas.test/Media", Username: "sam" }, "Connect");
 
 		expect(await screen.findByText(message)).toBeOnTheScreen();
 	});

@@ -10,6 +10,7 @@ import {
 } from "~dev/servers/multistatus-xml";
 import { createTestContext } from "../factories/context";
 import { renderApp } from "./render-app";
+import { submitForm } from "./screen-actions";
 
 const LISTING = formatMultistatus([
 	formatDavResponse("/dav/Beach.mp4", formatFileProperties(1, 0)),
@@ -29,14 +30,6 @@ async function createContextWithResponse(status: number, text: string) {
 	return { context, sendRequest };
 }
 
-async function submitFields(valuesByLabel: Record<string, string>, buttonName: string) {
-	const button = await screen.findByRole("button", { name: buttonName });
-	for (const [label, value] of Object.entries(valuesByLabel)) {
-		await fireEvent.changeText(screen.getByLabelText(label), value);
-	}
-	await fireEvent.press(button);
-}
-
 describe("Web file share form", () => {
 	async function openForm() {
 		const { context, sendRequest } = await createContextWithResponse(207, LISTING);
@@ -48,7 +41,7 @@ describe("Web file share form", () => {
 	it("opens the new source's Library", async () => {
 		await openForm();
 
-		await submitFields({ "WebDAV address": "nas/dav" }, "Connect");
+		await submitForm({ "WebDAV address": "nas/dav" }, "Connect");
 
 		expect(await screen.findByTestId("media-tile")).toHaveTextContent(/Beach/);
 	});
@@ -56,7 +49,7 @@ describe("Web file share form", () => {
 	it("asks for a blank address", async () => {
 		await openForm();
 
-		await submitFields({ "WebDAV address": " " }, "Connect");
+		await submitForm({ "WebDAV address": " " }, "Connect");
 
 		expect(await screen.findByText("Enter an address")).toBeOnTheScreen();
 	});
@@ -69,7 +62,7 @@ describe("Web file share form", () => {
 		const { sendRequest } = await openForm();
 		sendRequest.mockRejectedValue(new AppError(code, "The request failed"));
 
-		await submitFields({ "WebDAV address": "nas/dav" }, "Connect");
+		await submitForm({ "WebDAV address": "nas/dav" }, "Connect");
 
 		expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 	});
@@ -77,7 +70,7 @@ describe("Web file share form", () => {
 	it("ignores a second submit while it connects", async () => {
 		const { sendRequest } = await openForm();
 		sendRequest.mockReturnValue(new Promise(() => undefined));
-		await submitFields({ "WebDAV address": "https://nas/dav" }, "Connect");
+		await submitForm({ "WebDAV address": "https://nas/dav" }, "Connect");
 		await screen.findByText("Connecting…");
 
 		await fireEvent.press(screen.getByText("Connecting…"));
@@ -103,7 +96,7 @@ describe("Web file share form", () => {
 		});
 		await renderApp(context, `/source-form/webdav?sourceId=${source.id}`);
 
-		await submitFields({ "WebDAV address": "other-nas/dav" }, "Save");
+		await submitForm({ "WebDAV address": "other-nas/dav" }, "Save");
 
 		expect(await screen.findByText("Enter the password again")).toBeOnTheScreen();
 	});
@@ -124,7 +117,7 @@ describe("Link form", () => {
 		const { context } = await createContextWithResponse(200, "<!DOCTYPE html>");
 		await renderApp(context, "/source-form/link");
 
-		await submitFields({ "Video address": "tv.test" }, "Add link");
+		await submitForm({ "Video address": "tv.test" }, "Add link");
 
 		expect(await screen.findByText("This link opens a web page, not a video")).toBeOnTheScreen();
 	});
@@ -147,7 +140,7 @@ describe("A link's actions", () => {
 	it("rename it", async () => {
 		await chooseAction("Rename link");
 
-		await submitFields({ Name: "Harbour camera" }, "Save");
+		await submitForm({ Name: "Harbour camera" }, "Save");
 
 		expect(await screen.findByRole("button", { name: /^Harbour camera/ })).toBeOnTheScreen();
 	});
@@ -155,7 +148,7 @@ describe("A link's actions", () => {
 	it("delete it after a confirmation", async () => {
 		const context = await chooseAction("Delete link");
 
-		await submitFields({}, "Delete");
+		await submitForm({}, "Delete");
 
 		expect(await listSourceSummaries(context.database)).toMatchObject([{ videoCount: 0 }]);
 	});

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { AppState } from "react-native";
 import { updateSource } from "~/database/source-repository";
 import { clearCache } from "~/domain/cache/cache";
 import { AppError } from "~/models/app-error";
@@ -8,7 +7,7 @@ import type { TestContext } from "../factories/context";
 import { createFolderContext } from "../factories/local-folders";
 import { createSourceContext, createSourceItem } from "../factories/sources";
 import { renderApp } from "./render-app";
-import { pressByRole } from "./screen-actions";
+import { createAppStateEmitter, pressByRole } from "./screen-actions";
 
 function createRemoteContext() {
 	return createSourceContext([createSourceItem("Clip")]);
@@ -57,12 +56,12 @@ describe("Sources", () => {
 
 	it("rescans a folder when the app returns to the foreground", async () => {
 		const { context, tree } = await createFolderContext([]);
-		const addListener = jest.mocked(AppState.addEventListener).mockClear();
+		const emitAppState = createAppStateEmitter();
 		await renderApp(context, "/sources");
 		await screen.findByText("Synced just now");
 		tree.writeFile("New.mp4");
 
-		await act(() => addListener.mock.calls.map(([, listener]) => listener("active")));
+		await emitAppState("active");
 
 		expect(await screen.findByText("Local folder • 1 video")).toBeOnTheScreen();
 	});

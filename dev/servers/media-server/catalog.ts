@@ -66,12 +66,9 @@ export type NewCatalogItem = Omit<CatalogItem, "id" | "etag" | "versions"> & {
 /** The items of one stand-in server, with identifiers in the form of its product. */
 export class Catalog {
 	readonly itemsById = new Map<string, CatalogItem>();
-	private readonly product: Product;
 	private idCount = 0;
 
-	constructor(product: Product) {
-		this.product = product;
-	}
+	constructor(private readonly product: Product) {}
 
 	addItem({ versions = [], ...fields }: NewCatalogItem): CatalogItem {
 		const id = this.createId();

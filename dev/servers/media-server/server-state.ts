@@ -14,8 +14,6 @@ export interface UserData {
 
 /** What a stand-in server knows. Tests change and inspect it directly. */
 export class MediaServerState {
-	readonly product: Product;
-	readonly version: string;
 	readonly catalog: Catalog;
 	readonly login: Login = { username: "family", password: "movie night" };
 	readonly policy = {
@@ -33,9 +31,10 @@ export class MediaServerState {
 	readonly activeEncodings = new Map<string, { versionName: string; audioLanguage?: string }>();
 	private readonly userDataByItemId = new Map<string, UserData>();
 
-	constructor(product: Product, version: string) {
-		this.product = product;
-		this.version = version;
+	constructor(
+		readonly product: Product,
+		readonly version: string,
+	) {
 		this.catalog = new Catalog(product);
 	}
 

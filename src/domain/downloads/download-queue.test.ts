@@ -92,7 +92,7 @@ describe("pauseDownloads", () => {
 		expect(await listStates(context)).toEqual(["paused"]);
 	});
 
-	it("outlasts a reconnection", async () => {
+	it("persists across a reconnection", async () => {
 		const { context, server, item } = await createLinkFixture();
 		await startStalledDownload(context, server, item);
 		await pauseDownloads(context, {});

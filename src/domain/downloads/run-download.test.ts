@@ -126,6 +126,15 @@ describe("a link", () => {
 		});
 	});
 
+	it("is planned without options if its check times out", async () => {
+		const { context, item } = await createLinkFixture();
+		const timeout = new AbortController();
+		vi.spyOn(AbortSignal, "timeout").mockReturnValueOnce(timeout.signal);
+		context.network.mountServer(FILE_SERVER_URL, () => new Promise(() => timeout.abort()));
+
+		expect(await planDownload(context, { item })).toEqual({ mediaIds: [item.id], options: [] });
+	});
+
 	it("fails if it now leads to a web page", async () => {
 		const { context, server, item, path } = await createLinkFixture();
 		server.writeFile(path, new TextEncoder().encode("<!doctype html>Sign in"));
@@ -136,7 +145,7 @@ describe("a link", () => {
 		});
 	});
 
-	it("fails if its file is gone", async () => {
+	it("fails if its file was deleted", async () => {
 		const { context, server, item, path } = await createLinkFixture();
 		server.deleteFile(path);
 

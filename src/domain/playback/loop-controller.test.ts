@@ -63,7 +63,7 @@ describe("an A–B loop", () => {
 		expect(engine.getSnapshot().positionSec).toBe(16);
 	});
 
-	it("gives way to a line after B", async () => {
+	it("allows playing a line after B", async () => {
 		const { session, engine } = await playLoop();
 
 		playLine(session, { startMs: 40_000, endMs: 42_000 });

@@ -15,7 +15,7 @@ import { recordProgress } from "./record-progress";
 const EARLIER = subHours(new Date(), 2);
 const LATER = subHours(new Date(), 1);
 
-async function arrangeServer(product: Product) {
+async function createServerFixture(product: Product) {
 	const server = await addMediaServer(product);
 	const { context, state, getEntry } = server;
 
@@ -44,7 +44,7 @@ async function arrangeServer(product: Product) {
 
 describe.each(PRODUCTS)("progress from %s", (product) => {
 	it("puts an episode half watched on another device into Continue", async () => {
-		const { context } = await arrangeServer(product);
+		const { context } = await createServerFixture(product);
 
 		expect(await listContinueEntries(context, 10)).toMatchObject([
 			{ item: { title: "The Crossing" }, playbackState: { positionSec: 540, syncPending: false } },
@@ -52,7 +52,7 @@ describe.each(PRODUCTS)("progress from %s", (product) => {
 	});
 
 	it("follows an item that is marked as played without a new date", async () => {
-		const { context, state, getEntry } = await arrangeServer(product);
+		const { context, state, getEntry } = await createServerFixture(product);
 		state.updateUserData(state.catalog.getItemByName("The Crossing"), {
 			isPlayed: true,
 			positionSec: 0,
@@ -64,7 +64,7 @@ describe.each(PRODUCTS)("progress from %s", (product) => {
 	});
 
 	it("follows an item that is marked as unplayed", async () => {
-		const { context, state, getEntry } = await arrangeServer(product);
+		const { context, state, getEntry } = await createServerFixture(product);
 		state.updateUserData(state.catalog.getItemByName("Departure"), {
 			isPlayed: false,
 			lastPlayedAt: null,
@@ -76,7 +76,7 @@ describe.each(PRODUCTS)("progress from %s", (product) => {
 	});
 
 	it("returns a pending item to Continue that was removed before it played elsewhere", async () => {
-		const { context, state, getEntry, recordOfflinePosition } = await arrangeServer(product);
+		const { context, state, getEntry, recordOfflinePosition } = await createServerFixture(product);
 		await recordOfflinePosition("The Keeper", 300, EARLIER);
 		await removeFromContinue(context, (await getEntry("The Keeper")).item.id);
 		state.updateUserData(state.catalog.getItemByName("The Keeper"), {
@@ -90,7 +90,7 @@ describe.each(PRODUCTS)("progress from %s", (product) => {
 	});
 
 	it("replaces pending progress that is older", async () => {
-		const { context, state, getEntry, recordOfflinePosition } = await arrangeServer(product);
+		const { context, state, getEntry, recordOfflinePosition } = await createServerFixture(product);
 		await recordOfflinePosition("The Keeper", 1500, EARLIER);
 		state.updateUserData(state.catalog.getItemByName("The Keeper"), {
 			positionSec: 300,
@@ -109,7 +109,7 @@ describe.each(PRODUCTS)("progress from %s", (product) => {
 describe.each(PRODUCTS)("progress to %s", (product) => {
 	it("brings both sides to 25:00 after offline viewing and a restart", async () => {
 		const { services, state, getEntry, getServerData, recordOfflinePosition } =
-			await arrangeServer(product);
+			await createServerFixture(product);
 		state.updateUserData(state.catalog.getItemByName("The Keeper"), {
 			positionSec: 300,
 			lastPlayedAt: EARLIER,
@@ -127,7 +127,7 @@ describe.each(PRODUCTS)("progress to %s", (product) => {
 
 	it.each([true, false])("sends isWatched=%s that was set offline", async (isWatched) => {
 		const { context, getEntry, getServerData, recordOfflinePosition } =
-			await arrangeServer(product);
+			await createServerFixture(product);
 		await recordOfflinePosition("The Crossing", 600);
 		await setWatched(context, { entry: await getEntry("The Crossing"), isWatched });
 
@@ -137,7 +137,7 @@ describe.each(PRODUCTS)("progress to %s", (product) => {
 	});
 
 	it("does not stop the playback of another device", async () => {
-		const { context, state, recordOfflinePosition } = await arrangeServer(product);
+		const { context, state, recordOfflinePosition } = await createServerFixture(product);
 		state.activePlaybacks.set("television", state.catalog.getItemByName("The Crossing").id);
 		await recordOfflinePosition("The Keeper", 1500);
 
@@ -147,7 +147,7 @@ describe.each(PRODUCTS)("progress to %s", (product) => {
 	});
 
 	it("stays pending when the push fails", async () => {
-		const { getEntry, interceptRequests, recordPosition } = await arrangeServer(product);
+		const { getEntry, interceptRequests, recordPosition } = await createServerFixture(product);
 		interceptRequests(() => Promise.reject(new Error("Connection refused")));
 
 		await recordPosition("The Keeper", 1500);
@@ -164,7 +164,7 @@ describe.each(PRODUCTS)("progress to %s", (product) => {
 		"reaches the other items when one pending item answers %i",
 		async (status) => {
 			const { context, state, getServerData, interceptRequests, recordOfflinePosition } =
-				await arrangeServer(product);
+				await createServerFixture(product);
 			await recordOfflinePosition("The Keeper", 1500, EARLIER);
 			await recordOfflinePosition("Re-entry", 900, LATER);
 			const failingPath = `/Items/${state.catalog.getItemByName("The Keeper").id}`;
@@ -180,7 +180,7 @@ describe.each(PRODUCTS)("progress to %s", (product) => {
 
 	describe.each([true, false])("with canWriteUserData=%s", (canWriteUserData) => {
 		it("pushes a position", async () => {
-			const { state, getServerData, recordPosition } = await arrangeServer(product);
+			const { state, getServerData, recordPosition } = await createServerFixture(product);
 			state.policy.canWriteUserData = canWriteUserData;
 
 			await recordPosition("The Keeper", 1500);
@@ -192,7 +192,7 @@ describe.each(PRODUCTS)("progress to %s", (product) => {
 			["The Crossing", true],
 			["Departure", false],
 		])("marks %j as watched=%s", async (title, completed) => {
-			const { context, state, getEntry, getServerData } = await arrangeServer(product);
+			const { context, state, getEntry, getServerData } = await createServerFixture(product);
 			state.policy.canWriteUserData = canWriteUserData;
 			const { item } = await getEntry(title);
 

@@ -9,8 +9,8 @@ const subtitleTracks = [{ id: "native", language: "en", title: null }];
 describe.each([
 	{ field: "isInPictureInPicture", expectedKind: "notInPictureInPicture" },
 	{ field: "isPlayingExternally", expectedKind: "notOnExternalScreen" },
-])("while $field", ({ field, expectedKind }) => {
-	it("the engine draws the matching track", async () => {
+])("when $field", ({ field, expectedKind }) => {
+	it("is set, the engine draws the matching track", async () => {
 		const { engine } = await playFromFolder({ "a.mkv": createSubtitledMatroska() });
 
 		engine.update({ subtitleTracks, [field]: true });
@@ -18,7 +18,7 @@ describe.each([
 		expect(engine.getSnapshot().subtitleTrackId).toBe("native");
 	});
 
-	it("ends, the overlay takes the track back", async () => {
+	it("is cleared, the engine stops drawing the track", async () => {
 		const { engine } = await playFromFolder({ "a.mkv": createSubtitledMatroska() });
 		engine.update({ subtitleTracks, [field]: true });
 
@@ -27,7 +27,7 @@ describe.each([
 		expect(engine.getSnapshot().subtitleTrackId).toBeNull();
 	});
 
-	it("a track that the engine lacks gets one notice", async () => {
+	it("is set, a track that the engine lacks gets one notice", async () => {
 		const { engine, notices } = await playFromFolder({ "a.mkv": "", "a.srt": createSrt("One") });
 
 		engine.update({ [field]: true });

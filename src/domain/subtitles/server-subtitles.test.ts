@@ -90,7 +90,7 @@ describe.each(PRODUCTS)("subtitles from %s", (product) => {
 		expect(subtitles.getSnapshot().primary).toBeNull();
 	});
 
-	it("give way to the original stream if the burned one fails", async () => {
+	it("fall back to the original stream if the burned one fails", async () => {
 		const playback = await playFromServer(product);
 		await startBurnIn(playback);
 

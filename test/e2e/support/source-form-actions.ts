@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import type { StandInHost } from "~dev/servers/stand-in-host";
-import { openApp, pickFiles, tapButton, tapTab } from "./app-actions";
+import { createFile, openApp, pickFiles, tapButton, tapTab } from "./app-actions";
 
 /** Opens the empty app, then the form behind the Add Source row that starts with `choice`. */
 export async function openNewSourceForm(page: Page, choice: string): Promise<void> {
@@ -44,10 +44,6 @@ export async function submitSmbForm(
 }
 
 export function pickStrmFiles(page: Page, textsByName: Record<string, string>): Promise<void> {
-	const files = Object.entries(textsByName).map(([name, text]) => ({
-		name,
-		mimeType: "text/plain",
-		buffer: Buffer.from(text),
-	}));
+	const files = Object.entries(textsByName).map(([name, text]) => createFile(name, text));
 	return pickFiles(page, "Choose STRM files", files);
 }

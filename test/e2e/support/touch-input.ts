@@ -1,12 +1,8 @@
 import type { CDPSession, Locator } from "@playwright/test";
+import type { Point } from "~/formats/geometry";
 
 const DRAG_STEP_COUNT = 12;
 const PINCH_RADIUS = 70;
-
-export interface Point {
-	x: number;
-	y: number;
-}
 
 /** Returns the point at `xFraction` of the element's width, at half its height. */
 export async function getPointIn(locator: Locator, xFraction = 0.5): Promise<Point> {
@@ -19,11 +15,7 @@ export async function getPointIn(locator: Locator, xFraction = 0.5): Promise<Poi
 
 /** Sends the touch sequences that Playwright's `tap` lacks. */
 export class TouchInput {
-	private readonly session: CDPSession;
-
-	constructor(session: CDPSession) {
-		this.session = session;
-	}
+	constructor(private readonly session: CDPSession) {}
 
 	async pressAt(...touchPoints: Point[]): Promise<void> {
 		await this.session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints });

@@ -8,7 +8,7 @@ const PROFILES = { ios: AV_PLAYER_PROFILE, android: EXO_PLAYER_PROFILE };
 const DTS_AUDIO = [{ codec: "dts", language: "eng", channelCount: 6 }];
 
 /** Returns a server whose movie with two versions has `changes` applied to the first. */
-async function arrangeMovie(product: Product, changes: Partial<CatalogVersion> = {}) {
+async function createMovieFixture(product: Product, changes: Partial<CatalogVersion> = {}) {
 	const server = await addMediaServer(product);
 	const { item } = await server.getEntry("Low Tide");
 	const movie = server.state.catalog.getItemByName("Low Tide");
@@ -31,7 +31,7 @@ describe.each(PRODUCTS)("getStreamUrl on %s", (product) => {
 		["ios", { videoCodec: "vp9" }, "transcode"],
 		["android", { videoCodec: "mpeg2video" }, "transcode"],
 	] as const)("on %s delivers %j as %s", async (platform, changes, expectedDelivery) => {
-		const { context, openStream } = await arrangeMovie(product, changes);
+		const { context, openStream } = await createMovieFixture(product, changes);
 		context.deviceInfo.playerProfile = PROFILES[platform];
 
 		const { session } = await openStream();
@@ -39,8 +39,8 @@ describe.each(PRODUCTS)("getStreamUrl on %s", (product) => {
 		expect(session?.delivery).toBe(expectedDelivery);
 	});
 
-	it.each(["remux", "transcode"] as const)("steps down to an HLS %s", async (bestDelivery) => {
-		const { openStream } = await arrangeMovie(product);
+	it.each(["remux", "transcode"] as const)("falls back to an HLS %s", async (bestDelivery) => {
+		const { openStream } = await createMovieFixture(product);
 
 		const stream = await openStream({ bestDelivery });
 
@@ -50,7 +50,7 @@ describe.each(PRODUCTS)("getStreamUrl on %s", (product) => {
 	it.each(["original", "remux"] as const)(
 		"authorizes the %s by its URL alone",
 		async (bestDelivery) => {
-			const { app, openStream } = await arrangeMovie(product);
+			const { app, openStream } = await createMovieFixture(product);
 
 			const { url, headers } = await openStream({ bestDelivery });
 
@@ -60,7 +60,7 @@ describe.each(PRODUCTS)("getStreamUrl on %s", (product) => {
 	);
 
 	it("streams the chosen version", async () => {
-		const { app, state, item, openStream } = await arrangeMovie(product);
+		const { app, state, item, openStream } = await createMovieFixture(product);
 
 		await app.request((await openStream({ versionId: item.formats[1]?.versionId })).url);
 
@@ -68,7 +68,7 @@ describe.each(PRODUCTS)("getStreamUrl on %s", (product) => {
 	});
 
 	it("streams German when the German track is chosen", async () => {
-		const { app, state, openStream } = await arrangeMovie(product);
+		const { app, state, openStream } = await createMovieFixture(product);
 		const german = (await openStream()).session?.audioTracks.find(
 			({ language }) => language === "ger",
 		);
@@ -79,7 +79,7 @@ describe.each(PRODUCTS)("getStreamUrl on %s", (product) => {
 	});
 
 	it("ends the conversion when playback stops", async () => {
-		const { app, state, openStream } = await arrangeMovie(product);
+		const { app, state, openStream } = await createMovieFixture(product);
 		const { url, session } = await openStream({ bestDelivery: "transcode" });
 		await app.request(url);
 
@@ -89,14 +89,14 @@ describe.each(PRODUCTS)("getStreamUrl on %s", (product) => {
 	});
 
 	it("tries the original if the user may not convert", async () => {
-		const { state, openStream } = await arrangeMovie(product, { container: "mkv" });
+		const { state, openStream } = await createMovieFixture(product, { container: "mkv" });
 		state.policy.canConvert = false;
 
 		expect((await openStream()).session?.delivery).toBe("original");
 	});
 
-	it("has no step down if the user may not convert", async () => {
-		const { state, openStream } = await arrangeMovie(product);
+	it("has no fallback if the user may not convert", async () => {
+		const { state, openStream } = await createMovieFixture(product);
 		state.policy.canConvert = false;
 
 		await expect(openStream({ bestDelivery: "remux" })).rejects.toMatchObject({
