@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { createTestContext } from "~test/factories/context";
-import { addFakeSource, createSourceItem } from "~test/factories/sources";
+import { addFakeSource, createSourceContext, createSourceItem } from "~test/factories/sources";
 import { searchEntries } from "./search-repository";
 
 /** Searches a library that has one source for each of `titles`. */
@@ -55,8 +55,7 @@ describe("searchEntries", () => {
 		["lists", "Alien films", ["Prometheus"], ["Alien films"]],
 		["lists", "Alien films", [], ["Alien films"]],
 	])("%s the folder %j with the movies %j", async (_, folderTitle, movieTitles, expectedTitles) => {
-		const context = await createTestContext();
-		await addFakeSource(context, [
+		const { context } = await createSourceContext([
 			createSourceItem(folderTitle, { kind: "folder" }),
 			createSourceItem("Subs", { kind: "folder", parentKey: folderTitle }),
 			...movieTitles.map((title) =>

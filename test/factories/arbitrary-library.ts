@@ -1,7 +1,6 @@
 import * as fc from "fast-check";
-import { createTestContext } from "./context";
 import { storeProgress } from "./progress";
-import { addFakeSource, createSourceItem } from "./sources";
+import { createSourceContext, createSourceItem } from "./sources";
 
 const SERIES_KEYS = ["Series A", "Series B"];
 const FOLDER_KEYS = ["Folder A", "Folder B"];
@@ -29,8 +28,7 @@ export const libraryArbitrary = fc.array(videoArbitrary, { maxLength: 30, size: 
 
 /** Stores the videos that `libraryArbitrary` generated, with their series, folders and progress. */
 export async function storeLibrary(videos) {
-	const context = await createTestContext();
-	const { itemsByKey } = await addFakeSource(context, [
+	const { context, itemsByKey } = await createSourceContext([
 		...FOLDER_KEYS.map((key) => createSourceItem(key, { kind: "folder" })),
 		...SERIES_KEYS.map((key) => createSourceItem(key, { kind: "series" })),
 		...videos.map(({ kind, durationSec, parentKey, numbering }, index) =>

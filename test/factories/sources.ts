@@ -51,7 +51,7 @@ export async function addFakeSource(
 }
 
 /** Returns a new context with one synced source that lists `items`. */
-export async function createSourceContext(items: SourceItem[]) {
+export async function createSourceContext(items: SourceItem[], overrides?: Partial<Source>) {
 	const context = await createTestContext();
-	return { context, ...(await addFakeSource(context, items)) };
+	return { context, ...(await addFakeSource(context, items, overrides)) };
 }

@@ -1,16 +1,14 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setFavourite } from "~/domain/library/favourites";
 import { setFolderPinned } from "~/domain/library/pinned-folders";
-import { createTestContext } from "../factories/context";
 import { storeProgress } from "../factories/progress";
 import { createSeriesItems } from "../factories/series";
-import { addFakeSource, createSourceItem } from "../factories/sources";
+import { createSourceContext, createSourceItem } from "../factories/sources";
 import { renderApp } from "./render-app";
 import { expectTileTitles, pressByRole } from "./screen-actions";
 
 async function createLibrary() {
-	const context = await createTestContext();
-	const { source, itemsByKey } = await addFakeSource(context, [
+	const { context, source, itemsByKey } = await createSourceContext([
 		createSourceItem("Harbour", { kind: "movie", durationSec: 6000 }),
 		createSourceItem("Trips", { kind: "folder" }),
 		...createSeriesItems("Show", ["S1E1", "S1E2"]),

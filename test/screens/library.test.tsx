@@ -3,7 +3,7 @@ import { listPinnedFolderEntries } from "~/database/pinned-folder-repository";
 import { updateSource } from "~/database/source-repository";
 import { createTestContext } from "../factories/context";
 import { createFolderContext, listItemsOfKind } from "../factories/local-folders";
-import { addFakeSource, createSourceItem } from "../factories/sources";
+import { addFakeSource, createSourceContext, createSourceItem } from "../factories/sources";
 import { renderApp } from "./render-app";
 import { expectTileTitles, pressByRole } from "./screen-actions";
 
@@ -145,8 +145,10 @@ describe("Library", () => {
 
 describe("Search", () => {
 	async function searchTwoSources(searchText: string) {
-		const context = await createTestContext();
-		await addFakeSource(context, [createSourceItem("Café"), createSourceItem("Beach")]);
+		const { context } = await createSourceContext([
+			createSourceItem("Café"),
+			createSourceItem("Beach"),
+		]);
 		await addFakeSource(context, [createSourceItem("Le CAFE")]);
 		await renderApp(context, "/search");
 		await fireEvent.changeText(await screen.findByRole("searchbox"), searchText);

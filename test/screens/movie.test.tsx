@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { updateSource } from "~/database/source-repository";
 import { saveProgress } from "~/domain/playback/save-progress";
 import { createTestContext } from "../factories/context";
-import { addFakeSource, createSourceItem } from "../factories/sources";
+import { createSourceContext, createSourceItem } from "../factories/sources";
 import { renderApp } from "./render-app";
 import { pressByRole } from "./screen-actions";
 
@@ -24,8 +24,7 @@ const MOVIE = createSourceItem("The Narrows", {
 });
 
 async function createMovie() {
-	const context = await createTestContext();
-	const { source, client, itemsByKey } = await addFakeSource(context, [MOVIE]);
+	const { context, source, client, itemsByKey } = await createSourceContext([MOVIE]);
 	return { context, source, client, movie: itemsByKey[MOVIE.key] };
 }
 

@@ -1,14 +1,14 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { syncSource } from "~/domain/sync/sync-source";
-import { createTestContext } from "../factories/context";
-import { addFakeSource, createSourceItem } from "../factories/sources";
+import { createSourceContext, createSourceItem } from "../factories/sources";
 import { renderApp } from "./render-app";
 import { pressByRole } from "./screen-actions";
 
 describe.each(["player", "feed"])("the %s of a source that refuses the app", (routeName) => {
 	async function renderRefusedVideo() {
-		const context = await createTestContext();
-		const { source, client, itemsByKey } = await addFakeSource(context, [createSourceItem("Lake")]);
+		const { context, source, client, itemsByKey } = await createSourceContext([
+			createSourceItem("Lake"),
+		]);
 		client.mode = "refusing";
 		await renderApp(context, `/${routeName}/${itemsByKey.Lake.id}?type=search&searchText=Lake`);
 		await screen.findByRole("button", { name: "Sign in" });

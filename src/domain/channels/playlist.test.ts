@@ -5,10 +5,9 @@ import { listEntriesByIds } from "~/database/media-entry-repository";
 import type { Channel } from "~/models/channel";
 import { libraryArbitrary, storeLibrary } from "~test/factories/arbitrary-library";
 import { addChannel } from "~test/factories/channels";
-import { createTestContext } from "~test/factories/context";
 import { storeProgress } from "~test/factories/progress";
 import { createSeriesItems } from "~test/factories/series";
-import { addFakeSource, createSourceItem } from "~test/factories/sources";
+import { createSourceContext, createSourceItem } from "~test/factories/sources";
 import { getChannelPlaylist } from "./playlist";
 
 const ITEMS = [
@@ -21,8 +20,7 @@ const ITEMS = [
 ];
 
 async function createChannelOf(keys: string[], overrides?: Partial<Channel>) {
-	const context = await createTestContext();
-	const { itemsByKey } = await addFakeSource(context, ITEMS);
+	const { context, itemsByKey } = await createSourceContext(ITEMS);
 	const channelId = await addChannel(
 		context,
 		keys.map((key) => itemsByKey[key]),

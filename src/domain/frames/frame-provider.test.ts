@@ -2,7 +2,7 @@ import { describe, expect, it, vi } from "vitest";
 import { getMediaEntry } from "~/database/media-entry-repository";
 import { createTestContext } from "~test/factories/context";
 import { importVideo } from "~test/factories/imports";
-import { addFakeSource, createSourceItem } from "~test/factories/sources";
+import { createSourceContext, createSourceItem } from "~test/factories/sources";
 import { createFakeEngine } from "~test/fakes/fake-engine";
 import { openFrameProvider } from "./open-frame-provider";
 
@@ -28,8 +28,7 @@ async function openLocalFrames() {
 }
 
 async function openServerFrames(thumbs) {
-	const context = await createTestContext();
-	const { client, itemsByKey } = await addFakeSource(context, [createSourceItem("Film")]);
+	const { context, client, itemsByKey } = await createSourceContext([createSourceItem("Film")]);
 	client.getTimeThumbs = async () => thumbs;
 	const entry = await getMediaEntry(context.database, itemsByKey.Film.id);
 	return openFrameProvider(context, {

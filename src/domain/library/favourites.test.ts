@@ -1,13 +1,11 @@
 import { describe, expect, it, vi } from "vitest";
 import { listFavouriteEntries } from "~/database/favourite-repository";
-import { createTestContext } from "~test/factories/context";
-import { addFakeSource, createSourceItem } from "~test/factories/sources";
+import { createSourceContext, createSourceItem } from "~test/factories/sources";
 import { setFavourite } from "./favourites";
 
 /** Applies `changes` one second apart, and lists the titles of the favourites. */
 async function listFavouritesAfter(changes: [key: string, isFavourite: boolean][]) {
-	const context = await createTestContext();
-	const { itemsByKey } = await addFakeSource(context, [
+	const { context, itemsByKey } = await createSourceContext([
 		createSourceItem("A"),
 		createSourceItem("B"),
 	]);

@@ -3,12 +3,11 @@ import { updateSourceStatus } from "~/database/source-repository";
 import { createTestContext } from "~test/factories/context";
 import { importVideo } from "~test/factories/imports";
 import { addFakeSeries } from "~test/factories/series";
-import { addFakeSource, createSourceItem } from "~test/factories/sources";
+import { createSourceContext, createSourceItem } from "~test/factories/sources";
 import { findAdjacentEntries, findFirstEntry } from "./queue";
 
 async function createLibrary() {
-	const context = await createTestContext();
-	const { source, itemsByKey } = await addFakeSource(context, [createSourceItem("Remote")]);
+	const { context, source, itemsByKey } = await createSourceContext([createSourceItem("Remote")]);
 	await updateSourceStatus(context.database, source.id, "unreachable");
 	return {
 		context,

@@ -1,9 +1,8 @@
 import { describe, expect, it } from "vitest";
 import { getMediaEntry } from "~/database/media-entry-repository";
-import { createTestContext } from "~test/factories/context";
 import { createFolderContext, listItemsOfKind } from "~test/factories/local-folders";
 import { storeProgress } from "~test/factories/progress";
-import { addFakeSource } from "~test/factories/sources";
+import { createSourceContext } from "~test/factories/sources";
 import { listStoredVideos } from "~test/factories/stored-items";
 import { getFolderContentType, setFolderContentType } from "./folder-content-type";
 
@@ -58,8 +57,7 @@ describe("setFolderContentType", () => {
 
 describe("getFolderContentType", () => {
 	it("returns null for a source that classifies its own items", async () => {
-		const context = await createTestContext();
-		const { source } = await addFakeSource(context, []);
+		const { context, source } = await createSourceContext([]);
 
 		expect(await getFolderContentType(context, { sourceId: source.id, folderPath: "" })).toBeNull();
 	});

@@ -3,7 +3,7 @@ import { getMediaEntry } from "~/database/media-entry-repository";
 import { createTestContext } from "~test/factories/context";
 import { importVideo } from "~test/factories/imports";
 import { createFolderContext } from "~test/factories/local-folders";
-import { addFakeSource } from "~test/factories/sources";
+import { createSourceContext } from "~test/factories/sources";
 import { getPreviewUri } from "../thumbnails/preview";
 import { removeSource } from "./remove-source";
 
@@ -28,8 +28,7 @@ describe("removeSource", () => {
 	});
 
 	it("deletes the keychain entry although the server never answers", async () => {
-		const context = await createTestContext();
-		const { source, client } = await addFakeSource(context, [], { keychainKey: "key" });
+		const { context, source, client } = await createSourceContext([], { keychainKey: "key" });
 		await context.secureStore.setSecret("key", "token");
 		client.revokeAccess = () => Promise.withResolvers().promise;
 		vi.useFakeTimers();

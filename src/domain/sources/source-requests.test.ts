@@ -1,14 +1,12 @@
 import { describe, expect, it, vi } from "vitest";
 import { getSource } from "~/database/source-repository";
 import { AppError, type ErrorCode, getErrorCode } from "~/models/app-error";
-import { createTestContext } from "~test/factories/context";
-import { addFakeSource } from "~test/factories/sources";
+import { createSourceContext } from "~test/factories/sources";
 import { requestFromSource } from "./source-requests";
 
 /** Runs a request that fails with `errorCode`, and returns the reported code and the source's status. */
 async function runFailingRequest(errorCode: ErrorCode, options: { failsConnectionTest: boolean }) {
-	const context = await createTestContext();
-	const { source, client } = await addFakeSource(context, []);
+	const { context, source, client } = await createSourceContext([]);
 	const error = new AppError(errorCode, "The request failed");
 	if (options.failsConnectionTest) {
 		vi.spyOn(client, "testConnection").mockRejectedValue(error);

@@ -7,7 +7,7 @@ import { addLinkedVideo, downloadVideo, mountFileServer } from "~test/factories/
 import { fillDisk } from "~test/factories/full-disk";
 import { createPickedFile, importVideo } from "~test/factories/imports";
 import { createFolderContext } from "~test/factories/local-folders";
-import { addFakeSource } from "~test/factories/sources";
+import { createSourceContext } from "~test/factories/sources";
 import { listStoredTitles, listStoredVideos } from "~test/factories/stored-items";
 import { createSrt } from "~test/factories/subtitle-files";
 import { startSubtitledSession, waitForCueTexts } from "~test/factories/subtitle-tracks";
@@ -76,8 +76,7 @@ describe("on a full disk", () => {
 	});
 
 	it("a failed edit keeps the old password", async () => {
-		const context = await createTestContext();
-		const { source } = await addFakeSource(context, [], {
+		const { context, source } = await createSourceContext([], {
 			baseUrl: "https://old.test",
 			keychainKey: "key",
 		});

@@ -1,7 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { createFileSubtitleProvider } from "~/sources/file-based/subtitles/file-subtitle-provider";
-import { createTestContext } from "~test/factories/context";
-import { addFakeSource, createSourceItem } from "~test/factories/sources";
+import { createSourceContext, createSourceItem } from "~test/factories/sources";
 import { createSrt, createSubtitledMatroska } from "~test/factories/subtitle-files";
 import {
 	playFromFolder,
@@ -15,8 +14,7 @@ import { loadTrack } from "./load-track";
 
 /** Starts to load the embedded track of a remote Matroska file. */
 async function loadRemoteTrack(cuedTrackIds: number[]) {
-	const context = await createTestContext();
-	const { client, itemsByKey } = await addFakeSource(context, [
+	const { context, client, itemsByKey } = await createSourceContext([
 		createSourceItem("a", { path: "a.mkv" }),
 	]);
 	const { session, engine } = await startSubtitledSession(context, itemsByKey.a.id);

@@ -1,16 +1,14 @@
 import { describe, expect, it } from "vitest";
 import { getSource, updateSource } from "~/database/source-repository";
 import type { Source } from "~/models/source";
-import { createTestContext } from "~test/factories/context";
 import { createFolderContext } from "~test/factories/local-folders";
-import { addFakeSource, createSourceItem } from "~test/factories/sources";
+import { createSourceContext, createSourceItem } from "~test/factories/sources";
 import { listStoredTitles } from "~test/factories/stored-items";
 import { retryUnreachableSources, syncRemoteSources, syncStaleSources } from "./automatic-sync";
 
 /** Returns a context with a remote source whose item "New" has not been synced. */
 async function createChangedSource(storedFields: Partial<Source>) {
-	const context = await createTestContext();
-	const { source, client } = await addFakeSource(context, []);
+	const { context, source, client } = await createSourceContext([]);
 	await updateSource(context.database, source.id, storedFields);
 	client.items.push(createSourceItem("New"));
 	return { context, source };

@@ -1,6 +1,5 @@
 import { beforeEach, describe, expect, it, vi } from "vitest";
-import { createTestContext } from "~test/factories/context";
-import { addFakeSource, createSourceItem } from "~test/factories/sources";
+import { createSourceContext, createSourceItem } from "~test/factories/sources";
 import { listStoredTitles } from "~test/factories/stored-items";
 import { ItemWriteBuffer } from "./item-write-buffer";
 
@@ -10,8 +9,7 @@ function createRow(title: string, sourceId = "nas") {
 }
 
 async function createBuffer() {
-	const context = await createTestContext();
-	await addFakeSource(context, [], { id: "nas" });
+	const { context } = await createSourceContext([], { id: "nas" });
 	const controller = new AbortController();
 	const buffer = new ItemWriteBuffer(context.database, controller.signal);
 	return { context, controller, buffer };

@@ -1,9 +1,8 @@
 import { describe, expect, it } from "vitest";
 import { listBookmarks } from "~/database/bookmark-repository";
 import { addChannel } from "~test/factories/channels";
-import { createTestContext } from "~test/factories/context";
 import { storeProgress } from "~test/factories/progress";
-import { addFakeSource, createSourceItem } from "~test/factories/sources";
+import { createSourceContext, createSourceItem } from "~test/factories/sources";
 import { addBookmark } from "../bookmarks/bookmarks";
 import { getChannelPlaylist } from "../channels/playlist";
 import { setFavourite } from "../library/favourites";
@@ -19,8 +18,7 @@ const ITEMS = [
 
 /** Puts a folder or its video into every list, then removes both from the source. */
 async function createSoftDeletedFolder() {
-	const context = await createTestContext();
-	const { source, client, itemsByKey } = await addFakeSource(context, ITEMS);
+	const { context, source, client, itemsByKey } = await createSourceContext(ITEMS);
 	const { Trips: folder, Beach: video } = itemsByKey;
 	const channelId = await addChannel(context, [folder]);
 	await setFolderPinned(context, {

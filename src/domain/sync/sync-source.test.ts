@@ -3,7 +3,7 @@ import { setItemsDeletedAt } from "~/database/listing-repository";
 import { getMediaEntry } from "~/database/media-entry-repository";
 import { AppError } from "~/models/app-error";
 import { createTestContext } from "~test/factories/context";
-import { addFakeSource, createSourceItem } from "~test/factories/sources";
+import { addFakeSource, createSourceContext, createSourceItem } from "~test/factories/sources";
 import { listStoredTitles, listStoredVideos } from "~test/factories/stored-items";
 import { cancelSync, syncSource } from "./sync-source";
 
@@ -22,8 +22,7 @@ describe("syncSource", () => {
 	});
 
 	it("hides an item that is no longer listed", async () => {
-		const context = await createTestContext();
-		const { source, client } = await addFakeSource(context, [
+		const { context, source, client } = await createSourceContext([
 			createSourceItem("A"),
 			createSourceItem("B"),
 		]);
@@ -35,8 +34,7 @@ describe("syncSource", () => {
 	});
 
 	it("deletes nothing when the listing fails after its first page", async () => {
-		const context = await createTestContext();
-		const { source, client } = await addFakeSource(context, [createSourceItem("A")]);
+		const { context, source, client } = await createSourceContext([createSourceItem("A")]);
 		client.listItems = async function* () {
 			yield { items: [createSourceItem("B")] };
 			throw new AppError("timeout", "The second page timed out");
@@ -48,8 +46,7 @@ describe("syncSource", () => {
 	});
 
 	it("stores nothing after it is cancelled", async () => {
-		const context = await createTestContext();
-		const { source, client } = await addFakeSource(context, [createSourceItem("A")]);
+		const { context, source, client } = await createSourceContext([createSourceItem("A")]);
 		client.listItems = async function* () {
 			yield { items: [createSourceItem("B")] };
 			cancelSync(context, source.id);
@@ -62,8 +59,7 @@ describe("syncSource", () => {
 	});
 
 	it("joins a running sync", async () => {
-		const context = await createTestContext();
-		const { source, client } = await addFakeSource(context, []);
+		const { context, source, client } = await createSourceContext([]);
 		const listItems = vi.spyOn(client, "listItems");
 
 		await Promise.all([syncSource(context, source.id), syncSource(context, source.id)]);
@@ -72,8 +68,7 @@ describe("syncSource", () => {
 	});
 
 	it("publishes the number of videos found", async () => {
-		const context = await createTestContext();
-		const { source } = await addFakeSource(context, [
+		const { context, source } = await createSourceContext([
 			createSourceItem("Folder", { kind: "folder" }),
 			createSourceItem("A"),
 		]);
@@ -91,8 +86,9 @@ describe("syncSource", () => {
 	});
 
 	it("restores a soft-deleted item that is listed as unchanged", async () => {
-		const context = await createTestContext();
-		const { source, client, itemsByKey } = await addFakeSource(context, [createSourceItem("A")]);
+		const { context, source, client, itemsByKey } = await createSourceContext([
+			createSourceItem("A"),
+		]);
 		await setItemsDeletedAt(context.database, [itemsByKey.A.id], new Date());
 		client.listItems = async function* () {
 			yield { items: [], unchangedKeys: ["A"] };
@@ -104,8 +100,9 @@ describe("syncSource", () => {
 	});
 
 	it("keeps the id of an item that returns", async () => {
-		const context = await createTestContext();
-		const { source, client, itemsByKey } = await addFakeSource(context, [createSourceItem("A")]);
+		const { context, source, client, itemsByKey } = await createSourceContext([
+			createSourceItem("A"),
+		]);
 		const removedItems = client.items.splice(0);
 		await syncSource(context, source.id);
 		client.items = removedItems;

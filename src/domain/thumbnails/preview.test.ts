@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { createTestContext } from "~test/factories/context";
 import { importVideo } from "~test/factories/imports";
-import { addFakeSource, createSourceItem } from "~test/factories/sources";
+import { createSourceContext, createSourceItem } from "~test/factories/sources";
 import { getPreviewUri } from "./preview";
 
 describe("getPreviewUri", () => {
@@ -35,8 +35,7 @@ describe("getPreviewUri", () => {
 	});
 
 	it("refuses an HLS stream", async () => {
-		const context = await createTestContext();
-		const { client, itemsByKey } = await addFakeSource(context, [createSourceItem("Film")]);
+		const { context, client, itemsByKey } = await createSourceContext([createSourceItem("Film")]);
 		client.getStreamUrl = async () => ({ url: "fake://master.m3u8", contentType: "hls" });
 
 		await expect(getPreviewUri(context, itemsByKey.Film)).rejects.toMatchObject({
