@@ -36,6 +36,8 @@ function renderWithLibass({
 	const { width, height } = FRAME_SIZE;
 	const filters = [
 		`color=${background}:size=${width}x${height}`,
+		// Without it, ffmpeg renders further frames while it probes this input.
+		"trim=end_frame=1",
 		"format=rgb24",
 		"settb=1/1000",
 		`setpts=${timeMs}`,
