@@ -10,6 +10,9 @@ export const THUMB_HEIGHT = 180;
 /** The column count and the row count of a trickplay sheet. */
 export const SHEET_SIDE_COUNT = 10;
 
+/** Shared by all stand-in servers, because tests start many and a sheet is slow to render. */
+const imagesByKey = new Map<string, Promise<Buffer>>();
+
 /** Returns the scene that each time thumbnail shows. */
 export function listFrameScenes({ chapters }: LongVideo): SceneName[] {
 	return chapters.flatMap(({ durationSec, scenes }) =>
@@ -22,7 +25,13 @@ export function listFrameScenes({ chapters }: LongVideo): SceneName[] {
 	);
 }
 
-export async function renderTrickplaySheet(video: LongVideo, sheetIndex: number): Promise<Buffer> {
+export function getTrickplaySheet(video: LongVideo, sheetIndex: number): Promise<Buffer> {
+	return getCachedImage(`${video.name}/${sheetIndex}`, () =>
+		renderTrickplaySheet(video, sheetIndex),
+	);
+}
+
+async function renderTrickplaySheet(video: LongVideo, sheetIndex: number): Promise<Buffer> {
 	const { default: sharp } = await import("sharp");
 	const cellCount = SHEET_SIDE_COUNT ** 2;
 	const frames = await renderFrames(
@@ -51,17 +60,20 @@ export async function renderBifFile(
 async function renderFrames(scenes: SceneName[]): Promise<Buffer[]> {
 	// Loaded on demand, because most tests that start a server need no native image library.
 	const { default: sharp } = await import("sharp");
-	const frameByScene = new Map<SceneName, Promise<Buffer>>();
 	return Promise.all(
-		scenes.map((scene) => {
-			const frame =
-				frameByScene.get(scene) ??
+		scenes.map((scene) =>
+			getCachedImage(scene, () =>
 				sharp(PUBLIC_DIRECTORY + getStillPath(scene))
 					.resize(THUMB_WIDTH, THUMB_HEIGHT)
 					.jpeg()
-					.toBuffer();
-			frameByScene.set(scene, frame);
-			return frame;
-		}),
+					.toBuffer(),
+			),
+		),
 	);
+}
+
+function getCachedImage(key: string, renderImage: () => Promise<Buffer>): Promise<Buffer> {
+	const image = imagesByKey.get(key) ?? renderImage();
+	imagesByKey.set(key, image);
+	return image;
 }

@@ -2,7 +2,7 @@ import { Hono } from "hono";
 import { requireToken } from "../authorization";
 import { createSegmentDtos } from "../dto/timeline-dto";
 import type { MediaServerState } from "../server-state";
-import { renderBifFile, renderTrickplaySheet } from "../time-thumbs";
+import { getTrickplaySheet, renderBifFile } from "../time-thumbs";
 
 /** Markers and time thumbnails. */
 export function createTimelineRoutes(state: MediaServerState): Hono {
@@ -22,7 +22,7 @@ function createJellyfinRoutes(state: MediaServerState): Hono {
 			if (!longVideo) {
 				return context.notFound();
 			}
-			const sheet = await renderTrickplaySheet(
+			const sheet = await getTrickplaySheet(
 				longVideo,
 				Number.parseInt(context.req.param("fileName"), 10),
 			);
