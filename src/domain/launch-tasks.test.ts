@@ -7,8 +7,11 @@ import { createTestContext, type TestContext } from "~test/factories/context";
 import { addLinkedVideo, downloadVideo, mountFileServer } from "~test/factories/downloads";
 import { createPickedFile, importVideo } from "~test/factories/imports";
 import { createFolderContext } from "~test/factories/local-folders";
-import type { MountedServer } from "~test/factories/media-servers";
-import { addMediaServer, mountMediaServer } from "~test/factories/media-servers";
+import {
+	addMediaServer,
+	type MountedServer,
+	mountMediaServer,
+} from "~test/factories/media-servers";
 import { createMp4 } from "~test/factories/mp4";
 import { listStoredTitles, listStoredVideos } from "~test/factories/stored-items";
 import { createSrt } from "~test/factories/subtitle-files";

@@ -1,4 +1,4 @@
-import { enterText } from "./screen-actions";
+import { enterText, pressByRole } from "./screen-actions";
 import "~/theme/configure-unistyles";
 import { act, render, screen } from "@testing-library/react-native";
 import { Profiler } from "react";
@@ -15,7 +15,6 @@ import { createSrt } from "../factories/subtitle-files";
 import { readRubikFont } from "../factories/subtitles";
 import { renderApp } from "./render-app";
 import { renderPlayer } from "./render-player";
-import { pressByRole } from "./screen-actions";
 
 /** Opens the Player at the start of the first English line. */
 async function renderSubtitledPlayer(subtitleSize: Settings["subtitleSize"] = "medium") {

@@ -1,7 +1,6 @@
 import type { Settings } from "~/database/settings-repository";
 import type { MediaItem } from "~/models/media-item";
-import type { Chapter, SkipRange, Timeline } from "~/models/timeline";
-import { EMPTY_TIMELINE } from "~/models/timeline";
+import { type Chapter, EMPTY_TIMELINE, type SkipRange, type Timeline } from "~/models/timeline";
 import type { AppContext } from "../app-context";
 import { requestFromItem } from "../downloads/item-requests";
 

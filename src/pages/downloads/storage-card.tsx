@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { ProgressBar } from "~/primitives/progress-bar";
 import { Text } from "~/primitives/text";
-import { useStorageUsage } from "~/queries/downloads";
+import { useStorageUsage } from "~/queries/storage";
 import { formatFileSize } from "~/translations/format-media";
 
 const MIN_VISIBLE_FRACTION = 0.02;

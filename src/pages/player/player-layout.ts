@@ -1,8 +1,7 @@
 import { useWindowDimensions, type ViewStyle } from "react-native";
 import { type EdgeInsets, useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Rect, Size } from "~/formats/geometry";
-import type { MediaFormat } from "~/models/media-item";
-import { DEFAULT_ASPECT_RATIO, getAspectRatio } from "~/models/media-item";
+import { DEFAULT_ASPECT_RATIO, getAspectRatio, type MediaFormat } from "~/models/media-item";
 import type { ContentFit } from "~/services/playback-engine";
 
 /** The heights of the controls along the bottom edge, above the safe area's inset. */

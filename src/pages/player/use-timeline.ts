@@ -2,8 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useEngineState } from "~/components/playback/use-engine-state";
 import type { LoadedVideo } from "~/domain/playback/session-state";
 import { findChapterIndex, loadTimeline } from "~/domain/playback/timeline";
-import type { Timeline } from "~/models/timeline";
-import { EMPTY_TIMELINE } from "~/models/timeline";
+import { EMPTY_TIMELINE, type Timeline } from "~/models/timeline";
 import { useAppContext } from "~/state/app-context";
 
 /** Reads chapters and markers once the video has loaded, so that the read does not delay its start. */

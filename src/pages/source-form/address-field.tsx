@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { FormFieldProps } from "./form-field";
-import { FormField } from "./form-field";
+import { FormField, type FormFieldProps } from "./form-field";
 
 interface AddressFieldProps<Values extends FieldValues>
 	extends Omit<FormFieldProps<Values>, "label"> {

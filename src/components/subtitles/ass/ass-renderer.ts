@@ -4,8 +4,7 @@ import { type EventState, evaluateEvent } from "~/formats/subtitles/ass/evaluate
 import { parseMarkup, type TaggedSegment } from "~/formats/subtitles/ass/parse-markup";
 import type { AssEvent, AssScript } from "~/formats/subtitles/ass/script";
 import { type CueTiming, coversTime } from "~/formats/subtitles/cue";
-import type { CueIndex } from "~/formats/subtitles/cue-index";
-import { createCueIndex } from "~/formats/subtitles/cue-index";
+import { type CueIndex, createCueIndex } from "~/formats/subtitles/cue-index";
 import { findCollisionOffset, getReservedRects, type ReservedInsets } from "../collisions";
 import {
 	type DrawableEvent,
@@ -17,8 +16,7 @@ import type { FontLibrary } from "./fonts/font-library";
 import { TextShaper } from "./fonts/text-shaper";
 import { layoutEvent } from "./layout/layout-event";
 import { createShapes } from "./layout/shapes";
-import type { Viewport } from "./layout/viewport";
-import { createViewport } from "./layout/viewport";
+import { createViewport, type Viewport } from "./layout/viewport";
 
 const MAX_BOTTOM_ALIGNMENT = 3;
 

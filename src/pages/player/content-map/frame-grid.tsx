@@ -16,6 +16,12 @@ const TARGET_TILE_HEIGHT = 72;
 const MIN_TILE_WIDTH = 84;
 const ORIGIN = { x: 0, y: 0 };
 
+interface TileLayout {
+	columnCount: number;
+	tileWidth: number;
+	tileHeight: number;
+}
+
 interface FrameGridProps {
 	content: MapContent;
 	viewport: MapViewport;
@@ -51,11 +57,7 @@ function FrameList({ content, viewport, size }: FrameGridProps & { size: Size })
 	const listRef = useRef<FlatList>(null);
 	const { intervalSec, anchor, setVisibleRange } = viewport;
 	const { durationSec, chapters, provider } = content;
-	const { aspectRatio } = provider.source;
-	const targetTileWidth = Math.max(MIN_TILE_WIDTH, TARGET_TILE_HEIGHT * aspectRatio);
-	const columnCount = Math.max(MIN_COLUMN_COUNT, Math.round(size.width / targetTileWidth));
-	const tileWidth = size.width / columnCount;
-	const tileHeight = Math.round((tileWidth - 2 * TILE_PADDING) / aspectRatio + 2 * TILE_PADDING);
+	const { columnCount, tileWidth, tileHeight } = fitTiles(size.width, provider.source.aspectRatio);
 	const rows = layOutRows(
 		createMapRows({ durationSec, intervalSec, columnCount, chapters }),
 		tileHeight,
@@ -115,6 +117,14 @@ function FrameList({ content, viewport, size }: FrameGridProps & { size: Size })
 			)}
 		/>
 	);
+}
+
+function fitTiles(gridWidth: number, aspectRatio: number): TileLayout {
+	const targetTileWidth = Math.max(MIN_TILE_WIDTH, TARGET_TILE_HEIGHT * aspectRatio);
+	const columnCount = Math.max(MIN_COLUMN_COUNT, Math.round(gridWidth / targetTileWidth));
+	const tileWidth = gridWidth / columnCount;
+	const tileHeight = Math.round((tileWidth - 2 * TILE_PADDING) / aspectRatio + 2 * TILE_PADDING);
+	return { columnCount, tileWidth, tileHeight };
 }
 
 const styles = StyleSheet.create((theme) => ({

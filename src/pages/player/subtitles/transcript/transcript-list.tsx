@@ -1,9 +1,8 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { FlashList } from "@shopify/flash-list";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
-import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { useEngineState } from "~/components/playback/use-engine-state";
@@ -13,9 +12,7 @@ import { Button } from "~/primitives/button";
 import type { PlayerProps } from "../../player-props";
 import { useSubtitleState } from "../use-subtitle-state";
 import { TranscriptRow } from "./transcript-row";
-
-/** Keeps the previous line in view above the current one. */
-const CURRENT_LINE_VIEW_POSITION = 0.3;
+import { useScrollToLine } from "./use-scroll-to-line";
 
 interface TranscriptListProps extends PlayerProps {
 	/** `allLines`, or the matches of `pattern`. */
@@ -33,11 +30,8 @@ export function TranscriptList({
 	pattern,
 }: TranscriptListProps): ReactNode {
 	const { t } = useTranslation();
-	const listRef = useRef<FlashListRef<TranscriptLine>>(null);
-	const followedIndex = useRef<number>(null);
 	const insets = useSafeAreaInsets();
 	const keyboardHeight = useKeyboardState(({ height }) => height);
-	const isMotionReduced = useReducedMotion();
 	const offsetMs = useSubtitleState(session, "offsetMs");
 	const currentIndex = useEngineState(video.engine, ({ positionSec }) =>
 		findCurrentLineIndex(allLines, positionSec, offsetMs),
@@ -47,19 +41,7 @@ export function TranscriptList({
 	const [hasScrolled, setHasScrolled] = useState(false);
 	const isFollowing = isLaidOut && !hasScrolled && !pattern && lines.length > 0;
 
-	// This also sets the first position: FlashList reapplies `initialScrollIndex` over an early scroll.
-	useEffect(() => {
-		// The panel gets its height after the list has loaded, so a new height scrolls again.
-		if (isFollowing && listHeight > 0) {
-			const isNextLine = followedIndex.current === currentIndex - 1;
-			followedIndex.current = currentIndex;
-			void listRef.current?.scrollToIndex({
-				index: Math.max(0, currentIndex),
-				viewPosition: CURRENT_LINE_VIEW_POSITION,
-				animated: isNextLine && !isMotionReduced,
-			});
-		}
-	}, [isFollowing, listHeight, currentIndex, isMotionReduced]);
+	const listRef = useScrollToLine({ lineIndex: currentIndex, listHeight, isEnabled: isFollowing });
 
 	function selectLine(line: TranscriptLine): void {
 		Keyboard.dismiss();
