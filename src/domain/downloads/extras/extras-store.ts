@@ -1,3 +1,5 @@
+import { concatBytes } from "@noble/hashes/utils.js";
+import PQueue from "p-queue";
 import type { Timeline } from "~/models/timeline";
 import { rejectOnAbort } from "~/services/cancellation";
 import type { FileStorage, StoragePath } from "~/services/file-storage";
@@ -7,6 +9,7 @@ import type { TimeThumbs, TimeThumbsLayout } from "~/services/time-thumbs";
 import { getArtworkFileName } from "../../thumbnails/artwork-file-name";
 
 /** An Emby sheet is one frame, so a film has hundreds. */
+const SHEETS_PER_WRITE = 32;
 const SHEET_CONCURRENCY = 4;
 
 interface SheetIndex extends TimeThumbsLayout {
@@ -51,14 +54,16 @@ export class ExtrasStore {
 		const sheetsPath = this.getPath("sheets.bin");
 		const sheetCount = Math.ceil(layout.frameCount / (layout.columnCount * layout.rowCount));
 		const endOffsets: number[] = [];
+		const queue = new PQueue({ concurrency: SHEET_CONCURRENCY });
 		await this.fileStorage.deletePath(sheetsPath);
 		while (endOffsets.length < sheetCount) {
-			const length = Math.min(SHEET_CONCURRENCY, sheetCount - endOffsets.length);
+			const length = Math.min(SHEETS_PER_WRITE, sheetCount - endOffsets.length);
 			const reads = Array.from({ length }, (_, index) =>
-				readSheet(endOffsets.length + index, signal),
+				queue.add(() => readSheet(endOffsets.length + index, signal)),
 			);
-			for (const sheet of await rejectOnAbort(Promise.all(reads), signal)) {
-				await this.fileStorage.appendFile(sheetsPath, sheet);
+			const sheets = await rejectOnAbort(Promise.all(reads), signal).finally(() => queue.clear());
+			await this.fileStorage.appendFile(sheetsPath, concatBytes(...sheets));
+			for (const sheet of sheets) {
 				endOffsets.push((endOffsets.at(-1) ?? 0) + sheet.length);
 			}
 		}
