@@ -9,8 +9,8 @@ import { darkScreenCountAtom } from "~/state/appearance";
 import { getErrorText } from "~/translations/error-text";
 import { Text } from "./text";
 
-/** Clears the title bar of the Player. */
-const TOP_OFFSET = 64;
+/** Clears the title bar of the Player and the label below it. */
+const TOP_OFFSET = 84;
 /** Clears the tab bar. */
 const BOTTOM_OFFSET = 72;
 const KEYBOARD_OFFSET = 10;

@@ -17,6 +17,11 @@ export const OTHER_VIEWPORTS = {
 	tablet: { width: 834, height: 1194 },
 };
 
+/** A tap during the sheet's slide would scroll its container, and the capture would show it too high. */
+export function waitUntilSheetOpens(page: Page): Promise<void> {
+	return expect(page.getByRole("dialog")).toBeInViewport({ ratio: 0.99 });
+}
+
 /** Writes screenshots until two in a row are equal, which means that images and animations have settled. */
 async function saveStableScreenshot(page: Page, path: string): Promise<void> {
 	let previousImage: Buffer = Buffer.alloc(0);

@@ -39,6 +39,8 @@ for (const tabName of ["Home", "Sources", "Downloads"]) {
 
 test("Startup failure", async ({ page, expectedErrors }) => {
 	expectedErrors.push(/Startup failed/);
+	// Without the app's providers, the screen keeps the theme of the launch.
+	await page.emulateMedia({ colorScheme: "dark" });
 	await page.addInitScript(holdDatabaseRequests);
 	await page.goto("/?scenario=empty");
 	await failDatabaseRequests(page);

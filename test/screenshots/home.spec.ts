@@ -9,7 +9,7 @@ import {
 import { test } from "../e2e/support/fixtures";
 import { getTile, tapOption } from "../e2e/support/library-actions";
 import { getPointIn } from "../e2e/support/touch-input";
-import { captureInEachViewport, captureScreen } from "./capture-screen";
+import { captureInEachViewport, captureScreen, waitUntilSheetOpens } from "./capture-screen";
 
 test("Home with one source and nothing watched", async ({ page }) => {
 	await openApp(page, "empty");
@@ -66,6 +66,7 @@ test.describe("with every demo source", () => {
 		await captureScreen(page, "pick");
 		await page.setViewportSize({ width: 320, height: 568 });
 		await tapOption(page, "Custom");
+		await waitUntilSheetOpens(page);
 		await page.getByRole("textbox").fill("900");
 		await tapButton(page, "Show picks");
 		await captureScreen(page, "pick-custom-error-narrow");
@@ -80,6 +81,20 @@ test.describe("with every demo source", () => {
 		await captureInEachViewport(page, "channel");
 		await tapButton(page, "More options for Sunday night");
 		await captureScreen(page, "channel-menu-tablet");
+	});
+
+	test("channel with every video excluded", async ({ page, touch }) => {
+		await touch.holdUntilVisible(getTile(page, "The Narrows").first(), page.getByRole("dialog"));
+		await tapButton(page, "Add to channel");
+		await tapButton(page, "New channel");
+		await page.getByRole("textbox", { name: "Name" }).fill("Canyons");
+		await tapButton(page, "Save");
+		await getTile(page, "Canyons").tap();
+		await tapButton(page, "Edit channel");
+		await page.getByRole("switch", { name: /^Exclude recently started/ }).tap();
+		await tapButton(page, "Save");
+		await page.getByText("Everything here is excluded").waitFor();
+		await captureScreen(page, "channel-all-excluded");
 	});
 
 	test("Channel Editor", async ({ page, touch }) => {

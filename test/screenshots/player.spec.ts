@@ -17,7 +17,7 @@ import {
 	waitUntilLoaded,
 } from "../e2e/support/player-actions";
 import { getPointIn } from "../e2e/support/touch-input";
-import { captureScreen } from "./capture-screen";
+import { captureScreen, waitUntilSheetOpens } from "./capture-screen";
 
 const VIEWPORTS = {
 	portrait: { width: 390, height: 844 },
@@ -67,6 +67,7 @@ for (const [layout, viewport] of Object.entries(VIEWPORTS)) {
 
 		await tapButton(page, "Bookmark");
 		await tapButton(page, /^Add bookmark/);
+		await waitUntilSheetOpens(page);
 		await tapButton(page, "Save");
 		await captureScreen(page, `player-${layout}-bookmark-name`);
 		await page.getByRole("textbox", { name: "Name" }).fill("Finale");
@@ -104,7 +105,7 @@ test("Player, next episode", async ({ page }) => {
 		createUpload("High Country S01E02 The Ridge.mp4", getLongVideoPath("episode")),
 	]);
 	await tapButton(page, /^High Country/);
-	await page.getByRole("button", { name: /^Play/ }).first().tap();
+	await tapButton(page, "Play S1 E1");
 	await tapButton(page, "Pause");
 	await waitUntilLoaded(page);
 	await setVideoPosition(page, 1072);

@@ -43,13 +43,14 @@ function DownloadStateButton({
 	const progress = useTransferProgress(download);
 	const fraction = progress && getDownloadedFraction(progress.bytesDone, bytesTotal);
 	const stateText = t(`downloads.state.${state}`);
+	const stateCaption = state === "failed" ? t("downloads.failedCaption") : stateText;
 	return (
 		<CaptionedButton
 			icon={DOWNLOAD_STATE_ICONS[state]}
 			iconVariant="bold"
 			label={t("downloads.manage", { state: stateText })}
 			caption={
-				fraction ? t("downloads.percent", { percent: Math.floor(fraction * 100) }) : stateText
+				fraction ? t("downloads.percent", { percent: Math.floor(fraction * 100) }) : stateCaption
 			}
 			onPress={() => openSheet(<DownloadActionSheet entry={entry} />)}
 		/>

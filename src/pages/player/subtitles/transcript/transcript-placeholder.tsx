@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import type { PlaybackSession } from "~/domain/playback/playback-session";
 import type { SelectedTrack } from "~/domain/subtitles/subtitle-state";
 import { Button } from "~/primitives/button";
+import { RestartIcon } from "~/primitives/icons";
 import { Spinner } from "~/primitives/spinner";
 import { Text } from "~/primitives/text";
 import { getErrorText } from "~/translations/error-text";
@@ -36,7 +37,11 @@ export function TranscriptPlaceholder({
 				}
 				text={getErrorText(error).title}
 			>
-				<Button label={t("common.retry")} onPress={() => session.subtitles.loadTracks()} />
+				<Button
+					icon={RestartIcon}
+					label={t("common.retry")}
+					onPress={() => session.subtitles.loadTracks()}
+				/>
 			</TranscriptMessage>
 		);
 	}
