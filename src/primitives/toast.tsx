@@ -27,7 +27,7 @@ export function showErrorToast(error: unknown): void {
 
 const toastConfig: ToastConfig = {
 	message: ({ text1, text2 }) => (
-		<View role="status" style={styles.toast}>
+		<View testID="toast" role="status" style={styles.toast}>
 			<Text variant="item" color="onFill" numberOfLines={3}>
 				{text1}
 			</Text>

@@ -109,6 +109,7 @@ test("Player, next episode", async ({ page }) => {
 	await tapButton(page, "Pause");
 	await waitUntilLoaded(page);
 	await setVideoPosition(page, 1072);
+	await expect(page.getByText("2 videos imported")).not.toBeInViewport();
 	for (const [layout, viewport] of Object.entries(VIEWPORTS)) {
 		await page.setViewportSize(viewport);
 		await captureScreen(page, `player-${layout}-countdown`);
