@@ -23,6 +23,17 @@ HTMLVideoElement.prototype.setAttribute = function setAttribute(name, value): vo
 	}
 };
 
+// expo-video lists no tracks here, so the engine cannot tell that only the audio would play. An empty `src` fails.
+document.addEventListener(
+	"loadeddata",
+	({ target }) => {
+		if (target instanceof HTMLVideoElement && target.videoWidth === 0) {
+			target.src = "";
+		}
+	},
+	{ capture: true },
+);
+
 // A long press would otherwise open the browser's own menu.
 window.addEventListener("contextmenu", (event) => {
 	if (event.pointerType === "touch") {
