@@ -41,6 +41,8 @@ module.exports = {
 		],
 		// A global lookup is slow inside Jest's sandbox, and React and drizzle make millions.
 		sandboxInjectedGlobals: ["Array", "Error", "Math", "Object", "Reflect", "Symbol"],
+		// The streams polyfill keeps the first `queueMicrotask` that it calls. A fake one stalls later tests.
+		fakeTimers: { doNotFake: ["queueMicrotask"] },
 		setupFiles: ["<rootDir>/test/screens/setup/native-mocks.js"],
 		setupFilesAfterEnv: [
 			"<rootDir>/test/screens/setup/router.js",

@@ -11,8 +11,6 @@ import { renderApp } from "./render-app";
 import { renderPlayer } from "./render-player";
 import { expectTileTitles, pressByRole } from "./screen-actions";
 
-/** Each chunk of a response takes one step of the fake timers that rendering installs. */
-
 async function createFixture() {
 	const context = await createTestContext();
 	const server = mountFileServer(context);
