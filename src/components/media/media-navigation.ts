@@ -9,9 +9,13 @@ import type { BrowseScope } from "~/models/browse-scope";
 import type { FeedScope } from "~/models/feed-scope";
 import type { MediaEntry, MediaItem } from "~/models/media-item";
 import { showToast } from "~/primitives/toast";
+import { waitForDelay } from "~/services/delay";
 
-export function openPlayer(context: AppContext, request: PlaybackRequest): void {
-	prefetchFirstVideo(context, request);
+/** A navigation blocks the thread while it renders, so the prefetch gets this long to run first. */
+const MAX_PREFETCH_WAIT_MS = 30;
+
+export async function openPlayer(context: AppContext, request: PlaybackRequest): Promise<void> {
+	await Promise.race([prefetchFirstVideo(context, request), waitForDelay(MAX_PREFETCH_WAIT_MS)]);
 	router.navigate({ pathname: "/player/[mediaId]", params: { ...request } });
 }
 
@@ -40,7 +44,7 @@ export async function playScope(context: AppContext, scope: BrowseScope): Promis
 	if (mediaId === undefined) {
 		showToast(t("library.nothingToPlay"));
 	} else {
-		openPlayer(context, { mediaId, queueId: storeQueue(context, mediaIds) });
+		await openPlayer(context, { mediaId, queueId: storeQueue(context, mediaIds) });
 	}
 }
 
@@ -57,7 +61,7 @@ export function openEntry(context: AppContext, { item }: MediaEntry, feedScope?:
 			openSeries(item.id);
 			break;
 		case "episode":
-			openPlayer(context, { mediaId: item.id });
+			void openPlayer(context, { mediaId: item.id });
 			break;
 		case "home_video":
 			openFeed(item.id, feedScope ?? getParentFolderScope(item));

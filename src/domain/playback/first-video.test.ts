@@ -8,8 +8,7 @@ async function prefetchFilm() {
 	const { context, client, itemsByKey } = await createSourceContext([createSourceItem("Film")]);
 	const getStreamUrl = vi.spyOn(client, "getStreamUrl");
 	const request = { mediaId: itemsByKey.Film.id };
-	prefetchFirstVideo(context, request);
-	await expect.poll(() => getStreamUrl).toHaveBeenCalled();
+	await prefetchFirstVideo(context, request);
 	return { context, film: itemsByKey.Film, request, getStreamUrl };
 }
 
@@ -50,7 +49,7 @@ describe("prefetchFirstVideo", () => {
 		const { context } = await createSourceContext([]);
 		const request = { mediaId: "missing" };
 
-		prefetchFirstVideo(context, request);
+		await prefetchFirstVideo(context, request);
 
 		await expect(takeFirstVideo(context, request)).rejects.toMatchObject({ code: "not_found" });
 	});

@@ -13,13 +13,16 @@ export interface FirstVideo {
 	resolution: Promise<ResolvedTarget>;
 }
 
-/** Starts resolving `request` before its Player has rendered. Only the latest request is kept. */
-export function prefetchFirstVideo(context: AppContext, request: PlaybackRequest): void {
+/** Resolves `request` before its Player has rendered. Only the latest request is kept. */
+export async function prefetchFirstVideo(
+	context: AppContext,
+	request: PlaybackRequest,
+): Promise<void> {
 	const firstVideo = findFirstVideo(context, request);
-	// The Player that takes the video reports its failure.
-	void Promise.allSettled([firstVideo.then(({ resolution }) => resolution)]);
 	context.prefetchedVideos.clear();
 	context.prefetchedVideos.set(getRequestKey(request), firstVideo);
+	// The Player that takes the video reports its failure.
+	await Promise.allSettled([firstVideo.then(({ resolution }) => resolution)]);
 }
 
 /** Returns the prefetched video of `request` once, because its position becomes outdated. */
