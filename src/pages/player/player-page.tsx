@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useEffect, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { View } from "react-native";
 import { VideoScreen } from "~/components/playback/video-screen";
 import { useDarkScreen } from "~/components/screen/use-dark-screen";
@@ -12,10 +12,8 @@ import { PlaybackFailure } from "./playback-failure";
 import { PlayerLoading } from "./playback-status";
 import { createRectStyle, usePlayerLayout } from "./player-layout";
 import { PlayerOverlay } from "./player-overlay";
+import { useIsOverlayDue } from "./use-is-overlay-due";
 import { usePlaybackSession, useSessionState } from "./use-playback-session";
-
-/** Most streams resolve sooner, and a spinner would only flash. */
-const LOADING_STATE_DELAY_MS = 200;
 
 export function PlayerPage({ request }: { request: PlaybackRequest }): ReactNode {
 	const session = usePlaybackSession(request);
@@ -33,9 +31,9 @@ function Player({ session }: { session: PlaybackSession }): ReactNode {
 		contentFit,
 		format: video ? findPlayingFormat(video) : undefined,
 	});
-	// The surface mounts first, so that neither the controls nor a theme change delays the video.
+	// After a slow resolution too, the surface mounts before the controls.
 	const hasSurface = useDeferredValue(video !== null);
-	const hasOverlay = useHasElapsed(LOADING_STATE_DELAY_MS) || hasSurface || error !== null;
+	const hasOverlay = useIsOverlayDue(video?.engine) || error !== null;
 	const { isDark } = useTheme();
 	useDarkScreen({ isEnabled: hasOverlay || isDark });
 
@@ -68,14 +66,4 @@ function Player({ session }: { session: PlaybackSession }): ReactNode {
 			{hasOverlay && renderOverlay()}
 		</>
 	);
-}
-
-/** Returns true once the caller has been mounted for `delayMs`. */
-function useHasElapsed(delayMs: number): boolean {
-	const [hasElapsed, setHasElapsed] = useState(false);
-	useEffect(() => {
-		const timer = setTimeout(() => setHasElapsed(true), delayMs);
-		return () => clearTimeout(timer);
-	}, [delayMs]);
-	return hasElapsed;
 }
