@@ -1,10 +1,23 @@
 import { Stack, useIsFocused } from "expo-router";
-import type { PropsWithChildren, ReactNode } from "react";
+import { type PropsWithChildren, type ReactElement, type ReactNode, useDeferredValue } from "react";
 import { ScreenFocusContext } from "~/state/screen-focus";
 import { useTheme } from "~/theme/use-theme";
 
 function ScreenFocusProvider({ children }: PropsWithChildren): ReactNode {
-	return <ScreenFocusContext value={useIsFocused()}>{children}</ScreenFocusContext>;
+	// Every tile reads the context, and the next screen must not wait for them to render.
+	const isFocused = useDeferredValue(useIsFocused());
+	return <ScreenFocusContext value={isFocused}>{children}</ScreenFocusContext>;
+}
+
+/** The tabs get no provider: its change would render the consumers in every tab, hidden ones too. */
+function renderScreen({
+	route,
+	children,
+}: {
+	route: { name: string };
+	children: ReactElement;
+}): ReactElement {
+	return route.name === "(tabs)" ? children : <ScreenFocusProvider>{children}</ScreenFocusProvider>;
 }
 
 /** A native stack whose screens draw their own header and know whether they are focused. */
@@ -16,7 +29,7 @@ export function ScreenStack({ children }: PropsWithChildren): ReactNode {
 				headerShown: false,
 				contentStyle: { backgroundColor: theme.colors.background },
 			}}
-			screenLayout={(screen) => <ScreenFocusProvider>{screen.children}</ScreenFocusProvider>}
+			screenLayout={renderScreen}
 		>
 			{children}
 		</Stack>

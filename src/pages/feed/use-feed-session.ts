@@ -1,14 +1,14 @@
-import { use, useEffect, useState } from "react";
+import { useIsFocused } from "expo-router";
+import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { type FeedRequest, FeedSession } from "~/domain/feed/feed-session";
 import { showErrorToast } from "~/primitives/toast";
 import { useAppContext } from "~/state/app-context";
-import { ScreenFocusContext } from "~/state/screen-focus";
 
 /** Plays `initialRequest` while the screen is focused. A covered feed holds no engine. */
 export function useFeedSession(initialRequest: FeedRequest): FeedSession {
 	const context = useAppContext();
-	const isFocused = use(ScreenFocusContext);
+	const isFocused = useIsFocused();
 	const [session] = useState(() => new FeedSession(context, initialRequest, showErrorToast));
 
 	useEffect(() => {
