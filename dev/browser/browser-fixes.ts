@@ -34,6 +34,20 @@ document.addEventListener(
 	{ capture: true },
 );
 
+// expo-image has a memory cache on a phone. A browser drops an image that no element refers to.
+const MAX_RETAINED_IMAGE_COUNT = 200;
+const retainedImages: HTMLImageElement[] = [];
+document.addEventListener(
+	"load",
+	({ target }) => {
+		if (target instanceof HTMLImageElement) {
+			retainedImages.unshift(Object.assign(new Image(), { src: target.src }));
+			retainedImages.splice(MAX_RETAINED_IMAGE_COUNT);
+		}
+	},
+	{ capture: true },
+);
+
 // A long press would otherwise open the browser's own menu.
 window.addEventListener("contextmenu", (event) => {
 	if (event.pointerType === "touch") {
