@@ -1,6 +1,8 @@
-import { describe, expect, it } from "vitest";
+import { sql } from "drizzle-orm";
+import { describe, expect, it, vi } from "vitest";
 import { createClips, startFeed } from "~test/factories/feed";
 import { playToEnd } from "~test/factories/playback";
+import { FeedSession } from "./feed-session";
 
 const PAGE_OFFSETS = [-1, 0, 1];
 
@@ -25,6 +27,21 @@ describe("FeedSession's players", () => {
 		});
 
 		expect(engineCountAtListing).toBe(1);
+	});
+
+	it("loads the first clip when the settings cannot be read", async () => {
+		const { context, clipIds } = await createClips(1);
+		await context.database.run(sql`drop table settings`);
+		const request = {
+			firstId: clipIds[0],
+			playOrder: "sequential",
+			listClipIds: async () => clipIds,
+		};
+		const session = new FeedSession(context, request, vi.fn());
+
+		await session.start();
+
+		expect(context.engines[0].loadRequests).toHaveLength(1);
 	});
 
 	it("plays only the current clip after a swipe", async () => {

@@ -65,8 +65,8 @@ export class FeedSession {
 		const runId = Symbol();
 		this.runId = runId;
 		// A Player that is closing queues its last save during this read, before the position is read.
-		const { preferredAudioLanguage } = await getSettings(this.context.database);
-		this.audioPreference = createLanguagePreference(preferredAudioLanguage);
+		const settings = await getSettings(this.context.database).catch(this.onError);
+		this.audioPreference = createLanguagePreference(settings?.preferredAudioLanguage ?? null);
 		const mediaId = this.getCurrentId();
 		const positionSec =
 			this.hasPlayed && mediaId ? await getLastPositionSec(this.context, mediaId) : undefined;
