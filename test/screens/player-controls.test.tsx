@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { Dimensions } from "react-native";
 import { updateSettings } from "~/database/settings-repository";
+import { AppError } from "~/models/app-error";
 import { createTestContext } from "../factories/context";
 import { importVideo } from "../factories/imports";
 import { addFakeSeries } from "../factories/series";
@@ -172,5 +173,15 @@ describe("Player controls", () => {
 		await pressByRole("button", "Map");
 
 		expect(await screen.findByText("No timeline thumbnails for this video")).toBeOnTheScreen();
+	});
+
+	it("name the cause when the Content Map's frames time out", async () => {
+		const { context } = await openLocalVideo();
+		const error = new AppError("timeout", "The request exceeded timeoutMs=15000");
+		context.thumbnailGenerator.generateThumbnail = () => Promise.reject(error);
+
+		await pressByRole("button", "Map");
+
+		expect(await screen.findByText("Server not responding")).toBeOnTheScreen();
 	});
 });

@@ -10,6 +10,7 @@ import { useEngineState } from "~/components/playback/use-engine-state";
 import { Backdrop } from "~/components/screen/backdrop";
 import type { FrameProvider } from "~/domain/frames/frame-provider";
 import type { LoadedVideo } from "~/domain/playback/session-state";
+import { isConnectionFailure } from "~/models/app-error";
 import { Button } from "~/primitives/button";
 import { ContentMapIcon } from "~/primitives/icons";
 import { Spinner } from "~/primitives/spinner";
@@ -51,6 +52,9 @@ function MapBody({ video, providerQuery, onClose }: ContentMapProps): ReactNode 
 					<Spinner size="large" />
 				</View>
 			);
+		}
+		if (isConnectionFailure(decodingQuery.error)) {
+			return <ErrorState error={decodingQuery.error} onRetry={decodingQuery.refetch} />;
 		}
 		return error ? (
 			<ErrorState error={error} onRetry={refetch} />
