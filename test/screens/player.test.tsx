@@ -1,10 +1,11 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { getMediaEntry } from "~/database/media-entry-repository";
 import { saveProgress } from "~/domain/playback/save-progress";
 import { createTestContext } from "../factories/context";
 import { importVideo } from "../factories/imports";
+import { createSourceContext, createSourceItem } from "../factories/sources";
 import { renderApp } from "./render-app";
-import { createAppStateEmitter } from "./screen-actions";
+import { createAppStateEmitter, pressByRole } from "./screen-actions";
 
 const durationSec = 3600;
 
@@ -18,7 +19,7 @@ async function openPlayerAt(positionSec) {
 }
 
 function pressBack() {
-	return fireEvent.press(screen.getByRole("button", { name: "Back" }));
+	return pressByRole("button", "Back");
 }
 
 describe("Player", () => {
@@ -26,6 +27,17 @@ describe("Player", () => {
 		const { engine } = await openPlayerAt(1200);
 
 		expect(engine.loadRequests).toMatchObject([{ startPositionSec: 1200, isPaused: false }]);
+	});
+
+	it("opens while the source has yet to answer", async () => {
+		const film = createSourceItem("Film", { kind: "movie" });
+		const { context, client, itemsByKey } = await createSourceContext([film]);
+		jest.spyOn(client, "getStreamUrl").mockReturnValue(new Promise(() => undefined));
+		await renderApp(context, `/movie/${itemsByKey.Film.id}`);
+
+		await pressByRole("button", "Play");
+
+		expect(await screen.findByLabelText(/^Loading/)).toBeOnTheScreen();
 	});
 
 	it("keeps the saved position when it closes before the video loads", async () => {

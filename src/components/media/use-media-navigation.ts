@@ -14,8 +14,8 @@ interface MediaNavigation {
 export function useMediaNavigation(): MediaNavigation {
 	const context = useAppContext();
 	return {
-		openPlayer: (request) => openPlayer(context, request),
-		playEntry: ({ item }) => openPlayer(context, { mediaId: item.id }),
+		openPlayer: (request) => void openPlayer(context, request),
+		playEntry: ({ item }) => void openPlayer(context, { mediaId: item.id }),
 		openEntry: (entry, feedScope) => openEntry(context, entry, feedScope),
 	};
 }
