@@ -1,7 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
 import { openApp } from "../e2e/support/app-actions";
 import { test } from "../e2e/support/fixtures";
-import { getTile } from "../e2e/support/library-actions";
+import { getTile, searchAllSources } from "../e2e/support/library-actions";
 import { openActionSheet } from "../e2e/support/player-actions";
 import { captureScreen } from "./capture-screen";
 
@@ -37,6 +37,15 @@ for (const tabName of ["Home", "Sources", "Downloads"]) {
 	});
 }
 
+test("Search", async ({ page }) => {
+	await page.goto("/search?scenario=empty");
+	await page.getByText("Nothing to search yet").waitFor();
+	await page.evaluate(holdDatabaseRequests);
+	await page.getByRole("searchbox").fill("harbour");
+	await failDatabaseRequests(page);
+	await captureScreen(page, "search-error");
+});
+
 test("Startup failure", async ({ page, expectedErrors }) => {
 	expectedErrors.push(/Startup failed/);
 	// Without the app's providers, the screen keeps the theme of the launch.
@@ -59,6 +68,22 @@ test.describe("from Home", () => {
 
 	test("Movie Detail", ({ page }) =>
 		captureLoadingAndError(getTile(page, "Harbour").first(), "movie"));
+
+	test("Continue", ({ page }) =>
+		captureLoadingAndError(page.getByRole("button", { name: "See all" }).first(), "continue"));
+
+	test("Favourites", ({ page }) =>
+		captureLoadingAndError(page.getByRole("button", { name: "See all" }).last(), "favourites"));
+
+	test("Series", async ({ page }) => {
+		await searchAllSources(page, "high country");
+		await captureLoadingAndError(getTile(page, "High Country"), "series");
+	});
+
+	test("Swipe Feed", async ({ page }) => {
+		await searchAllSources(page, "lift-off");
+		await captureLoadingAndError(getTile(page, "Lift-off").first(), "feed-list");
+	});
 
 	test("Channel Editor", async ({ page, touch }) => {
 		await openActionSheet(page, touch, "Sunday night");

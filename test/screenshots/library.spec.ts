@@ -26,6 +26,14 @@ test("Library of home videos", async ({ page }) => {
 	await captureInEachViewport(page, "library-home-videos");
 });
 
+test("Library in random order", async ({ page }) => {
+	await openSampleFolder(page, "Films");
+	await tapButton(page, "Name");
+	await tapOption(page, "Random");
+	await tapButton(page, "Random");
+	await captureScreen(page, "library-sort-random");
+});
+
 test("Library states", async ({ page }) => {
 	await openSampleFolder(page);
 	await tapOption(page, "Subfolders");

@@ -1,7 +1,8 @@
-import { tapButton } from "../e2e/support/app-actions";
-import { test } from "../e2e/support/fixtures";
+import { getClipPath } from "~dev/sample-library/sample-paths";
+import { createUpload, importThroughPicker, openApp, tapButton } from "../e2e/support/app-actions";
+import { expect, test } from "../e2e/support/fixtures";
 import { getTile } from "../e2e/support/library-actions";
-import { signInToServer } from "../e2e/support/media-server-actions";
+import { openPausedEpisode, signInToServer } from "../e2e/support/media-server-actions";
 import { openActionSheet, openPausedFilm, setVideoPosition } from "../e2e/support/player-actions";
 import { captureScreen } from "./capture-screen";
 
@@ -49,4 +50,30 @@ test("Content Map without thumbnails", async ({ page, touch, host }) => {
 	await tapButton(page, "Map");
 	await page.getByText("No timeline thumbnails for this video").waitFor();
 	await captureScreen(page, "player-map-unavailable");
+});
+
+test("Content Map, loading and failed", async ({ page, host }) => {
+	await signInToServer(page, host, "jellyfin");
+	const { promise: failure, resolve: failRequests } = Promise.withResolvers<void>();
+	await page.route(/trickplay/i, (route) => failure.then(() => route.abort()));
+	await openPausedEpisode(page);
+	await tapButton(page, "Map");
+	await captureScreen(page, "player-map-loading");
+	failRequests();
+	await page.getByRole("button", { name: "Retry" }).waitFor();
+	await captureScreen(page, "player-map-error");
+});
+
+test("Compatibility player, and a video without chapters", async ({ page, touch }) => {
+	await openApp(page, "empty");
+	await importThroughPicker(page, [createUpload("By the lake.mp4", getClipPath("lake"))]);
+	await openActionSheet(page, touch, "By the lake");
+	await tapButton(page, "Play");
+	await tapButton(page, "Pause");
+	await tapButton(page, "Player");
+	await page.getByRole("radio", { name: /^Compatibility/ }).tap();
+	await expect(page.getByText("1 video imported")).not.toBeInViewport();
+	await captureScreen(page, "player-compat");
+	await tapButton(page, "Chapters");
+	await captureScreen(page, "player-sheet-no-chapters");
 });
