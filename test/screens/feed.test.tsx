@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { UnistylesRuntime } from "react-native-unistyles";
 import { insertFavourite, listFavouriteClipIds } from "~/database/favourite-repository";
 import { createSourceContext, createSourceItem } from "../factories/sources";
 import { renderApp } from "./render-app";
@@ -110,6 +111,19 @@ describe("Swipe Feed", () => {
 		await screen.findByRole("button", { name: "Pause" });
 		const liveEngines = context.engines.filter((engine) => !engine.isReleased);
 		expect(liveEngines.map((engine) => engine.getSnapshot().positionSec)).toEqual([7]);
+	});
+
+	it("stays dark when the Player above it closes", async () => {
+		await renderFeed();
+		await performAction("activate");
+		await pressByRole("button", "Open in Player");
+		await screen.findByRole("button", { name: "Lock" });
+		const setTheme = jest.spyOn(UnistylesRuntime, "setTheme");
+
+		await pressByRole("button", "Back");
+
+		await expectClipTitle("Day 2");
+		expect(setTheme).not.toHaveBeenCalledWith("light");
 	});
 
 	it("continues past a clip that cannot play", async () => {

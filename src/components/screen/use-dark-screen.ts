@@ -1,11 +1,11 @@
+import { useIsFocused } from "expo-router";
 import { useSetAtom } from "jotai";
-import { use, useLayoutEffect } from "react";
+import { useLayoutEffect } from "react";
 import { darkScreenCountAtom } from "~/state/appearance";
-import { ScreenFocusContext } from "~/state/screen-focus";
 
 /** Applies the dark theme while the calling screen is focused, so that its sheets are dark too. */
 export function useDarkScreen({ isEnabled = true } = {}): void {
-	const isActive = use(ScreenFocusContext) && isEnabled;
+	const isActive = useIsFocused() && isEnabled;
 	const setDarkScreenCount = useSetAtom(darkScreenCountAtom);
 
 	useLayoutEffect(() => {
