@@ -17,7 +17,8 @@ test("Player, loading", async ({ page, host }) => {
 test("Player, server unreachable", async ({ page, host }) => {
 	await signInToServer(page, host, "jellyfin");
 	await getTile(page, "Re-entry").tap();
-	host.setFaultMode("jellyfin", "unreachable");
+	// With the whole server down, a failed artwork request could disable Play first.
+	await page.route(/\/PlaybackInfo/, (route) => route.abort());
 	await tapButton(page, "Play");
 	await page.getByText("Can't reach the server").waitFor();
 	await captureScreen(page, "player-unreachable");
