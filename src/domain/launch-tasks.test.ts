@@ -4,7 +4,12 @@ import { getSource, listSources } from "~/database/source-repository";
 import type { Source } from "~/models/source";
 import { loadSourceLogin, type SourceLogin } from "~/sources/source-login";
 import { createTestContext, type TestContext } from "~test/factories/context";
-import { addLinkedVideo, downloadVideo, mountFileServer } from "~test/factories/downloads";
+import {
+	addLinkedVideo,
+	createLinkFixture,
+	downloadVideo,
+	mountFileServer,
+} from "~test/factories/downloads";
 import { createPickedFile, importVideo } from "~test/factories/imports";
 import { createFolderContext } from "~test/factories/local-folders";
 import {
@@ -49,9 +54,8 @@ async function createImportFixture() {
 	return { context, item };
 }
 
-async function createLinkFixture() {
-	const context = await createTestContext();
-	const { item } = await addLinkedVideo(context, mountFileServer(context), "Film");
+async function createDownloadedLinkFixture() {
+	const { context, item } = await createLinkFixture();
 	await downloadVideo(context, item);
 	return { context, item };
 }
@@ -176,7 +180,7 @@ describe("a launch after a termination at any call", () => {
 	});
 
 	it("of removing a link keeps its video and its address, or neither", async () => {
-		const launches = terminateAtEachCall(createLinkFixture, ({ context, item }) =>
+		const launches = terminateAtEachCall(createDownloadedLinkFixture, ({ context, item }) =>
 			removeLink(context, item),
 		);
 
@@ -236,7 +240,7 @@ describe("a launch after a termination at any call", () => {
 
 	it.each([
 		["imports", createImportFixture],
-		["links", createLinkFixture],
+		["links", createDownloadedLinkFixture],
 		["a folder", createFolderFixture],
 	])("of removing %s leaves all of the source or nothing", async (_description, createFixture) => {
 		const initialCounts = await countResources((await createFixture()).context);

@@ -2,7 +2,7 @@ import { copyFileSync, mkdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import type { Page } from "@playwright/test";
 import { getLongVideoPath } from "~dev/sample-library/sample-paths";
-import { openApp, tapButton, tapTab } from "../e2e/support/app-actions";
+import { openApp, pickFiles, tapButton, tapTab } from "../e2e/support/app-actions";
 import { test } from "../e2e/support/fixtures";
 import { getTile } from "../e2e/support/library-actions";
 import { captureScreen } from "./capture-screen";
@@ -23,9 +23,7 @@ async function addLocalFolder(page: Page, directoryPath: string): Promise<void> 
 	await tapTab(page, "Sources");
 	await tapButton(page, "Add");
 	await tapButton(page, /^Local folder/);
-	const fileChooser = page.waitForEvent("filechooser");
-	await tapButton(page, /^Folder on this computer/);
-	await (await fileChooser).setFiles(directoryPath);
+	await pickFiles(page, /^Folder on this computer/, directoryPath);
 }
 
 test("Library without videos", async ({ page }) => {

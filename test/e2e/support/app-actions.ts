@@ -35,11 +35,11 @@ export function createUpload(name: string, samplePath: string): UploadFile {
 	return createFile(name, readFileSync(`dev/public${samplePath}`));
 }
 
-/** Answers the picker that the button named `buttonName` opens. */
+/** Answers the picker that the button named `buttonName` opens. A string is a directory's path. */
 export async function pickFiles(
 	page: Page,
 	buttonName: string | RegExp,
-	files: UploadFile[],
+	files: UploadFile[] | string,
 ): Promise<void> {
 	const fileChooser = page.waitForEvent("filechooser");
 	await tapButton(page, buttonName);
