@@ -29,7 +29,7 @@ describe("Player", () => {
 		expect(engine.loadRequests).toMatchObject([{ startPositionSec: 1200, isPaused: false }]);
 	});
 
-	it("opens while the source has yet to answer", async () => {
+	it("opens while the stream request is pending", async () => {
 		const film = createSourceItem("Film", { kind: "movie" });
 		const { context, client, itemsByKey } = await createSourceContext([film]);
 		jest.spyOn(client, "getStreamUrl").mockReturnValue(new Promise(() => undefined));

@@ -3,7 +3,7 @@ import { expect, test } from "../e2e/support/fixtures";
 import { getSeekBar, openPausedFilm, setVideoPosition } from "../e2e/support/player-actions";
 import { captureScreen } from "./capture-screen";
 
-/** Runs in the page. Keeps a gesture's badge on screen for the capture. */
+/** Runs in the page. Keeps a gesture's badge, whose timer is 900 ms, on screen for the capture. */
 function ignoreLongTimers(): void {
 	window.setTimeout = new Proxy(window.setTimeout, {
 		apply: (startTimer, _, [callback, delayMs]) =>

@@ -19,7 +19,7 @@ describe("prefetchFirstVideo", () => {
 		expect(context.engines).toEqual([]);
 	});
 
-	it("saves the session its own stream request", async () => {
+	it("shares its stream request with the session", async () => {
 		const { context, request, getStreamUrl } = await prefetchFilm();
 
 		await startSession(context, request);

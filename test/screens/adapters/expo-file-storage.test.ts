@@ -52,17 +52,17 @@ describe("expoFileStorage.writeFile", () => {
 
 describe("expoFileStorage.importFile", () => {
 	it.each([
-		{ isTemporaryCopy: true, remains: false },
-		{ isTemporaryCopy: false, remains: true },
+		{ isTemporaryCopy: true, expectedExists: false },
+		{ isTemporaryCopy: false, expectedExists: true },
 	])(
-		"has remains=$remains for a picked file with isTemporaryCopy=$isTemporaryCopy",
-		async ({ isTemporaryCopy, remains }) => {
+		"leaves exists=$expectedExists for a picked file with isTemporaryCopy=$isTemporaryCopy",
+		async ({ isTemporaryCopy, expectedExists }) => {
 			await expoFileStorage.writeFile("cache/picked.jpg", BYTES);
 			const uri = expoFileStorage.getUri("cache/picked.jpg");
 
 			await expoFileStorage.importFile({ uri, name: "a.jpg", sizeBytes: 4, isTemporaryCopy }, PATH);
 
-			expect(new File(uri).exists).toBe(remains);
+			expect(new File(uri).exists).toBe(expectedExists);
 		},
 	);
 });

@@ -53,6 +53,7 @@ function MapBody({ video, providerQuery, onClose }: ContentMapProps): ReactNode 
 				</View>
 			);
 		}
+		// Any other failure of the first frame means that the video has no thumbnails.
 		if (isConnectionFailure(decodingQuery.error)) {
 			return <ErrorState error={decodingQuery.error} onRetry={decodingQuery.refetch} />;
 		}
